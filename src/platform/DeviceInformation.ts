@@ -1,0 +1,8 @@
+export interface DeviceInformation {
+    /** Semantic version, such as `1.4.0`. */
+    appVersion: string;
+    buildNumber: string;
+    model: string;
+    systemName: string;
+    systemVersion: string;
+}

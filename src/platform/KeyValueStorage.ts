@@ -1,0 +1,6 @@
+/** Persistent string storage. `getItem` resolves to null for a missing key. */
+export interface KeyValueStorage {
+    getItem(key: string): Promise<string | null>;
+    setItem(key: string, value: string): Promise<void>;
+    removeItem(key: string): Promise<void>;
+}
