@@ -1,0 +1,34 @@
+import {DateTime} from 'luxon';
+
+// The app's text is English, so month and weekday names do not follow the device's language.
+const LOCALE = 'en-US';
+
+function parseInstant(isoInstant: string): DateTime {
+    return DateTime.fromISO(isoInstant, {locale: LOCALE});
+}
+
+/** Example: "9:12 AM", in the device's time zone. */
+export function formatTime(isoInstant: string): string {
+    return parseInstant(isoInstant).toFormat('h:mm a');
+}
+
+/** Examples: "Jan 8", and "Jan 8, 2025" outside the current year. */
+export function formatDate(isoInstant: string, now: DateTime = DateTime.now()): string {
+    const instant = parseInstant(isoInstant);
+    return instant.toFormat(instant.hasSame(now, 'year') ? 'LLL d' : 'LLL d, yyyy');
+}
+
+/** Examples: "just now", "4 min ago", "2 h ago", "3 d ago", and the date after a week. */
+export function formatRelativeTime(isoInstant: string, now: DateTime = DateTime.now()): string {
+    const elapsed = now.diff(parseInstant(isoInstant));
+    if (elapsed.as('minutes') < 1) {
+        return 'just now';
+    }
+    if (elapsed.as('hours') < 1) {
+        return `${Math.floor(elapsed.as('minutes'))} min ago`;
+    }
+    if (elapsed.as('days') < 1) {
+        return `${Math.floor(elapsed.as('hours'))} h ago`;
+    }
+    return elapsed.as('days') < 7 ? `${Math.floor(elapsed.as('days'))} d ago` : formatDate(isoInstant, now);
+}
