@@ -7,8 +7,10 @@ import {FakePermissions} from './FakePermissions';
 import {FakeSharing} from './FakeSharing';
 import {ScriptedPush} from './ScriptedPush';
 
-export interface SharedFakes
-    extends Pick<Platform, 'device' | 'keyValueStorage' | 'secureStorage' | 'createPushGateway'> {
+export interface SharedFakes extends Pick<
+    Platform,
+    'device' | 'keyValueStorage' | 'secureStorage' | 'createPushGateway'
+> {
     network: FakeNetworkStatus;
     permissions: FakePermissions;
     sharing: FakeSharing;
