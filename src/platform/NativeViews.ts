@@ -1,4 +1,4 @@
-import type {ComponentType} from 'react';
+import type {ComponentType, PropsWithChildren} from 'react';
 import type {StyleProp, ViewStyle} from 'react-native';
 
 import type {CameraProps} from './Camera';
@@ -39,4 +39,5 @@ export interface NativeViews {
     Video: ComponentType<VideoProps>;
     Gradient: ComponentType<GradientProps>;
     DatePicker: ComponentType<DatePickerProps>;
+    SafeAreaProvider: ComponentType<PropsWithChildren>;
 }

@@ -1,31 +1,24 @@
-import type {Navigation} from 'react-native-navigation';
+import type {EventsRegistry, EventSubscription, Navigation} from 'react-native-navigation';
 
-type NavigationEvents = ReturnType<typeof Navigation.events>;
+interface NavigatorEvents extends Pick<EventsRegistry, 'registerComponentListener'> {
+    registerAppLaunchedListener(listener: () => void): EventSubscription;
+}
 
-export type NavigatorEvents = Pick<
-    NavigationEvents,
-    | 'registerAppLaunchedListener'
-    | 'registerComponentListener'
-    | 'registerComponentDidAppearListener'
-    | 'registerComponentDidDisappearListener'
-    | 'registerNavigationButtonPressedListener'
->;
-
-/** The subset of react-native-navigation's `Navigation` object that the app uses. */
+/** The part of react-native-navigation's `Navigation` object that the app uses. */
 export interface Navigator extends Pick<
     typeof Navigation,
-    | 'registerComponent'
     | 'setDefaultOptions'
     | 'setRoot'
     | 'mergeOptions'
     | 'push'
     | 'pop'
-    | 'popToRoot'
     | 'showModal'
     | 'dismissModal'
     | 'dismissAllModals'
     | 'showOverlay'
     | 'dismissOverlay'
+    | 'dismissAllOverlays'
 > {
+    registerComponent(...parameters: Parameters<typeof Navigation.registerComponent>): void;
     events(): NavigatorEvents;
 }

@@ -14,4 +14,10 @@ export class BrowserStorage implements KeyValueStorage {
     async removeItem(key: string): Promise<void> {
         localStorage.removeItem(this.keyPrefix + key);
     }
+
+    async getAllKeys(): Promise<string[]> {
+        return Object.keys(localStorage)
+            .filter(key => key.startsWith(this.keyPrefix))
+            .map(key => key.slice(this.keyPrefix.length));
+    }
 }

@@ -1,3 +1,4 @@
+import type {NativeViews} from '../../../src/platform/NativeViews';
 import type {Navigator} from '../../../src/platform/Navigator';
 import type {Platform} from '../../../src/platform/Platform';
 import {createSharedFakes, type SharedFakes} from '../createSharedFakes';
@@ -18,10 +19,12 @@ interface PreviewOptions {
     navigator: Navigator;
     /** An absolute URL. */
     apiUrl: string;
+    SafeAreaProvider: NativeViews['SafeAreaProvider'];
 }
 
 /** Creates the platform of the browser preview. The `link` query parameter is the URL that launches the app. */
-export async function createPreviewPlatform({navigator, apiUrl}: PreviewOptions): Promise<PreviewPlatform> {
+export async function createPreviewPlatform(options: PreviewOptions): Promise<PreviewPlatform> {
+    const {navigator, apiUrl, SafeAreaProvider} = options;
     const fakes = createSharedFakes(new BrowserStorage('storage:'), new BrowserStorage('keychain:'));
     fakes.links.initialUrl = new URLSearchParams(location.search).get('link');
     simulateConnectivity(fakes.network, apiUrl);
@@ -33,6 +36,12 @@ export async function createPreviewPlatform({navigator, apiUrl}: PreviewOptions)
         mediaPicker: browserMediaPicker,
         imageResizer: browserImageResizer,
         oidc: popupOidcClient,
-        views: {Camera: BrowserCamera, Video: BrowserVideo, Gradient: BrowserGradient, DatePicker: BrowserDatePicker},
+        views: {
+            Camera: BrowserCamera,
+            Video: BrowserVideo,
+            Gradient: BrowserGradient,
+            DatePicker: BrowserDatePicker,
+            SafeAreaProvider,
+        },
     };
 }

@@ -14,4 +14,8 @@ export class MemoryStorage implements KeyValueStorage {
     async removeItem(key: string): Promise<void> {
         this.items.delete(key);
     }
+
+    async getAllKeys(): Promise<string[]> {
+        return [...this.items.keys()];
+    }
 }
