@@ -1,0 +1,44 @@
+import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
+import {spacing} from '../styles/metrics';
+import {Button} from './Button';
+import {ListRow, type ListRowProps} from './ListRow';
+import {ModalOverlay} from './ModalOverlay';
+import {RowGroup} from './RowGroup';
+import {Text} from './Text';
+
+export interface SheetAction extends Pick<
+    ListRowProps,
+    'title' | 'subtitle' | 'icon' | 'isDestructive' | 'isDisabled'
+> {
+    onPress: () => void;
+}
+
+export interface ActionSheetProps {
+    title?: string;
+    actions: readonly SheetAction[];
+    /** Called for Cancel, the backdrop and the back button, but not for an action. */
+    onDismiss: () => void;
+}
+
+const styles = StyleSheet.create({
+    title: {padding: spacing.md + 2},
+});
+
+export function ActionSheet({title, actions, onDismiss}: ActionSheetProps): ReactElement {
+    return (
+        <ModalOverlay label={title ?? 'Actions'} position="bottom" onDismiss={onDismiss}>
+            <RowGroup>
+                {title !== undefined && (
+                    <Text role="heading" variant="heading" numberOfLines={3} style={styles.title}>
+                        {title}
+                    </Text>
+                )}
+                {actions.map((action, index) => (
+                    <ListRow key={index} {...action} />
+                ))}
+            </RowGroup>
+            <Button title="Cancel" variant="secondary" onPress={onDismiss} />
+        </ModalOverlay>
+    );
+}

@@ -1,0 +1,49 @@
+import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
+import {spacing} from '../styles/metrics';
+import {Button} from './Button';
+import {Card} from './Card';
+import {ModalOverlay} from './ModalOverlay';
+import {Text} from './Text';
+
+export interface ConfirmationDialogProps {
+    title: string;
+    /** For a destructive action, names what is lost. */
+    message: string;
+    confirmTitle: string;
+    cancelTitle?: string;
+    isDestructive?: boolean;
+    onConfirm: () => void;
+    /** Called for the cancel button, the backdrop and the back button, but not with `onConfirm`. */
+    onDismiss: () => void;
+}
+
+const styles = StyleSheet.create({
+    card: {width: '100%', maxWidth: 340, alignSelf: 'center', padding: spacing.xl},
+    message: {marginBottom: spacing.md},
+});
+
+export function ConfirmationDialog({
+    title,
+    message,
+    confirmTitle,
+    cancelTitle = 'Cancel',
+    isDestructive = false,
+    onConfirm,
+    onDismiss,
+}: ConfirmationDialogProps): ReactElement {
+    return (
+        <ModalOverlay label={title} position="center" onDismiss={onDismiss}>
+            <Card style={styles.card}>
+                <Text role="heading" variant="title">
+                    {title}
+                </Text>
+                <Text color="textMuted" style={styles.message}>
+                    {message}
+                </Text>
+                <Button title={confirmTitle} variant={isDestructive ? 'destructive' : 'primary'} onPress={onConfirm} />
+                <Button title={cancelTitle} variant="secondary" onPress={onDismiss} />
+            </Card>
+        </ModalOverlay>
+    );
+}

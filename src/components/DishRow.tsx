@@ -1,0 +1,24 @@
+import type {ReactElement} from 'react';
+import type {Media} from '../entities/media';
+import {DishThumbnail} from './DishThumbnail';
+import {ListRow, type ListRowProps} from './ListRow';
+
+interface Props extends Omit<ListRowProps, 'title' | 'icon'> {
+    dish: {title: string; media: Media};
+}
+
+/** `leading`, such as a rank, precedes the thumbnail. */
+export function DishRow({dish, leading, ...rowProps}: Props): ReactElement {
+    return (
+        <ListRow
+            title={dish.title}
+            leading={
+                <>
+                    {leading}
+                    <DishThumbnail media={dish.media} />
+                </>
+            }
+            {...rowProps}
+        />
+    );
+}
