@@ -1,5 +1,5 @@
 import {FlashList, type FlashListRef} from '@shopify/flash-list';
-import type {InfiniteData, UseInfiniteQueryResult} from '@tanstack/react-query';
+import type {UseInfiniteQueryResult} from '@tanstack/react-query';
 import {useMemo, type ReactElement, type ReactNode, type Ref} from 'react';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -12,7 +12,7 @@ import {RowGroupItem} from './RowGroupItem';
 import {useRefreshControl} from './useRefreshControl';
 
 interface Props<Item> {
-    query: UseInfiniteQueryResult<InfiniteData<{items: Item[]}>, unknown>;
+    query: UseInfiniteQueryResult<Item[], unknown>;
     keyExtractor: (item: Item) => string;
     renderItem: (item: Item, index: number) => ReactElement;
     /** `grouped`: divided rows in one card. `grid`: two columns. `cards`: one spaced column. */
@@ -57,7 +57,7 @@ export function PagedList<Item>({
 
     // An item whose sort key changed between two requests can be in both pages.
     const items = useMemo(() => {
-        const pageItems = query.data?.pages.flatMap(page => page.items) ?? [];
+        const pageItems = query.data ?? [];
         return [...new Map(pageItems.map(item => [keyExtractor(item), item])).values()];
     }, [query.data, keyExtractor]);
     const rows = items.slice(headerItemCount);
