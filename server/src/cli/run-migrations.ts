@@ -1,0 +1,9 @@
+import {migrateDatabase} from '../database/migrate-database.js';
+
+const databaseUrl = process.env.DATABASE_URL;
+if (!databaseUrl) {
+    console.error('DATABASE_URL is not set');
+    process.exit(1);
+}
+const migrationNames = await migrateDatabase(databaseUrl);
+console.log(`Applied ${migrationNames.length} migrations`);

@@ -1,0 +1,24 @@
+/** Every error code of the API, with its HTTP status. The app maps each code to the text that the member sees. */
+export const STATUS_BY_ERROR_CODE = {
+    invalid_request: 400,
+    unauthenticated: 401,
+    forbidden: 403,
+    not_found: 404,
+    payload_too_large: 413,
+    unsupported_media_type: 415,
+    rate_limited: 429,
+    internal_error: 500,
+    service_unavailable: 503,
+
+    email_code_incorrect: 400,
+    email_code_expired: 400,
+    mail_unavailable: 503,
+    account_suspended: 403,
+    profile_incomplete: 403,
+    display_name_taken: 409,
+    location_required: 409,
+
+    matchup_unavailable: 409,
+} as const;
+
+export type ErrorCode = keyof typeof STATUS_BY_ERROR_CODE;

@@ -1,0 +1,9 @@
+import sql, {raw, type Sql} from 'sql-template-tag';
+
+/** True while the competition is open or voting. */
+export function isCompetitionRunning(alias: string, now: Date): Sql {
+    const competition = raw(alias);
+    return sql`(
+        ${competition}.opens_at <= ${now} AND ${competition}.voting_ends_at > ${now} AND ${competition}.finalized_at IS NULL
+    )`;
+}

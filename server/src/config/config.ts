@@ -1,0 +1,31 @@
+import {z} from 'zod';
+
+const environmentSchema = z.object({
+    DATABASE_URL: z.url({protocol: /^postgres(ql)?$/}),
+    PORT: z.coerce.number().int().min(0).max(65_535),
+    PUBLIC_URL: z.url({protocol: /^https?$/}).transform(url => url.replace(/\/+$/, '')),
+    JWT_SECRET: z.string().min(32),
+    SMTP_URL: z.url({protocol: /^smtps?$/}),
+    MAIL_FROM: z.string().includes('@'),
+    SUPPORT_EMAIL: z.email(),
+    MEDIA_DIRECTORY: z.string(),
+    HOST: z.string().default('0.0.0.0'),
+    LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
+    DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(10),
+    TRUSTED_PROXIES: z.string().optional(),
+    RUN_JOBS: z.stringbool().default(true),
+});
+
+/** The validated environment. The class is the injection token. */
+export class Config {
+    readonly env: Readonly<z.output<typeof environmentSchema>>;
+
+    constructor(variables: Record<string, string | undefined>) {
+        const nonEmptyVariables = Object.fromEntries(Object.entries(variables).filter(([, value]) => value));
+        const result = environmentSchema.safeParse(nonEmptyVariables);
+        if (!result.success) {
+            throw new Error(`invalid environment variables:\n${z.prettifyError(result.error)}`);
+        }
+        this.env = result.data;
+    }
+}

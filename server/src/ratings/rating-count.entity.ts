@@ -1,0 +1,24 @@
+import {Column, Entity, PrimaryColumn} from 'typeorm';
+
+/**
+ * How many listed dishes or ranked chefs of a league have one rounded rating: the sum of `count` over all shards.
+ * Triggers on `dishes` and `chef_ratings` maintain it. A rank is 1 plus the counts of all higher ratings.
+ */
+@Entity('rating_counts')
+export class RatingCount {
+    @PrimaryColumn('text')
+    subjectType: 'dish' | 'chef';
+
+    @PrimaryColumn('text')
+    leagueKey: string;
+
+    @PrimaryColumn('int')
+    roundedRating: number;
+
+    /** Each transaction writes a shard that no other holds, so votes never wait for each other here. */
+    @PrimaryColumn('int')
+    shard: number;
+
+    @Column('int')
+    count: number;
+}

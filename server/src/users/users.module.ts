@@ -1,0 +1,13 @@
+import {Module} from '@nestjs/common';
+import {RatingsModule} from '../ratings/ratings.module.js';
+import {MeController} from './me.controller.js';
+import {UsersRepository} from './users.repository.js';
+import {UsersService} from './users.service.js';
+
+@Module({
+    imports: [RatingsModule],
+    controllers: [MeController],
+    providers: [UsersRepository, UsersService],
+    exports: [UsersService],
+})
+export class UsersModule {}

@@ -1,0 +1,185 @@
+import {randomInt} from 'node:crypto';
+import {Injectable} from '@nestjs/common';
+import type {AuthenticatedUser} from '../auth/authenticated-user.js';
+import {ApiException} from '../common/api-error.js';
+import {Clock} from '../common/clock.js';
+import {Database, isUniqueViolation} from '../database/database.js';
+import {SummaryPresenter} from '../summaries/summary-presenter.js';
+import {MatchupsRepository, type StoredBlindMatchup, type VoterActivity} from './matchups.repository.js';
+import {type DishPair, PairingRepository} from './pairing.repository.js';
+import {createPool, type Pool} from './pool.js';
+import type {BlindMatchup, NextMatchup} from './votes.schemas.js';
+
+const MAX_DAILY_MATCHUP_COUNT = 200;
+const PREFERRED_RATING_GAP = 300;
+const DAY_MS = 24 * 60 * 60 * 1000;
+
+function shuffleSides([first, second]: DishPair): DishPair {
+    return randomInt(2) === 0 ? [first, second] : [second, first];
+}
+
+function hasReachedLimit(activity: VoterActivity): boolean {
+    return activity.servedCount >= MAX_DAILY_MATCHUP_COUNT;
+}
+
+@Injectable()
+export class MatchupsService {
+    constructor(
+        private readonly clock: Clock,
+        private readonly database: Database,
+        private readonly presenter: SummaryPresenter,
+        private readonly matchupsRepository: MatchupsRepository,
+        private readonly pairingRepository: PairingRepository,
+    ) {}
+
+    async serveNextMatchup(voter: AuthenticatedUser, poolKey: string): Promise<NextMatchup> {
+        const pool = createPool(poolKey, voter, this.clock.getNow());
+        if (pool.competitionId && !(await this.matchupsRepository.hasCompetition(pool.competitionId))) {
+            throw new ApiException('not_found', `competition ${pool.competitionId} does not exist`);
+        }
+        return this.serveMatchup(
+            voter.id,
+            async activity =>
+                (await this.revalidatePendingMatchup(voter.id, pool, activity)) ??
+                (await this.createMatchup(voter.id, pool, activity)) ??
+                (await this.adoptPendingMatchup(voter.id, pool, activity)),
+        );
+    }
+
+    /** Serves a pair from the voter's region that the voter picked. Its matchup belongs to no pool. */
+    serveChosenMatchup(voter: AuthenticatedUser, dishIds: DishPair): Promise<NextMatchup> {
+        const pool = createPool('regional', voter, this.clock.getNow());
+        return this.serveMatchup(voter.id, async activity => {
+            if (!(await this.pairingRepository.isPairInPool(voter.id, pool, dishIds))) {
+                throw new ApiException('matchup_unavailable', 'a dish of the pair is not in the regional pool');
+            }
+            const pending = activity.pendingMatchups.find(matchup => matchup.dishIds.every(id => dishIds.includes(id)));
+            if (pending) {
+                return this.matchupsRepository.getBlindMatchup(pending.id);
+            }
+            return hasReachedLimit(activity) ? undefined : this.insertChosenMatchup(voter.id, dishIds);
+        });
+    }
+
+    private serveMatchup(
+        voterId: string,
+        selectMatchup: (activity: VoterActivity) => Promise<StoredBlindMatchup | undefined>,
+    ): Promise<NextMatchup> {
+        return this.database.runInTransaction(async () => {
+            const dayStartMs = Math.floor(this.clock.getNow().getTime() / DAY_MS) * DAY_MS;
+            await this.matchupsRepository.lockVoter(voterId);
+            const activity = await this.matchupsRepository.getVoterActivity(voterId, new Date(dayStartMs));
+            const matchup = await selectMatchup(activity);
+            return {
+                matchup: matchup ? this.toBlindMatchup(matchup) : null,
+                dailyLimit: {
+                    answeredCount: activity.answeredCount,
+                    maxCount: MAX_DAILY_MATCHUP_COUNT,
+                    isReached: !matchup && hasReachedLimit(activity),
+                    resetsAt: new Date(dayStartMs + DAY_MS),
+                },
+            };
+        });
+    }
+
+    /** Returns the pool's pending matchup if it is still valid. Otherwise voids it, and updates `activity`. */
+    private async revalidatePendingMatchup(
+        voterId: string,
+        pool: Pool,
+        activity: VoterActivity,
+    ): Promise<StoredBlindMatchup | undefined> {
+        const pending = activity.pendingMatchups.find(matchup => matchup.poolKey === pool.key);
+        if (!pending) {
+            return undefined;
+        }
+        if (await this.pairingRepository.isPairInPool(voterId, pool, pending.dishIds)) {
+            return this.matchupsRepository.getBlindMatchup(pending.id);
+        }
+        await this.matchupsRepository.voidMatchup(pending.id);
+        if (pending.isServedToday) {
+            activity.servedCount -= 1;
+        }
+        return undefined;
+    }
+
+    private async createMatchup(
+        voterId: string,
+        pool: Pool,
+        activity: VoterActivity,
+    ): Promise<StoredBlindMatchup | undefined> {
+        const dishIds = hasReachedLimit(activity)
+            ? undefined
+            : await this.findPair(voterId, pool, activity.recentDishIds);
+        if (!dishIds) {
+            return undefined;
+        }
+        const matchup = await this.matchupsRepository.insertMatchup({
+            voterId,
+            poolKey: pool.key,
+            competitionId: pool.competitionId,
+            dishIds: shuffleSides(dishIds),
+            createdAt: this.clock.getNow(),
+        });
+        if (pool.competitionId) {
+            await this.matchupsRepository.countEntryExposure(pool.competitionId, dishIds);
+        }
+        return matchup;
+    }
+
+    /** A close rating matters most. After that, dishes whose chefs the voter has not just seen revealed. */
+    private async findPair(voterId: string, pool: Pool, recentDishIds: string[]): Promise<DishPair | undefined> {
+        for (const maxRatingGap of [PREFERRED_RATING_GAP, Infinity]) {
+            for (const excludedDishIds of [recentDishIds, []]) {
+                const pair = await this.pairingRepository.findPair(voterId, pool, {maxRatingGap, excludedDishIds});
+                if (pair) {
+                    return pair;
+                }
+            }
+        }
+        return undefined;
+    }
+
+    /** A pair is served once, so the last unjudged pair of this pool may be waiting in another pool. */
+    private async adoptPendingMatchup(
+        voterId: string,
+        pool: Pool,
+        activity: VoterActivity,
+    ): Promise<StoredBlindMatchup | undefined> {
+        for (const {id, poolKey, dishIds} of activity.pendingMatchups) {
+            if (
+                poolKey !== null &&
+                poolKey !== pool.key &&
+                (await this.pairingRepository.isPairInPool(voterId, pool, dishIds))
+            ) {
+                await this.matchupsRepository.moveMatchupToPool(id, pool);
+                return this.matchupsRepository.getBlindMatchup(id);
+            }
+        }
+        return undefined;
+    }
+
+    private async insertChosenMatchup(voterId: string, dishIds: DishPair): Promise<StoredBlindMatchup> {
+        try {
+            return await this.matchupsRepository.insertMatchup({
+                voterId,
+                poolKey: null,
+                competitionId: null,
+                dishIds: shuffleSides(dishIds),
+                createdAt: this.clock.getNow(),
+            });
+        } catch (error) {
+            if (isUniqueViolation(error, 'matchups_voter_pair_key')) {
+                throw new ApiException('matchup_unavailable', `the pair was already served to voter ${voterId}`);
+            }
+            throw error;
+        }
+    }
+
+    private toBlindMatchup({id, left, right}: StoredBlindMatchup): BlindMatchup {
+        return {
+            id,
+            left: {...left, media: this.presenter.toMedia(left.media)},
+            right: {...right, media: this.presenter.toMedia(right.media)},
+        };
+    }
+}

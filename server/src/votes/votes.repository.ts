@@ -1,0 +1,110 @@
+import {Injectable} from '@nestjs/common';
+import sql from 'sql-template-tag';
+import {isDishVisible} from '../common/visibility.js';
+import {isCompetitionRunning} from '../competitions/competition-conditions.js';
+import {Database} from '../database/database.js';
+import {selectUserSummary, type StoredUserSummary} from '../summaries/summaries.sql.js';
+import type {Matchup} from './matchup.entity.js';
+import type {DishRecord, Vote} from './vote.entity.js';
+
+export interface LockedMatchup extends Pick<
+    Matchup,
+    'id' | 'poolKey' | 'competitionId' | 'leftDishId' | 'rightDishId' | 'status'
+> {
+    ownerIds: string[];
+}
+
+export interface LockedDish extends DishRecord {
+    id: string;
+    regionId: string | null;
+    firstVoteAt: Date | null;
+    owner: StoredUserSummary;
+}
+
+/** The entries of the winner and the loser in one competition. */
+interface EntryPair {
+    competitionId: string;
+    winnerEntryId: string;
+    winnerRating: number;
+    loserEntryId: string;
+    loserRating: number;
+}
+
+@Injectable()
+export class VotesRepository {
+    constructor(private readonly database: Database) {}
+
+    lockMatchup(matchupId: string, voterId: string): Promise<LockedMatchup | undefined> {
+        return this.database.queryOptionalRow(sql`
+            SELECT id, pool_key, competition_id, left_dish_id, right_dish_id, status,
+                array(SELECT owner_id FROM dishes WHERE dishes.id IN (left_dish_id, right_dish_id)) AS owner_ids
+            FROM matchups WHERE id = ${matchupId} AND voter_id = ${voterId}
+            FOR NO KEY UPDATE`);
+    }
+
+    /** Returns only the dishes that the voter may still see. */
+    lockVisibleDishes({leftDishId, rightDishId}: LockedMatchup, voterId: string): Promise<LockedDish[]> {
+        return this.database.queryRows(sql`
+            SELECT id, rating, wins, losses, region_id, first_vote_at, ${selectUserSummary('dish.owner_id')} AS owner
+            FROM dishes dish
+            WHERE id IN (${leftDishId}, ${rightDishId}) AND ${isDishVisible('dish', voterId)}
+            ORDER BY id FOR NO KEY UPDATE`);
+    }
+
+    /** The share lock makes finalizing a competition wait for this vote, or this vote see the competition as closed. */
+    lockRunningEntries(winnerDishId: string, loserDishId: string, now: Date): Promise<EntryPair[]> {
+        return this.database.queryRows(sql`
+            SELECT competition.id AS competition_id, winner.id AS winner_entry_id, winner.rating AS winner_rating,
+                loser.id AS loser_entry_id, loser.rating AS loser_rating
+            FROM entries winner
+            JOIN entries loser ON loser.competition_id = winner.competition_id
+            JOIN competitions competition ON competition.id = winner.competition_id
+            WHERE winner.dish_id = ${winnerDishId} AND loser.dish_id = ${loserDishId}
+                AND winner.status = 'active' AND loser.status = 'active' AND ${isCompetitionRunning('competition', now)}
+            ORDER BY competition.id
+            FOR SHARE OF competition FOR NO KEY UPDATE OF winner, loser`);
+    }
+
+    async updateEntries({winnerEntryId, loserEntryId}: EntryPair, ratingDelta: number): Promise<void> {
+        await this.database.execute(sql`
+            UPDATE entries SET
+                rating = rating + CASE WHEN id = ${winnerEntryId} THEN 1 ELSE -1 END * ${ratingDelta}::float8,
+                wins = wins + (id = ${winnerEntryId})::int,
+                losses = losses + (id = ${loserEntryId})::int
+            WHERE id IN (${winnerEntryId}, ${loserEntryId})`);
+    }
+
+    /** Stores the vote, applies it to both dishes and marks its matchup as answered. */
+    async insertVote(vote: Vote): Promise<void> {
+        const {matchupId, winnerDishId, loserDishId, winnerRecord, loserRecord, createdAt} = vote;
+        await this.database.execute(sql`
+            WITH answered_matchup AS (
+                UPDATE matchups SET status = 'answered' WHERE id = ${matchupId}
+            ), rated_dishes AS (
+                UPDATE dishes SET
+                    rating = CASE WHEN id = ${winnerDishId} THEN ${winnerRecord.rating}::float8 ELSE ${loserRecord.rating} END,
+                    wins = wins + (id = ${winnerDishId})::int,
+                    losses = losses + (id = ${loserDishId})::int,
+                    first_vote_at = coalesce(first_vote_at, ${createdAt})
+                WHERE id IN (${winnerDishId}, ${loserDishId})
+            )
+            INSERT INTO votes (
+                matchup_id, voter_id, winner_dish_id, loser_dish_id, region_id,
+                rating_delta, winner_record, loser_record, created_at
+            ) VALUES (
+                ${matchupId}, ${vote.voterId}, ${winnerDishId}, ${loserDishId}, ${vote.regionId},
+                ${vote.ratingDelta}, ${winnerRecord}, ${loserRecord}, ${createdAt}
+            )`);
+    }
+
+    async markMatchupAnswered(matchupId: string): Promise<void> {
+        await this.database.execute(sql`UPDATE matchups SET status = 'answered' WHERE id = ${matchupId}`);
+    }
+
+    findVote(matchupId: string): Promise<Vote | undefined> {
+        return this.database.queryOptionalRow(sql`
+            SELECT matchup_id, voter_id, winner_dish_id, loser_dish_id, region_id,
+                rating_delta, winner_record, loser_record, created_at
+            FROM votes WHERE matchup_id = ${matchupId}`);
+    }
+}
