@@ -4,21 +4,23 @@ interface NavigatorEvents extends Pick<EventsRegistry, 'registerComponentListene
     registerAppLaunchedListener(listener: () => void): EventSubscription;
 }
 
-/** The part of react-native-navigation's `Navigation` object that the app uses. */
-export interface Navigator extends Pick<
-    typeof Navigation,
-    | 'setDefaultOptions'
-    | 'setRoot'
-    | 'mergeOptions'
-    | 'push'
-    | 'pop'
-    | 'showModal'
-    | 'dismissModal'
-    | 'dismissAllModals'
-    | 'showOverlay'
-    | 'dismissOverlay'
-    | 'dismissAllOverlays'
-> {
+/** The subset of react-native-navigation's `Navigation` object that the app uses. */
+export interface Navigator
+    extends Pick<
+        typeof Navigation,
+        | 'setDefaultOptions'
+        | 'setRoot'
+        | 'mergeOptions'
+        | 'push'
+        | 'pop'
+        | 'popToRoot'
+        | 'showModal'
+        | 'dismissModal'
+        | 'dismissAllModals'
+        | 'showOverlay'
+        | 'dismissOverlay'
+        | 'dismissAllOverlays'
+    > {
     registerComponent(...parameters: Parameters<typeof Navigation.registerComponent>): void;
     events(): NavigatorEvents;
 }

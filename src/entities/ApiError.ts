@@ -1,0 +1,33 @@
+import type {components} from '../definitions/api';
+
+export type ApiErrorBody = components['schemas']['ApiError'];
+
+/** The server's codes, and the client's own for a request that received no usable response. */
+export type ErrorCode = ApiErrorBody['code'] | 'network_unavailable' | 'request_timeout' | 'unexpected_response';
+
+interface ResponseDetails {
+    statusCode?: number;
+    details?: ApiErrorBody['details'];
+    headers?: Headers;
+}
+
+export class ApiError extends Error {
+    readonly code: ErrorCode;
+    /** Undefined when the request received no response. */
+    readonly statusCode?: number;
+    readonly details?: ApiErrorBody['details'];
+    readonly headers?: Headers;
+
+    constructor(code: ErrorCode, message: string, {statusCode, details, headers}: ResponseDetails = {}) {
+        super(message);
+        this.name = 'ApiError';
+        this.code = code;
+        this.statusCode = statusCode;
+        this.details = details;
+        this.headers = headers;
+    }
+}
+
+export function hasErrorCode(error: unknown, ...codes: ErrorCode[]): error is ApiError {
+    return error instanceof ApiError && codes.includes(error.code);
+}

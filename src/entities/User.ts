@@ -1,0 +1,4 @@
+import type {components, paths} from '../definitions/api';
+
+export type CurrentUser = components['schemas']['Me'];
+export type CurrentUserChanges = paths['/me']['patch']['requestBody']['content']['application/json'];

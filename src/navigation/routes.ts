@@ -1,0 +1,31 @@
+import type {ReactElement} from 'react';
+import type {Options} from 'react-native-navigation';
+
+/** The parameters of each screen, by its path under `src/screens`. */
+export interface RouteParams {
+    'Auth/CodeEntry': {email: string};
+    'Auth/Document': {name: 'community-rules' | 'privacy'};
+    'Auth/Launch': undefined;
+    'Auth/ProfileSetup': undefined;
+    'Auth/SignIn': undefined;
+    'Profile/EditProfile': undefined;
+    'Profile/Profile': undefined;
+}
+
+export type RouteName = keyof RouteParams;
+
+/** A route name, followed by its parameters if it has any. */
+export type Route = {
+    [Name in RouteName]: undefined extends RouteParams[Name]
+        ? [name: Name, params?: RouteParams[Name]]
+        : [name: Name, params: RouteParams[Name]];
+}[RouteName];
+
+export type ScreenProps<Name extends RouteName> = RouteParams[Name] extends undefined
+    ? object
+    : NonNullable<RouteParams[Name]>;
+
+export interface ScreenComponent<Props> {
+    (props: Props): ReactElement | null;
+    options: Options;
+}

@@ -1,0 +1,8 @@
+import {barIcons} from '../../assets/icons';
+
+/** The bottom tabs, from left to right. `name` is also the label. */
+export const TABS = [
+    {name: 'Profile', routeName: 'Profile/Profile', icon: barIcons.chefHat},
+] as const;
+
+export type TabName = (typeof TABS)[number]['name'];

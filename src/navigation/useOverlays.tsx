@@ -1,0 +1,66 @@
+import {type ComponentProps, useMemo} from 'react';
+
+import {ActionSheet} from '../components/ActionSheet';
+import {ConfirmationDialog} from '../components/ConfirmationDialog';
+import {Toast} from '../components/Toast';
+import type {Navigator} from '../platform/Navigator';
+import {usePlatform} from '../platform/PlatformContext';
+import {showOverlay} from './Overlay';
+
+type ActionSheetOptions = Omit<ComponentProps<typeof ActionSheet>, 'onDismiss'>;
+type ConfirmationOptions = Omit<ComponentProps<typeof ConfirmationDialog>, 'onConfirm' | 'onDismiss'>;
+
+interface Overlays {
+    showActionSheet(options: ActionSheetOptions): void;
+    /** Resolves to true if the user confirms, and to false if the dialog is dismissed in any other way. */
+    requestConfirmation(options: ConfirmationOptions): Promise<boolean>;
+    showToast(message: string): void;
+}
+
+function createOverlays(navigator: Navigator): Overlays {
+    return {
+        showActionSheet({actions, ...options}) {
+            showOverlay(navigator, {
+                isModal: true,
+                renderContent: dismissOverlay => {
+                    const dismissingActions = actions.map(action => ({
+                        ...action,
+                        onPress: () => {
+                            dismissOverlay();
+                            action.onPress();
+                        },
+                    }));
+                    return <ActionSheet {...options} actions={dismissingActions} onDismiss={dismissOverlay} />;
+                },
+            });
+        },
+        requestConfirmation: options =>
+            new Promise(resolve => {
+                showOverlay(navigator, {
+                    isModal: true,
+                    renderContent: dismissOverlay => (
+                        <ConfirmationDialog
+                            {...options}
+                            onConfirm={() => {
+                                resolve(true);
+                                dismissOverlay();
+                            }}
+                            onDismiss={dismissOverlay}
+                        />
+                    ),
+                    onDismiss: () => resolve(false),
+                });
+            }),
+        showToast(message) {
+            showOverlay(navigator, {
+                isModal: false,
+                renderContent: dismissOverlay => <Toast message={message} onDismiss={dismissOverlay} />,
+            });
+        },
+    };
+}
+
+export function useOverlays(): Overlays {
+    const {navigator} = usePlatform();
+    return useMemo(() => createOverlays(navigator), [navigator]);
+}

@@ -1,0 +1,27 @@
+import type {RouteName, ScreenComponent, ScreenProps} from '../navigation/routes';
+import {wrapScreen} from '../navigation/wrapScreen';
+import type {Services} from '../services/Services';
+import CodeEntry from './Auth/CodeEntry';
+import Document from './Auth/Document';
+import Launch from './Auth/Launch';
+import ProfileSetup from './Auth/ProfileSetup';
+import SignIn from './Auth/SignIn';
+import EditProfile from './Profile/EditProfile';
+import Profile from './Profile/Profile';
+
+const SCREENS: {[Name in RouteName]: ScreenComponent<ScreenProps<Name>>} = {
+    'Auth/CodeEntry': CodeEntry,
+    'Auth/Document': Document,
+    'Auth/Launch': Launch,
+    'Auth/ProfileSetup': ProfileSetup,
+    'Auth/SignIn': SignIn,
+    'Profile/EditProfile': EditProfile,
+    'Profile/Profile': Profile,
+};
+
+/** The navigator calls a screen's provider when that screen is first shown. */
+export function registerScreens(services: Services): void {
+    for (const [name, Screen] of Object.entries(SCREENS)) {
+        services.platform.navigator.registerComponent(name, () => wrapScreen(Screen as ScreenComponent<object>, services));
+    }
+}

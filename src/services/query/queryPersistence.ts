@@ -1,0 +1,62 @@
+import {createAsyncStoragePersister} from '@tanstack/query-async-storage-persister';
+import type {QueryClient} from '@tanstack/react-query';
+import {type PersistedClient, persistQueryClient} from '@tanstack/react-query-persist-client';
+
+import type {AccountStorage} from '../account/AccountStorage';
+
+declare module '@tanstack/react-query' {
+    interface Register {
+        /** `persist` keeps the query's data on the device, for offline use and the next launch. */
+        queryMeta: {persist?: boolean};
+    }
+}
+
+export const QUERY_CACHE_KEY = 'queryCache';
+export const MAX_CACHE_AGE_MS = 7 * 24 * 60 * 60 * 1000;
+
+/** Increment when the response of a persisted query changes incompatibly. */
+const CACHE_FORMAT_VERSION = '1';
+
+/** Android cannot read a stored value above 2 MB, and a UTF-16 code unit takes up to 3 bytes. */
+const MAX_CACHE_LENGTH = 600_000;
+const SAVE_INTERVAL_MS = 250;
+
+/** Keeps the most recently updated queries that fit in `MAX_CACHE_LENGTH`, without the errors of failed refetches. */
+function serializeCache(client: PersistedClient): string {
+    const newestFirst = [...client.clientState.queries].sort(
+        (first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt,
+    );
+    const queries: typeof newestFirst = [];
+    let remainingLength = MAX_CACHE_LENGTH;
+    for (const query of newestFirst) {
+        const state = {...query.state, status: 'success' as const, error: null, fetchFailureReason: null};
+        const storedQuery = {...query, state};
+        const {length} = JSON.stringify(storedQuery);
+        if (length <= remainingLength) {
+            queries.push(storedQuery);
+            remainingLength -= length;
+        }
+    }
+    return JSON.stringify({...client, clientState: {queries, mutations: []}});
+}
+
+/** Restores the persisted queries, then saves every change. Resolves to a function that stops saving. */
+export async function startQueryPersistence(queryClient: QueryClient, storage: AccountStorage): Promise<() => void> {
+    const [stopSaving, restoration] = persistQueryClient({
+        queryClient,
+        persister: createAsyncStoragePersister({
+            storage,
+            key: QUERY_CACHE_KEY,
+            throttleTime: SAVE_INTERVAL_MS,
+            serialize: serializeCache,
+        }),
+        buster: CACHE_FORMAT_VERSION,
+        maxAge: MAX_CACHE_AGE_MS,
+        dehydrateOptions: {
+            shouldDehydrateQuery: query => query.meta?.persist === true && query.state.data !== undefined,
+        },
+    });
+    // The library discards an unreadable cache before it rejects, so the app continues with an empty one.
+    await restoration.catch(() => undefined);
+    return stopSaving;
+}
