@@ -1,11 +1,10 @@
 import {type ReactElement, type ReactNode, useCallback, useEffect, useRef} from 'react';
-import {BackHandler, Keyboard, Platform} from 'react-native';
+import {BackHandler, Keyboard, Platform, StyleSheet, View} from 'react-native';
 
 import type {Navigator} from '../platform/Navigator';
 import {usePlatform} from '../platform/PlatformContext';
 import type {Services} from '../services/Services';
-import {ServicesProvider} from '../services/ServicesContext';
-import {AppThemeProvider} from '../styles/AppThemeProvider';
+import {RootProviders} from './RootProviders';
 
 interface OverlayContent {
     /** A modal overlay blocks the screen beneath it, and Android's back gesture dismisses it. */
@@ -19,6 +18,13 @@ interface Props extends OverlayContent {
 }
 
 const OVERLAY_COMPONENT_NAME = 'Overlay';
+
+const styles = StyleSheet.create({
+    modalRoot: {flex: 1},
+    // An overlay intercepts the touches inside its root view, so a passive one draws above a root of zero height.
+    passiveRoot: {position: 'absolute', right: 0, bottom: 0, left: 0, height: 0, pointerEvents: 'none'},
+    passiveContent: {position: 'absolute', right: 0, bottom: 0, left: 0, height: 400},
+});
 
 function Overlay({componentId, isModal, renderContent, onDismiss}: Props): ReactNode {
     const {navigator} = usePlatform();
@@ -48,21 +54,18 @@ function Overlay({componentId, isModal, renderContent, onDismiss}: Props): React
 }
 
 export function registerOverlay(services: Services): void {
-    const {navigator, views} = services.platform;
-
-    // The gesture and keyboard providers are omitted: their full-screen views would intercept touches beside a toast.
     function OverlayRoot(props: Props): ReactElement {
         return (
-            <ServicesProvider services={services}>
-                <AppThemeProvider>
-                    <views.SafeAreaProvider pointerEvents="box-none">
+            <View collapsable={false} style={props.isModal ? styles.modalRoot : styles.passiveRoot}>
+                <View style={props.isModal ? styles.modalRoot : styles.passiveContent}>
+                    <RootProviders services={services}>
                         <Overlay {...props} />
-                    </views.SafeAreaProvider>
-                </AppThemeProvider>
-            </ServicesProvider>
+                    </RootProviders>
+                </View>
+            </View>
         );
     }
-    navigator.registerComponent(OVERLAY_COMPONENT_NAME, () => OverlayRoot);
+    services.platform.navigator.registerComponent(OVERLAY_COMPONENT_NAME, () => OverlayRoot);
 }
 
 /** Draws content above all screens, bars and modals. */

@@ -1,10 +1,12 @@
 import type {ReactElement} from 'react';
 import type {Options} from 'react-native-navigation';
 
+import type {DocumentName} from '../entities/Document';
+
 /** The parameters of each screen, by its path under `src/screens`. */
 export interface RouteParams {
     'Auth/CodeEntry': {email: string};
-    'Auth/Document': {name: 'community-rules' | 'privacy'};
+    'Auth/Document': {name: DocumentName};
     'Auth/Launch': undefined;
     'Auth/ProfileSetup': undefined;
     'Auth/SignIn': undefined;

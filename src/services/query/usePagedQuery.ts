@@ -11,6 +11,8 @@ export interface Page<Item> {
     nextCursor: string | null;
 }
 
+export type PagedQuery<Item> = UseInfiniteQueryResult<InfiniteData<Page<Item>>>;
+
 interface PagedQueryOptions<Item>
     extends Pick<UseInfiniteQueryOptions, 'meta' | 'gcTime'> {
     queryKey: QueryKey;
@@ -19,17 +21,12 @@ interface PagedQueryOptions<Item>
     fetchPage(cursor: string | undefined): Promise<Page<Item>>;
 }
 
-function flattenPages<Item>({pages}: InfiniteData<Page<Item>, unknown>): Item[] {
-    return pages.flatMap(page => page.items);
-}
-
-/** Queries a keyset-paginated list. `data` holds the items of all loaded pages. */
-export function usePagedQuery<Item>({fetchPage, ...options}: PagedQueryOptions<Item>): UseInfiniteQueryResult<Item[]> {
+/** Queries a keyset-paginated list. Pass the result to `PagedList`. */
+export function usePagedQuery<Item>({fetchPage, ...options}: PagedQueryOptions<Item>): PagedQuery<Item> {
     return useInfiniteQuery({
         ...options,
         queryFn: ({pageParam}) => fetchPage(pageParam ?? undefined),
         initialPageParam: null as string | null,
         getNextPageParam: page => page.nextCursor,
-        select: flattenPages<Item>,
     });
 }

@@ -1,0 +1,18 @@
+import type {ReactElement} from 'react';
+import type {ImageResource} from 'react-native-navigation';
+
+interface Props {
+    icon: ImageResource | undefined;
+}
+
+const URL_BY_PATH = import.meta.glob<string>('../../../assets/icons/*.png', {eager: true, import: 'default'});
+
+/** Metro picks the file for the screen's density. Vite resolves an import to the 1x file. */
+const SHARP_URL_BY_URL = new Map<unknown, string>(
+    Object.entries(URL_BY_PATH).map(([path, url]) => [url, URL_BY_PATH[path.replace('.png', '@3x.png')]]),
+);
+
+/** Draws a template image in the current text color. */
+export function BarIcon({icon}: Props): ReactElement {
+    return <span className="bar-icon" style={{maskImage: `url("${SHARP_URL_BY_URL.get(icon)}")`}} />;
+}

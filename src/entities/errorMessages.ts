@@ -1,0 +1,51 @@
+import {ApiError, type ErrorCode} from './ApiError';
+
+const FALLBACK_MESSAGE = 'Something went wrong. Please try again.';
+
+const MESSAGE_BY_ERROR_CODE: Record<ErrorCode, string> = {
+    network_unavailable: "We couldn't reach Cloche. Check your connection and try again.",
+    request_timeout: 'This is taking too long. Check your connection and try again.',
+    unexpected_response: FALLBACK_MESSAGE,
+
+    invalid_request: "Something in there doesn't look right. Check it and try again.",
+    unauthenticated: 'Your session has ended. Please sign in again.',
+    forbidden: "Your account can't do that.",
+    not_found: "This isn't available anymore.",
+    payload_too_large: "That's too large to send.",
+    unsupported_media_type: "That kind of file isn't supported.",
+    rate_limited: 'Too many tries in a row.',
+    internal_error: 'Something went wrong on our side. Please try again.',
+    service_unavailable: 'Cloche is unavailable right now. Please try again in a moment.',
+
+    email_code_incorrect: "That code isn't right. Check the latest email and try again.",
+    email_code_expired: 'That code no longer works. Send a new one.',
+    mail_unavailable: "We couldn't send the email. Please try again in a moment.",
+    account_suspended: "Your account is suspended, so you can't post, vote or send messages.",
+    profile_incomplete: 'Finish setting up your profile first.',
+    display_name_taken: 'That name is taken. Try another.',
+    location_required: 'Add your city to your profile first.',
+
+    matchup_unavailable: 'That pair is no longer available.',
+    competition_not_running: "This competition isn't open for voting.",
+};
+
+function describeDetails({code, details}: ApiError): string | undefined {
+    if (code === 'account_suspended' && details?.reason) {
+        return `Reason: ${details.reason}`;
+    }
+    if (code === 'rate_limited') {
+        const minuteCount = Math.ceil((details?.retryAfterSeconds ?? 0) / 60);
+        return minuteCount > 1 ? `Try again in ${minuteCount} minutes.` : 'Try again in a minute.';
+    }
+    return undefined;
+}
+
+/** The text that the user sees for any error. */
+export function getErrorMessage(error: unknown): string {
+    if (!(error instanceof ApiError)) {
+        return FALLBACK_MESSAGE;
+    }
+    // A newer server can send a code that this version of the app does not know.
+    const message = MESSAGE_BY_ERROR_CODE[error.code] ?? FALLBACK_MESSAGE;
+    return [message, describeDetails(error)].filter(Boolean).join(' ');
+}

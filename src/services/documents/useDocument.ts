@@ -1,0 +1,14 @@
+import {useQuery, type UseQueryResult} from '@tanstack/react-query';
+
+import type {DocumentContent, DocumentName} from '../../entities/Document';
+import {unwrapData} from '../api/apiClient';
+import {useApi} from '../ServicesContext';
+
+export function useDocument(name: DocumentName): UseQueryResult<DocumentContent> {
+    const api = useApi();
+    return useQuery({
+        queryKey: ['documents', name],
+        queryFn: () => unwrapData(api.GET(`/documents/${name}`)),
+        meta: {persist: true},
+    });
+}
