@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import type {Options} from 'react-native-navigation';
 
 import type {DocumentName} from '../entities/Document';
+import type {City} from '../services/cities/searchCities';
 
 /** The parameters of each screen, by its path under `src/screens`. */
 export interface RouteParams {
@@ -10,6 +11,7 @@ export interface RouteParams {
     'Auth/Launch': undefined;
     'Auth/ProfileSetup': undefined;
     'Auth/SignIn': undefined;
+    'Profile/CityPicker': {onSelect(city: City): void};
     'Profile/EditProfile': undefined;
     'Profile/Profile': undefined;
 }

@@ -1,0 +1,62 @@
+import {useMutation} from '@tanstack/react-query';
+import {useState} from 'react';
+
+import {getProfileErrors, type ProfileErrors, validateProfile} from '../../entities/profile';
+import type {CurrentUser} from '../../entities/User';
+import {useCurrentUser} from '../../services/users/useCurrentUser';
+import {useUpdateCurrentUser} from '../../services/users/useUpdateCurrentUser';
+
+export interface ProfileValues {
+    displayName: string;
+    bio: string;
+    city: {id: number; name: string} | null;
+}
+
+export interface ProfileFormState {
+    values: ProfileValues;
+    errors: ProfileErrors;
+    hasChanges: boolean;
+    isSaving: boolean;
+    changeValues(changes: Partial<ProfileValues>): void;
+    submitForm(): void;
+}
+
+function getSavedValues({displayName, bio, cityId, cityName}: CurrentUser): ProfileValues {
+    return {
+        displayName: displayName ?? '',
+        bio,
+        city: cityId === null || cityName === null ? null : {id: cityId, name: cityName},
+    };
+}
+
+export function useProfileForm(onSaved?: () => void): ProfileFormState {
+    const savedValues = getSavedValues(useCurrentUser());
+    const {mutateAsync: updateCurrentUser} = useUpdateCurrentUser();
+    const [values, setValues] = useState(savedValues);
+    const [errors, setErrors] = useState<ProfileErrors>({});
+
+    const saveProfile = useMutation({
+        mutationFn: () =>
+            updateCurrentUser({displayName: values.displayName, bio: values.bio, cityId: values.city?.id ?? null}),
+        onSuccess: onSaved,
+        onError: error => setErrors(getProfileErrors(error)),
+    });
+
+    return {
+        values,
+        errors,
+        hasChanges: JSON.stringify(values) !== JSON.stringify(savedValues),
+        isSaving: saveProfile.isPending,
+        changeValues(changes) {
+            setValues(currentValues => ({...currentValues, ...changes}));
+            setErrors({});
+        },
+        submitForm() {
+            const validationErrors = validateProfile(values);
+            setErrors(validationErrors);
+            if (Object.keys(validationErrors).length === 0) {
+                saveProfile.mutate();
+            }
+        },
+    };
+}
