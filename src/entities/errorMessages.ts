@@ -26,7 +26,6 @@ const MESSAGE_BY_ERROR_CODE: Record<ErrorCode, string> = {
     location_required: 'Add your city to your profile first.',
 
     matchup_unavailable: 'That pair is no longer available.',
-    competition_not_running: "This competition isn't open for voting.",
 };
 
 function describeDetails({code, details}: ApiError): string | undefined {

@@ -61,7 +61,9 @@ export function createModalLayout(route: Route, presenterId: string): Layout {
     const closeButton = {id: CLOSE_BUTTON_ID, testID: CLOSE_BUTTON_ID, icon: barIcons.x, accessibilityLabel: 'Close'};
     return {
         stack: {
-            children: [createScreenLayout(route, {presenterId, isModalRoot: true}, {topBar: {leftButtons: [closeButton]}})],
+            children: [
+                createScreenLayout(route, {presenterId, isModalRoot: true}, {topBar: {leftButtons: [closeButton]}}),
+            ],
             // Unlike a sheet, a full-screen modal cannot be swiped away with unsaved input, and the screen beneath it
             // receives a disappear event.
             options: {modalPresentationStyle: 'fullScreen' as OptionsModalPresentationStyle},

@@ -46,7 +46,12 @@ export function createDefaultOptions(): Options {
             noBorder: true,
             elevation: 0,
             title: {...topBar?.title, fontFamily: headingFontFamily, fontSize: typography.heading.fontSize},
-            backButton: {...topBar?.backButton, icon: barIcons.chevronLeft, showTitle: false, accessibilityLabel: 'Back'},
+            backButton: {
+                ...topBar?.backButton,
+                icon: barIcons.chevronLeft,
+                showTitle: false,
+                accessibilityLabel: 'Back',
+            },
             rightButtonDisabledColor: getBarColor('textMuted'),
         },
         bottomTabs: {

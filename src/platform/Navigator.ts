@@ -5,22 +5,21 @@ interface NavigatorEvents extends Pick<EventsRegistry, 'registerComponentListene
 }
 
 /** The subset of react-native-navigation's `Navigation` object that the app uses. */
-export interface Navigator
-    extends Pick<
-        typeof Navigation,
-        | 'setDefaultOptions'
-        | 'setRoot'
-        | 'mergeOptions'
-        | 'push'
-        | 'pop'
-        | 'popToRoot'
-        | 'showModal'
-        | 'dismissModal'
-        | 'dismissAllModals'
-        | 'showOverlay'
-        | 'dismissOverlay'
-        | 'dismissAllOverlays'
-    > {
+export interface Navigator extends Pick<
+    typeof Navigation,
+    | 'setDefaultOptions'
+    | 'setRoot'
+    | 'mergeOptions'
+    | 'push'
+    | 'pop'
+    | 'popToRoot'
+    | 'showModal'
+    | 'dismissModal'
+    | 'dismissAllModals'
+    | 'showOverlay'
+    | 'dismissOverlay'
+    | 'dismissAllOverlays'
+> {
     registerComponent(...parameters: Parameters<typeof Navigation.registerComponent>): void;
     events(): NavigatorEvents;
 }

@@ -24,6 +24,8 @@ const SCREENS: {[Name in RouteName]: ScreenComponent<ScreenProps<Name>>} = {
 /** The navigator calls a screen's provider when that screen is first shown. */
 export function registerScreens(services: Services): void {
     for (const [name, Screen] of Object.entries(SCREENS)) {
-        services.platform.navigator.registerComponent(name, () => wrapScreen(Screen as ScreenComponent<object>, services));
+        services.platform.navigator.registerComponent(name, () =>
+            wrapScreen(Screen as ScreenComponent<object>, services),
+        );
     }
 }

@@ -31,7 +31,10 @@ export function Device({navigator}: Props): ReactElement {
         const isVisible = screen === topScreen;
         const hasTopBar = topBar.visible !== false;
         const hasTabBar = hasTabs && rootStacks.includes(stack) && bottomTabs?.visible !== false;
-        const style = {background: resolveColor(layoutOptions?.backgroundColor), paddingTop: hasTopBar ? insets.top : 0};
+        const style = {
+            background: resolveColor(layoutOptions?.backgroundColor),
+            paddingTop: hasTopBar ? insets.top : 0,
+        };
 
         return (
             <div

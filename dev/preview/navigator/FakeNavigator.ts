@@ -135,7 +135,10 @@ export class FakeNavigator implements Navigator {
         );
     }
 
-    private notifyListeners(componentId: string, notifyListener: (listener: NavigationComponentListener) => void): void {
+    private notifyListeners(
+        componentId: string,
+        notifyListener: (listener: NavigationComponentListener) => void,
+    ): void {
         [...this.subscriptions]
             .filter(subscription => subscription.componentId === componentId)
             .forEach(({listener}) => notifyListener(listener));

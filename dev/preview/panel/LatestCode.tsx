@@ -8,7 +8,10 @@ export function LatestCode(): ReactElement {
     const [latestCode, setLatestCode] = useState<EmailCode | null>(null);
 
     useEffect(() => {
-        const timer = setInterval(() => fetchLatestCode().then(setLatestCode, () => setLatestCode(null)), POLL_INTERVAL_MS);
+        const timer = setInterval(
+            () => fetchLatestCode().then(setLatestCode, () => setLatestCode(null)),
+            POLL_INTERVAL_MS,
+        );
         return () => clearInterval(timer);
     }, []);
 

@@ -42,7 +42,11 @@ export function CodeInput({code, isInvalid, onChange}: Props): ReactElement {
                 {Array.from({length: EMAIL_CODE_LENGTH}, (_value, index) => (
                     <View
                         key={index}
-                        style={[styles.cell, index === activeIndex && styles.activeCell, isInvalid && styles.invalidCell]}>
+                        style={[
+                            styles.cell,
+                            index === activeIndex && styles.activeCell,
+                            isInvalid && styles.invalidCell,
+                        ]}>
                         <Text variant="title">{code[index]}</Text>
                     </View>
                 ))}

@@ -45,7 +45,9 @@ export default function SignIn(): ReactElement {
             sendCode.mutate(email, {
                 onSuccess: () => navigation.push('Auth/CodeEntry', {email}),
                 onError: error =>
-                    setErrorMessage(hasErrorCode(error, 'invalid_request') ? INVALID_EMAIL_MESSAGE : getErrorMessage(error)),
+                    setErrorMessage(
+                        hasErrorCode(error, 'invalid_request') ? INVALID_EMAIL_MESSAGE : getErrorMessage(error),
+                    ),
             });
         }
     }

@@ -65,7 +65,11 @@ export function ProfileForm({form, submitTitle}: Props): ReactElement {
                         hasChevron={values.city === null}
                         action={
                             values.city && (
-                                <IconButton icon="x" label="Remove location" onPress={() => changeValues({city: null})} />
+                                <IconButton
+                                    icon="x"
+                                    label="Remove location"
+                                    onPress={() => changeValues({city: null})}
+                                />
                             )
                         }
                         onPress={openCityPicker}

@@ -11,22 +11,26 @@ export interface Page<Item> {
     nextCursor: string | null;
 }
 
-export type PagedQuery<Item> = UseInfiniteQueryResult<InfiniteData<Page<Item>>>;
+export type PagedQuery<Item> = UseInfiniteQueryResult<Item[]>;
 
-interface PagedQueryOptions<Item>
-    extends Pick<UseInfiniteQueryOptions, 'meta' | 'gcTime'> {
+interface PagedQueryOptions<Item> extends Pick<UseInfiniteQueryOptions, 'meta' | 'gcTime'> {
     queryKey: QueryKey;
     enabled?: boolean;
     /** `cursor` is undefined for the first page. */
     fetchPage(cursor: string | undefined): Promise<Page<Item>>;
 }
 
-/** Queries a keyset-paginated list. Pass the result to `PagedList`. */
+function flattenPages<Item>({pages}: InfiniteData<Page<Item>, unknown>): Item[] {
+    return pages.flatMap(page => page.items);
+}
+
+/** Queries a keyset-paginated list for `PagedList`. `data` holds the items of all loaded pages. */
 export function usePagedQuery<Item>({fetchPage, ...options}: PagedQueryOptions<Item>): PagedQuery<Item> {
     return useInfiniteQuery({
         ...options,
         queryFn: ({pageParam}) => fetchPage(pageParam ?? undefined),
         initialPageParam: null as string | null,
         getNextPageParam: page => page.nextCursor,
+        select: flattenPages<Item>,
     });
 }

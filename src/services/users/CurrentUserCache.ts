@@ -27,7 +27,9 @@ export class CurrentUserCache implements AccountService {
             queryClient.setQueryData(currentUserQueryKey, JSON.parse(storedUser), {updatedAt: 0});
         }
         this.subscribe(user => {
-            storage.setItem(STORAGE_KEY, JSON.stringify(user)).catch(error => platform.crashReporter.recordError(error));
+            storage
+                .setItem(STORAGE_KEY, JSON.stringify(user))
+                .catch(error => platform.crashReporter.recordError(error));
         });
     }
 

@@ -6,8 +6,8 @@ const extensions = ['.web.tsx', '.web.ts', '.web.mjs', '.web.js', '.tsx', '.ts',
 const moduleTypes = {'.js': 'jsx'} as const;
 
 export default defineConfig(({command}) => ({
-    root: resolve(__dirname, 'preview'),
-    cacheDir: resolve(__dirname, '../dist/vite-cache'),
+    root: resolve(import.meta.dirname, 'preview'),
+    cacheDir: resolve(import.meta.dirname, '../dist/vite-cache'),
     define: {
         global: 'globalThis',
         __DEV__: JSON.stringify(command === 'serve'),
@@ -17,6 +17,11 @@ export default defineConfig(({command}) => ({
     resolve: {alias: {'react-native': 'react-native-web'}, extensions},
     oxc: {jsx: {runtime: 'automatic'}},
     optimizeDeps: {rolldownOptions: {resolve: {extensions}, moduleTypes}},
-    build: {minify: false, reportCompressedSize: false, chunkSizeWarningLimit: Infinity, rolldownOptions: {moduleTypes}},
+    build: {
+        minify: false,
+        reportCompressedSize: false,
+        chunkSizeWarningLimit: Infinity,
+        rolldownOptions: {moduleTypes, checks: {moduleLevelDirective: false}},
+    },
     clearScreen: false,
 }));
