@@ -21,12 +21,12 @@ export interface CameraProps {
     mediaType: LocalMediaType;
     position: CameraPosition;
     isActive: boolean;
-    /** Fires the flash for a photo, and keeps the torch on for a video. */
+    /** Fires the flash for a photo, and keeps the torch on during a recording. */
     isFlashEnabled: boolean;
     /** Must be false without the microphone permission. */
     isAudioEnabled: boolean;
     style?: StyleProp<ViewStyle>;
-    /** Called whenever the camera at `position` becomes able to capture. */
+    /** Called when the camera has started, and again when its capabilities change. */
     onReady(capabilities: CameraCapabilities): void;
     onError(error: Error): void;
 }

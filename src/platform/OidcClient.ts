@@ -1,5 +1,4 @@
 export const OIDC_CLIENT_ID = 'cloche';
-export const OIDC_REDIRECT_URL = 'app.cloche://oauth';
 
 export interface OidcAuthorization {
     code: string;

@@ -1,0 +1,33 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import Video, {ViewType} from 'react-native-video';
+
+import type {VideoProps} from '../NativeViews';
+
+export function NativeVideo(props: VideoProps): ReactElement {
+    const {uri, isPaused, isMuted, resizeMode, style, testID, onReadyForDisplay, onError} = props;
+    return (
+        <View style={style} pointerEvents="none" testID={testID}>
+            <Video
+                source={{uri}}
+                style={StyleSheet.absoluteFill}
+                resizeMode={resizeMode}
+                paused={isPaused}
+                muted={isMuted}
+                repeat
+                // A muted loop must not interrupt the user's music or the other card's video.
+                disableFocus={isMuted}
+                mixWithOthers={isMuted ? 'mix' : 'duck'}
+                ignoreSilentSwitch={isMuted ? 'inherit' : 'ignore'}
+                preventsDisplaySleepDuringVideoPlayback={!isMuted}
+                // Android's default SurfaceView ignores rounded corners and covers the poster in black.
+                viewType={ViewType.TEXTURE}
+                shutterColor="transparent"
+                onReadyForDisplay={onReadyForDisplay}
+                onError={({error}) =>
+                    onError?.(new Error(`playback failed: ${error.errorString ?? error.localizedDescription}`))
+                }
+            />
+        </View>
+    );
+}
