@@ -1,7 +1,4 @@
+import {writeAndroidIcons, writeIosIcons} from './icons/writeAppIcons';
 import {writeBarIcons} from './icons/writeBarIcons';
 
-async function generateIcons(): Promise<void> {
-    await writeBarIcons();
-}
-
-generateIcons();
+void Promise.all([writeBarIcons(), writeIosIcons(), writeAndroidIcons()]);
