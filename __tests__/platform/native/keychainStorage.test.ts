@@ -2,7 +2,11 @@ import {getGenericPassword, setGenericPassword, type UserCredentials} from 'reac
 
 import {keychainStorage} from '../../../src/platform/native/keychainStorage';
 
-jest.mock('react-native-keychain', () => ({ACCESSIBLE: {}, getGenericPassword: jest.fn(), setGenericPassword: jest.fn()}));
+jest.mock('react-native-keychain', () => ({
+    ACCESSIBLE: {},
+    getGenericPassword: jest.fn(),
+    setGenericPassword: jest.fn(),
+}));
 
 describe('keychainStorage', () => {
     it('returns the stored password', async () => {

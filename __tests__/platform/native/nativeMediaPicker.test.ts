@@ -16,7 +16,11 @@ describe('nativeMediaPicker', () => {
     it('returns a video with its duration', async () => {
         launchLibrary.mockResolvedValue({assets: [{uri: 'file:///a.mov', duration: 12.5}]});
 
-        expect(await nativeMediaPicker.pickMedia(['photo', 'video'])).toEqual({mediaType: 'video', uri: 'file:///a.mov', durationSeconds: 12.5});
+        expect(await nativeMediaPicker.pickMedia(['photo', 'video'])).toEqual({
+            mediaType: 'video',
+            uri: 'file:///a.mov',
+            durationSeconds: 12.5,
+        });
     });
 
     it('reports a duration of 0 as unknown', async () => {
