@@ -9,7 +9,6 @@ export interface DishImageProps {
     rendition?: 'thumbnail' | 'card' | 'poster';
     /** Omit it when `style` sets the height. */
     aspectRatio?: number;
-    resizeMode?: 'cover' | 'contain';
     /** Darkens the lower part for `onMedia` text in `children`. */
     hasGradient?: boolean;
     style?: StyleProp<ViewStyle>;
@@ -24,7 +23,6 @@ export function DishImage({
     media,
     rendition = 'card',
     aspectRatio,
-    resizeMode = 'cover',
     hasGradient = false,
     style,
     children,
@@ -45,7 +43,6 @@ export function DishImage({
                 aria-hidden
                 accessibilityIgnoresInvertColors
                 source={{uri}}
-                resizeMode={resizeMode}
                 fadeDuration={0}
                 style={StyleSheet.absoluteFill}
             />

@@ -1,43 +1,64 @@
-import {useState, type PropsWithChildren, type ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {type PropsWithChildren, type ReactElement, useState} from 'react';
+import {Image, StyleSheet, View} from 'react-native';
+
 import {usePlatform} from '../platform/PlatformContext';
-import {spacing} from '../styles/metrics';
-import {DishImage, type DishImageProps} from './DishImage';
+import {radii, spacing} from '../styles/metrics';
+import type {DishImageProps} from './DishImage';
 import {IconButton} from './IconButton';
 import {MediaGradient} from './MediaGradient';
 import {useReduceMotion} from './useReduceMotion';
+import {ZoomableView} from './ZoomableView';
 
 interface Props extends DishImageProps {
+    resizeMode?: 'cover' | 'contain';
     isPaused?: boolean;
+    isZoomable?: boolean;
     /** Adds play and sound buttons to a video. */
     hasSoundControl?: boolean;
 }
 
 const styles = StyleSheet.create({
+    frame: {overflow: 'hidden', borderRadius: radii.card},
     hiddenVideo: {opacity: 0},
     controls: {position: 'absolute', top: spacing.xs, right: spacing.xs, flexDirection: 'row'},
 });
 
 /** A photo, or a video that loops muted over its poster. With Reduce Motion a video waits for the play button. */
 export function MediaView({
+    media,
+    rendition = 'poster',
+    aspectRatio,
+    resizeMode = 'cover',
     isPaused = false,
+    isZoomable = false,
     hasSoundControl = false,
     hasGradient = false,
-    rendition = 'poster',
+    style,
     children,
-    ...imageProps
 }: PropsWithChildren<Props>): ReactElement {
     const {Video} = usePlatform().views;
     const isMotionReduced = useReduceMotion();
     const [isMuted, setIsMuted] = useState(true);
     const [isPlaybackRequested, setIsPlaybackRequested] = useState<boolean>();
     const [readyUrl, setReadyUrl] = useState<string>();
-    const {media, resizeMode = 'cover'} = imageProps;
     const isVideo = media.type === 'video';
     const isPlaying = isPlaybackRequested ?? !isMotionReduced;
+    // The card rendition is usually cached, and shows until the larger one has loaded over it.
+    const imageUrls = [...new Set([media.cardUrl, media[`${rendition}Url`]])];
 
-    return (
-        <DishImage rendition={rendition} {...imageProps}>
+    const layers = (
+        <>
+            {imageUrls.map(uri => (
+                <Image
+                    key={uri}
+                    aria-hidden
+                    accessibilityIgnoresInvertColors
+                    source={{uri}}
+                    resizeMode={resizeMode}
+                    fadeDuration={0}
+                    style={StyleSheet.absoluteFill}
+                />
+            ))}
             {isVideo && (
                 <Video
                     key={media.url}
@@ -49,6 +70,18 @@ export function MediaView({
                     style={[StyleSheet.absoluteFill, readyUrl !== media.url && styles.hiddenVideo]}
                 />
             )}
+        </>
+    );
+
+    return (
+        <View
+            style={[
+                styles.frame,
+                {aspectRatio},
+                resizeMode === 'cover' && {backgroundColor: media.dominantColor},
+                style,
+            ]}>
+            {isZoomable ? <ZoomableView>{layers}</ZoomableView> : layers}
             {hasGradient && <MediaGradient />}
             {children}
             {isVideo && hasSoundControl && (
@@ -67,6 +100,6 @@ export function MediaView({
                     />
                 </View>
             )}
-        </DishImage>
+        </View>
     );
 }

@@ -1,11 +1,3 @@
-export interface Media {
-    type: 'photo' | 'video';
-    url: string;
-    posterUrl: string;
-    cardUrl: string;
-    thumbnailUrl: string;
-    width: number;
-    height: number;
-    dominantColor: string;
-    durationSec: number | null;
-}
+import type {components} from '../definitions/api';
+
+export type Media = components['schemas']['Media'];

@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import type {Options} from 'react-native-navigation';
 
 import type {DocumentName} from '../entities/Document';
+import type {Matchup, MatchupSide} from '../entities/Matchup';
 import type {City} from '../services/cities/searchCities';
 
 /** The parameters of each screen, by its path under `src/screens`. */
@@ -14,6 +15,8 @@ export interface RouteParams {
     'Profile/CityPicker': {onSelect(city: City): void};
     'Profile/EditProfile': undefined;
     'Profile/Profile': undefined;
+    'Vote/BlindDishViewer': {matchup: Matchup; side: MatchupSide};
+    'Vote/Vote': undefined;
 }
 
 export type RouteName = keyof RouteParams;

@@ -1,6 +1,9 @@
 import {barIcons} from '../../assets/icons';
 
 /** The bottom tabs, from left to right. `name` is also the label. */
-export const TABS = [{name: 'Profile', routeName: 'Profile/Profile', icon: barIcons.chefHat}] as const;
+export const TABS = [
+    {name: 'Vote', routeName: 'Vote/Vote', icon: barIcons.swords},
+    {name: 'Profile', routeName: 'Profile/Profile', icon: barIcons.chefHat},
+] as const;
 
 export type TabName = (typeof TABS)[number]['name'];

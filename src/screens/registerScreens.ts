@@ -9,6 +9,8 @@ import SignIn from './Auth/SignIn';
 import CityPicker from './Profile/CityPicker';
 import EditProfile from './Profile/EditProfile';
 import Profile from './Profile/Profile';
+import BlindDishViewer from './Vote/BlindDishViewer';
+import Vote from './Vote/Vote';
 
 const SCREENS: {[Name in RouteName]: ScreenComponent<ScreenProps<Name>>} = {
     'Auth/CodeEntry': CodeEntry,
@@ -19,6 +21,8 @@ const SCREENS: {[Name in RouteName]: ScreenComponent<ScreenProps<Name>>} = {
     'Profile/CityPicker': CityPicker,
     'Profile/EditProfile': EditProfile,
     'Profile/Profile': Profile,
+    'Vote/BlindDishViewer': BlindDishViewer,
+    'Vote/Vote': Vote,
 };
 
 /** The navigator calls a screen's provider when that screen is first shown. */

@@ -44,5 +44,5 @@ export type ColorName = keyof ThemeColors;
 /** Gradient stops, top to bottom, that keep `onMedia` text legible over a white photo. */
 export const mediaGradientColors = ['rgba(13, 10, 8, 0)', 'rgba(13, 10, 8, 0.55)', 'rgba(13, 10, 8, 0.85)'];
 
-/** Avatar backgrounds. Each has a contrast ratio of at least 4.7:1 with `onMedia`. */
+/** Avatar backgrounds. Each has a contrast ratio of at least 4.5:1 with `onMedia`. */
 export const avatarColors = ['#BF3617', '#8F6212', '#276B43', '#2B6695', '#7A4489', '#A8325E', '#1F6B6E'];

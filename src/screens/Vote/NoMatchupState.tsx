@@ -1,0 +1,44 @@
+import type {ReactElement} from 'react';
+
+import {EmptyState} from '../../components/EmptyState';
+import type {NextMatchup} from '../../entities/Matchup';
+import {useVotePool} from '../../services/votes/useVotePool';
+import {WORLDWIDE_POOL} from '../../services/votes/VotePoolSelection';
+import {formatTime} from '../../utils/dates';
+
+interface Props {
+    dailyLimit: NextMatchup['dailyLimit'];
+}
+
+const EXHAUSTED_POOL_TITLE = "You've judged everything for now";
+
+export function NoMatchupState({dailyLimit}: Props): ReactElement {
+    const {pool, selectPool} = useVotePool();
+
+    if (dailyLimit.isReached) {
+        return (
+            <EmptyState
+                icon="moon-star"
+                title={`That's your ${dailyLimit.maxCount} for today`}
+                message={`Thanks for judging. You can vote again at ${formatTime(dailyLimit.resetsAt)}.`}
+            />
+        );
+    }
+
+    if (pool.id !== WORLDWIDE_POOL.id) {
+        return (
+            <EmptyState
+                title={EXHAUSTED_POOL_TITLE}
+                message="There's no new pair here yet. See what the rest of the world is cooking."
+                action={{title: 'Judge worldwide', icon: 'globe', onPress: () => selectPool(WORLDWIDE_POOL)}}
+            />
+        );
+    }
+
+    return (
+        <EmptyState
+            title={EXHAUSTED_POOL_TITLE}
+            message="New dishes arrive all day. Until then, put one of your own on the table."
+        />
+    );
+}

@@ -1,0 +1,55 @@
+import {makeStyles} from '@rneui/themed';
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+
+import {Avatar} from '../../components/Avatar';
+import {Text} from '../../components/Text';
+import {formatRatingChange, type RevealedDish} from '../../entities/Matchup';
+import {spacing} from '../../styles/metrics';
+import {MAX_CARD_FONT_SCALE} from './useCardLayout';
+
+interface Props {
+    revealedDish: RevealedDish;
+    isWinner: boolean;
+}
+
+const useStyles = makeStyles(({colors}) => ({
+    row: {
+        flex: 1,
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: spacing.sm,
+        paddingHorizontal: spacing.sm + 2,
+        backgroundColor: colors.surfaceMuted,
+    },
+    winnerRow: {backgroundColor: colors.primaryMuted},
+    texts: {flex: 1},
+}));
+
+export function RevealedOwner({revealedDish: {owner, rating, ratingChange}, isWinner}: Props): ReactElement {
+    const styles = useStyles();
+
+    return (
+        <View style={[styles.row, isWinner && styles.winnerRow]}>
+            <Avatar user={owner} size={32} />
+            <View style={styles.texts}>
+                <Text
+                    variant="captionStrong"
+                    numberOfLines={1}
+                    adjustsFontSizeToFit
+                    minimumFontScale={0.75}
+                    maxFontSizeMultiplier={MAX_CARD_FONT_SCALE}>
+                    {owner.displayName}
+                </Text>
+                <Text
+                    variant="caption"
+                    color="textMuted"
+                    numberOfLines={1}
+                    adjustsFontSizeToFit
+                    maxFontSizeMultiplier={MAX_CARD_FONT_SCALE}>
+                    {`${rating} · ${formatRatingChange(ratingChange)}`}
+                </Text>
+            </View>
+        </View>
+    );
+}

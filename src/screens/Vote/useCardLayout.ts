@@ -1,0 +1,35 @@
+import {useWindowDimensions} from 'react-native';
+
+import {spacing} from '../../styles/metrics';
+import {typography} from '../../styles/typography';
+
+interface CardLayout {
+    /** Lines that the title and the story share. */
+    lineCount: number;
+    textScale: number;
+    textHeight: number;
+    ownerHeight: number;
+}
+
+export const CARD_GAP = spacing.sm + 2;
+/** A half-width card cannot hold larger text. The full-screen view has the whole text at any size. */
+export const MAX_CARD_FONT_SCALE = 1.5;
+export const MAX_TITLE_LINE_COUNT = 3;
+
+const SHORT_WINDOW_HEIGHT = 700;
+
+/** The heights depend on the device only, so that both photos are equally large, in every pair and in the reveal. */
+export function useCardLayout(): CardLayout {
+    const {height, fontScale} = useWindowDimensions();
+    const textScale = Math.min(fontScale, MAX_CARD_FONT_SCALE);
+    const lineCount = height < SHORT_WINDOW_HEIGHT ? 4 : 6;
+    const titleHeight = MAX_TITLE_LINE_COUNT * typography.heading.lineHeight;
+    const storyHeight = (lineCount - MAX_TITLE_LINE_COUNT) * typography.caption.lineHeight;
+
+    return {
+        lineCount,
+        textScale,
+        textHeight: (titleHeight + storyHeight) * textScale + spacing.xl,
+        ownerHeight: 2 * typography.caption.lineHeight * textScale + spacing.lg,
+    };
+}

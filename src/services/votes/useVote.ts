@@ -1,0 +1,36 @@
+import {useMutation, type UseMutationResult, useQueryClient} from '@tanstack/react-query';
+
+import {hasErrorCode} from '../../entities/ApiError';
+import type {VoteChoice, VoteResult} from '../../entities/Matchup';
+import {unwrapData} from '../api/apiClient';
+import {useApi} from '../ServicesContext';
+import {nextMatchupQueryKey} from './useNextMatchup';
+
+/** True when the server will never accept an answer to this matchup, so that Retry is pointless. */
+export function isVoteRefused(error: unknown): boolean {
+    return hasErrorCode(error, 'matchup_unavailable', 'not_found', 'account_suspended');
+}
+
+/** Answers a matchup and starts loading the next one. The data is null for a skip. */
+export function useVote(matchupId: string): UseMutationResult<VoteResult | null, Error, VoteChoice> {
+    const api = useApi();
+    const queryClient = useQueryClient();
+
+    return useMutation({
+        async mutationFn(choice) {
+            const {result} = await unwrapData(api.POST('/votes', {body: {matchupId, choice}}));
+            return result;
+        },
+        async onSettled(result, error) {
+            if (error !== null && !isVoteRefused(error)) {
+                return;
+            }
+            // All pools are reset, because another pool may hold the same pair.
+            const nextMatchupRequest = queryClient.resetQueries({queryKey: nextMatchupQueryKey});
+            // A reveal covers the loading time. Without one, the mutation stays pending to keep this pair on screen.
+            if (!result) {
+                await nextMatchupRequest;
+            }
+        },
+    });
+}
