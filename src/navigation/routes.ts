@@ -3,6 +3,7 @@ import type {Options} from 'react-native-navigation';
 
 import type {DocumentName} from '../entities/Document';
 import type {Matchup, MatchupSide} from '../entities/Matchup';
+import type {LocalMedia, LocalMediaType} from '../platform/LocalMedia';
 import type {City} from '../services/cities/searchCities';
 
 /** The parameters of each screen, by its path under `src/screens`. */
@@ -12,6 +13,8 @@ export interface RouteParams {
     'Auth/Launch': undefined;
     'Auth/ProfileSetup': undefined;
     'Auth/SignIn': undefined;
+    /** The first call of `onFinish` has the result, which is null if the user closed the camera. */
+    'Dishes/Camera': {mediaTypes: readonly LocalMediaType[]; onFinish(media: LocalMedia | null): void};
     'Profile/CityPicker': {onSelect(city: City): void};
     'Profile/EditProfile': undefined;
     'Profile/Profile': undefined;

@@ -7,7 +7,10 @@ import type {Navigator} from '../platform/Navigator';
 import {usePlatform} from '../platform/PlatformContext';
 import {showOverlay} from './Overlay';
 
-type ActionSheetOptions = Omit<ComponentProps<typeof ActionSheet>, 'onDismiss'>;
+type ActionSheetOptions = Omit<ComponentProps<typeof ActionSheet>, 'onDismiss'> & {
+    /** Called once the sheet is gone, after the `onPress` of a chosen action. */
+    onClose?(): void;
+};
 type ConfirmationOptions = Omit<ComponentProps<typeof ConfirmationDialog>, 'onConfirm' | 'onDismiss'>;
 
 interface Overlays {
@@ -19,9 +22,10 @@ interface Overlays {
 
 function createOverlays(navigator: Navigator): Overlays {
     return {
-        showActionSheet({actions, ...options}) {
+        showActionSheet({actions, onClose, ...options}) {
             showOverlay(navigator, {
                 isModal: true,
+                onDismiss: onClose,
                 renderContent: dismissOverlay => {
                     const dismissingActions = actions.map(action => ({
                         ...action,

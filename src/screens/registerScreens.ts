@@ -6,6 +6,7 @@ import Document from './Auth/Document';
 import Launch from './Auth/Launch';
 import ProfileSetup from './Auth/ProfileSetup';
 import SignIn from './Auth/SignIn';
+import Camera from './Dishes/Camera';
 import CityPicker from './Profile/CityPicker';
 import EditProfile from './Profile/EditProfile';
 import Profile from './Profile/Profile';
@@ -18,6 +19,7 @@ const SCREENS: {[Name in RouteName]: ScreenComponent<ScreenProps<Name>>} = {
     'Auth/Launch': Launch,
     'Auth/ProfileSetup': ProfileSetup,
     'Auth/SignIn': SignIn,
+    'Dishes/Camera': Camera,
     'Profile/CityPicker': CityPicker,
     'Profile/EditProfile': EditProfile,
     'Profile/Profile': Profile,
