@@ -25,7 +25,10 @@ export function RootProviders({services, children}: Props): ReactElement {
             <AppThemeProvider>
                 <GestureHandlerRootView style={styles.root}>
                     <SafeAreaProvider>
-                        <KeyboardProvider>{children}</KeyboardProvider>
+                        {/* MainActivity enables edge-to-edge, which the library cannot detect. */}
+                        <KeyboardProvider statusBarTranslucent navigationBarTranslucent preserveEdgeToEdge>
+                            {children}
+                        </KeyboardProvider>
                     </SafeAreaProvider>
                 </GestureHandlerRootView>
             </AppThemeProvider>

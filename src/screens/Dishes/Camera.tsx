@@ -25,7 +25,7 @@ export default function Camera({mediaTypes, onFinish}: ScreenProps<'Dishes/Camer
         position: 'back',
         isFlashEnabled: false,
     });
-    useDiscardConfirmation(capturedMedia !== null);
+    useDiscardConfirmation(capturedMedia !== null, `This ${settings.mediaType} won't be saved.`);
 
     // Every way of closing the screen unmounts it.
     useEffect(() => () => onFinish(null), [onFinish]);
