@@ -22,18 +22,18 @@ export interface ActionSheetProps {
 }
 
 const styles = StyleSheet.create({
-    title: {padding: spacing.md + 2},
+    title: {padding: spacing.sm},
 });
 
 export function ActionSheet({title, actions, onDismiss}: ActionSheetProps): ReactElement {
     return (
         <ModalOverlay label={title ?? 'Actions'} position="bottom" onDismiss={onDismiss}>
+            {title !== undefined && (
+                <Text role="heading" variant="heading" numberOfLines={3} style={styles.title}>
+                    {title}
+                </Text>
+            )}
             <RowGroup>
-                {title !== undefined && (
-                    <Text role="heading" variant="heading" numberOfLines={3} style={styles.title}>
-                        {title}
-                    </Text>
-                )}
                 {actions.map((action, index) => (
                     <ListRow key={index} {...action} />
                 ))}

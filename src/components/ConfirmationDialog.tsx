@@ -1,8 +1,7 @@
 import type {ReactElement} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {spacing} from '../styles/metrics';
 import {Button} from './Button';
-import {Card} from './Card';
 import {ModalOverlay} from './ModalOverlay';
 import {Text} from './Text';
 
@@ -19,7 +18,7 @@ export interface ConfirmationDialogProps {
 }
 
 const styles = StyleSheet.create({
-    card: {width: '100%', maxWidth: 340, alignSelf: 'center', padding: spacing.xl},
+    content: {gap: spacing.sm, padding: spacing.md},
     message: {marginBottom: spacing.md},
 });
 
@@ -34,7 +33,7 @@ export function ConfirmationDialog({
 }: ConfirmationDialogProps): ReactElement {
     return (
         <ModalOverlay label={title} position="center" onDismiss={onDismiss}>
-            <Card style={styles.card}>
+            <View style={styles.content}>
                 <Text role="heading" variant="title">
                     {title}
                 </Text>
@@ -43,7 +42,7 @@ export function ConfirmationDialog({
                 </Text>
                 <Button title={confirmTitle} variant={isDestructive ? 'destructive' : 'primary'} onPress={onConfirm} />
                 <Button title={cancelTitle} variant="secondary" onPress={onDismiss} />
-            </Card>
+            </View>
         </ModalOverlay>
     );
 }

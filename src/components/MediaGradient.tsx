@@ -4,7 +4,7 @@ import {usePlatform} from '../platform/PlatformContext';
 import {mediaGradientColors} from '../styles/colors';
 
 const styles = StyleSheet.create({
-    gradient: {position: 'absolute', top: '45%', right: 0, bottom: 0, left: 0, pointerEvents: 'none'},
+    gradient: {position: 'absolute', top: '50%', right: 0, bottom: 0, left: 0, pointerEvents: 'none'},
 });
 
 /** Darkens the lower part of its parent, behind `onMedia` text. */

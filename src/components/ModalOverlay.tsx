@@ -2,7 +2,7 @@ import {makeStyles} from '@rneui/themed';
 import {useEffect, type PropsWithChildren, type ReactElement} from 'react';
 import {Animated, BackHandler, Keyboard, Platform, Pressable, ScrollView, StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {sizes, spacing} from '../styles/metrics';
+import {radii, spacing} from '../styles/metrics';
 import {useEntranceProgress} from './useEntranceProgress';
 
 interface Props {
@@ -12,11 +12,19 @@ interface Props {
 }
 
 const useStyles = makeStyles(({colors}) => ({
-    backdrop: {flex: 1, padding: sizes.screenMargin, backgroundColor: colors.scrim},
-    bottom: {justifyContent: 'flex-end'},
-    center: {justifyContent: 'center'},
-    panel: {flexShrink: 1},
-    panelContent: {gap: spacing.sm},
+    backdrop: {flex: 1, alignItems: 'center', backgroundColor: colors.scrim},
+    bottom: {justifyContent: 'flex-end', paddingHorizontal: spacing.sm},
+    center: {justifyContent: 'center', paddingHorizontal: spacing.xl},
+    panel: {
+        width: '100%',
+        flexShrink: 1,
+        overflow: 'hidden',
+        borderWidth: 1,
+        borderColor: colors.border,
+        borderRadius: radii.card + spacing.sm,
+        backgroundColor: colors.surfaceMuted,
+    },
+    panelContent: {gap: spacing.sm, padding: spacing.md},
 }));
 
 /** The backdrop, entrance and dismissal that `ActionSheet` and `ConfirmationDialog` share. */

@@ -1,6 +1,7 @@
 import {Switch} from '@rneui/themed';
 import type {ReactElement} from 'react';
 import {spacing} from '../styles/metrics';
+import {useColors} from '../styles/useColors';
 import {ListRow, type ListRowProps} from './ListRow';
 
 interface Props extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon' | 'isDisabled'> {
@@ -9,6 +10,8 @@ interface Props extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon' | 'isDi
 }
 
 export function SwitchRow({isOn, onChange, isDisabled, ...rowProps}: Props): ReactElement {
+    const colors = useColors();
+
     return (
         <ListRow
             {...rowProps}
@@ -19,6 +22,8 @@ export function SwitchRow({isOn, onChange, isDisabled, ...rowProps}: Props): Rea
                     value={isOn}
                     disabled={isDisabled}
                     hitSlop={spacing.sm}
+                    thumbColor={colors.onMedia}
+                    trackColor={{true: colors.primary, false: colors.textMuted}}
                     onValueChange={onChange}
                 />
             }

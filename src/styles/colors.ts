@@ -32,7 +32,7 @@ const sharedColors = {
     onAccent: '#231A14',
     onMedia: '#FFFFFF',
     mediaBackground: '#0D0A08',
-    scrim: 'rgba(22, 17, 14, 0.62)',
+    scrim: 'rgba(13, 10, 8, 0.62)',
 };
 
 export const lightColors = {...lightSchemeColors, ...sharedColors};

@@ -6,6 +6,7 @@ export const typography = {
     display: {fontFamily: headingFontFamily, fontSize: 32, lineHeight: 37},
     title: {fontFamily: headingFontFamily, fontSize: 24, lineHeight: 29},
     heading: {fontFamily: headingFontFamily, fontSize: 18, lineHeight: 22},
+    subheading: {fontFamily: headingFontFamily, fontSize: 15, lineHeight: 18},
     body: {fontSize: 15, lineHeight: 21},
     bodyStrong: {fontSize: 15, lineHeight: 21, fontWeight: '600'},
     caption: {fontSize: 13, lineHeight: 18},

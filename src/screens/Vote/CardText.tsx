@@ -17,18 +17,18 @@ const styles = StyleSheet.create({
 
 /** A block of fixed height, in which the story gets the lines that the title leaves. */
 export function CardText({dish}: Props): ReactElement {
-    const {lineCount, textHeight, textScale} = useCardLayout();
+    const {lineCount, titleVariant, textHeight, textScale} = useCardLayout();
     const [titleLineCount, setTitleLineCount] = useState(2);
 
     function measureTitle({nativeEvent}: LayoutChangeEvent): void {
-        const measuredCount = Math.round(nativeEvent.layout.height / (typography.heading.lineHeight * textScale));
+        const measuredCount = Math.round(nativeEvent.layout.height / (typography[titleVariant].lineHeight * textScale));
         setTitleLineCount(Math.min(measuredCount, MAX_TITLE_LINE_COUNT));
     }
 
     return (
         <View style={[styles.container, {height: textHeight}]}>
             <Text
-                variant="heading"
+                variant={titleVariant}
                 numberOfLines={MAX_TITLE_LINE_COUNT}
                 maxFontSizeMultiplier={MAX_CARD_FONT_SCALE}
                 onLayout={measureTitle}>

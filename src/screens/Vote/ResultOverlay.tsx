@@ -8,7 +8,7 @@ import {Text} from '../../components/Text';
 import {formatWinRate} from '../../entities/dishRecord';
 import type {RevealedDish} from '../../entities/Matchup';
 import {spacing} from '../../styles/metrics';
-import {MAX_CARD_FONT_SCALE} from './useCardLayout';
+import {MAX_CARD_FONT_SCALE, useCardLayout} from './useCardLayout';
 
 interface Props {
     revealedDish: RevealedDish;
@@ -25,6 +25,7 @@ const useStyles = makeStyles(({colors}) => ({
 /** The part of the result that is drawn over the photo. */
 export function ResultOverlay({revealedDish, isWinner, progress}: Props): ReactElement {
     const styles = useStyles();
+    const {titleVariant} = useCardLayout();
     const badgeScale = progress.interpolate({inputRange: [0, 0.8, 1], outputRange: [0.6, 1.1, 1]});
 
     return (
@@ -37,7 +38,7 @@ export function ResultOverlay({revealedDish, isWinner, progress}: Props): ReactE
                 <View style={styles.loserTint} />
             )}
             <MediaGradient />
-            <Text variant="heading" color="onMedia" maxFontSizeMultiplier={MAX_CARD_FONT_SCALE}>
+            <Text variant={titleVariant} color="onMedia" maxFontSizeMultiplier={MAX_CARD_FONT_SCALE}>
                 {`${formatWinRate(revealedDish)} win rate`}
             </Text>
         </Animated.View>

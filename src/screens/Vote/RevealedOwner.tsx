@@ -6,7 +6,7 @@ import {Avatar} from '../../components/Avatar';
 import {Text} from '../../components/Text';
 import {formatRatingChange, type RevealedDish} from '../../entities/Matchup';
 import {spacing} from '../../styles/metrics';
-import {MAX_CARD_FONT_SCALE} from './useCardLayout';
+import {MAX_CARD_FONT_SCALE, useCardLayout} from './useCardLayout';
 
 interface Props {
     revealedDish: RevealedDish;
@@ -28,10 +28,11 @@ const useStyles = makeStyles(({colors}) => ({
 
 export function RevealedOwner({revealedDish: {owner, rating, ratingChange}, isWinner}: Props): ReactElement {
     const styles = useStyles();
+    const {avatarSize} = useCardLayout();
 
     return (
         <View style={[styles.row, isWinner && styles.winnerRow]}>
-            <Avatar user={owner} size={32} />
+            <Avatar user={owner} size={avatarSize} />
             <View style={styles.texts}>
                 <Text
                     variant="captionStrong"

@@ -6,6 +6,8 @@ import {typography} from '../../styles/typography';
 interface CardLayout {
     /** Lines that the title and the story share. */
     lineCount: number;
+    titleVariant: 'heading' | 'subheading';
+    avatarSize: number;
     textScale: number;
     textHeight: number;
     ownerHeight: number;
@@ -16,18 +18,23 @@ export const CARD_GAP = spacing.sm + 2;
 export const MAX_CARD_FONT_SCALE = 1.5;
 export const MAX_TITLE_LINE_COUNT = 3;
 
+const NARROW_WINDOW_WIDTH = 360;
 const SHORT_WINDOW_HEIGHT = 700;
 
 /** The heights depend on the device only, so that both photos are equally large, in every pair and in the reveal. */
 export function useCardLayout(): CardLayout {
-    const {height, fontScale} = useWindowDimensions();
+    const {width, height, fontScale} = useWindowDimensions();
     const textScale = Math.min(fontScale, MAX_CARD_FONT_SCALE);
     const lineCount = height < SHORT_WINDOW_HEIGHT ? 4 : 6;
-    const titleHeight = MAX_TITLE_LINE_COUNT * typography.heading.lineHeight;
+    const isNarrow = width / textScale < NARROW_WINDOW_WIDTH;
+    const titleVariant = isNarrow ? 'subheading' : 'heading';
+    const titleHeight = MAX_TITLE_LINE_COUNT * typography[titleVariant].lineHeight;
     const storyHeight = (lineCount - MAX_TITLE_LINE_COUNT) * typography.caption.lineHeight;
 
     return {
         lineCount,
+        titleVariant,
+        avatarSize: isNarrow ? 24 : 32,
         textScale,
         textHeight: (titleHeight + storyHeight) * textScale + spacing.xl,
         ownerHeight: 2 * typography.caption.lineHeight * textScale + spacing.lg,
