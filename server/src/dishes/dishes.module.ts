@@ -1,0 +1,16 @@
+import {Module} from '@nestjs/common';
+import {MediaModule} from '../media/media.module.js';
+import {RatingsModule} from '../ratings/ratings.module.js';
+import {SeasonsModule} from '../seasons/seasons.module.js';
+import {DishVideosService} from './dish-videos.service.js';
+import {DishesController} from './dishes.controller.js';
+import {DishesRepository} from './dishes.repository.js';
+import {DishesService} from './dishes.service.js';
+
+@Module({
+    imports: [MediaModule, RatingsModule, SeasonsModule],
+    controllers: [DishesController],
+    providers: [DishesRepository, DishesService, DishVideosService],
+    exports: [DishesService],
+})
+export class DishesModule {}
