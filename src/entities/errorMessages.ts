@@ -25,6 +25,22 @@ const MESSAGE_BY_ERROR_CODE: Record<ErrorCode, string> = {
     display_name_taken: 'That name is taken. Try another.',
     location_required: 'Add your city to your profile first.',
 
+    upload_not_found: 'The upload expired. Try again to send it from the start.',
+    upload_offset_mismatch: FALLBACK_MESSAGE,
+    upload_incomplete: "The upload didn't finish. Please try again.",
+    upload_already_used: FALLBACK_MESSAGE,
+    upload_limit_reached: 'You have 10 unfinished uploads. Finish or discard a draft first.',
+    photo_too_large: 'Photos must be 25 MB or smaller.',
+    video_too_large: 'Videos must be 300 MB or smaller.',
+    media_too_many_pixels: 'That picture is over 100 megapixels. Choose a smaller one.',
+    media_unsupported: "That file type isn't supported. Use a JPEG, PNG or WebP photo, or an MP4, MOV or WebM video.",
+    media_corrupt: "That file is damaged, so we couldn't open it. Choose another.",
+    video_too_long: 'Videos must be 30 seconds or shorter',
+    video_track_missing: 'That file has sound but no picture. Choose a video.',
+    range_not_satisfiable: FALLBACK_MESSAGE,
+    storage_unavailable: "We can't store photos and videos right now. Please try again in a few minutes.",
+    video_unavailable: "We can't process videos right now. Please try again later.",
+
     matchup_unavailable: 'That pair is no longer available.',
 };
 

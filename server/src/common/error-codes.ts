@@ -18,6 +18,22 @@ export const STATUS_BY_ERROR_CODE = {
     display_name_taken: 409,
     location_required: 409,
 
+    upload_not_found: 404,
+    upload_offset_mismatch: 409,
+    upload_incomplete: 409,
+    upload_already_used: 409,
+    upload_limit_reached: 429,
+    photo_too_large: 413,
+    video_too_large: 413,
+    media_too_many_pixels: 413,
+    media_unsupported: 415,
+    media_corrupt: 422,
+    video_too_long: 422,
+    video_track_missing: 422,
+    range_not_satisfiable: 416,
+    storage_unavailable: 503,
+    video_unavailable: 503,
+
     matchup_unavailable: 409,
 } as const;
 

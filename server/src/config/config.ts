@@ -13,6 +13,11 @@ const environmentSchema = z.object({
     LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
     DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(10),
     TRUSTED_PROXIES: z.string().optional(),
+    S3_BUCKET: z.string().optional(),
+    S3_REGION: z.string().default('us-east-1'),
+    S3_ENDPOINT: z.url({protocol: /^https?$/}).optional(),
+    S3_ACCESS_KEY_ID: z.string().optional(),
+    S3_SECRET_ACCESS_KEY: z.string().optional(),
     RUN_JOBS: z.stringbool().default(true),
 });
 

@@ -1,4 +1,5 @@
 import {Column, Entity, ForeignKey, Index, PrimaryGeneratedColumn} from 'typeorm';
+import type {ErrorCode} from '../common/error-codes.js';
 import {InstantColumn} from '../database/columns.js';
 import {INITIAL_RATING} from '../ratings/elo.js';
 
@@ -33,13 +34,17 @@ export class Dish {
     @Column('text', {array: true})
     tags: string[];
 
-    /** Null until a video is transcoded, and once the dish is deleted. */
+    /** Null once the dish is deleted. */
     @Column('text', {nullable: true})
     @ForeignKey('media')
     mediaKey: string | null;
 
     @Column('enum', {enum: DISH_STATUSES})
     status: DishStatus;
+
+    /** Why the status is `failed`. */
+    @Column('text', {nullable: true})
+    failureCode: ErrorCode | null;
 
     /** The dish is hidden by reports, and no moderator has decided yet. */
     @Column('boolean', {default: false})

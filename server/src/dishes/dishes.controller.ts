@@ -5,7 +5,17 @@ import {IdParam, RespondEmpty, RespondWith} from '../common/http.decorators.js';
 import type {Page} from '../common/pagination.js';
 import {RateLimit} from '../rate-limits/rate-limit.guard.js';
 import type {DishSummary} from '../summaries/summaries.schemas.js';
-import {type DishChanges, dishChangesSchema, type DishPageQuery, dishPageQuerySchema, dishPageSchema, type DishResponse, dishSchema, type NewDish, newDishSchema} from './dishes.schemas.js';
+import {
+    type DishChanges,
+    dishChangesSchema,
+    type DishPageQuery,
+    dishPageQuerySchema,
+    dishPageSchema,
+    type DishResponse,
+    dishSchema,
+    type NewDish,
+    newDishSchema,
+} from './dishes.schemas.js';
 import {DishesService} from './dishes.service.js';
 
 @Controller()
@@ -17,7 +27,10 @@ export class DishesController {
     @RequireProfile()
     @RateLimit({name: 'dish-posts', maxRequestCount: 120, windowSeconds: 3600})
     @RespondWith(dishSchema, 201)
-    createDish(@CurrentUser() user: AuthenticatedUser, @Body({schema: newDishSchema}) newDish: NewDish): Promise<DishResponse> {
+    createDish(
+        @CurrentUser() user: AuthenticatedUser,
+        @Body({schema: newDishSchema}) newDish: NewDish,
+    ): Promise<DishResponse> {
         return this.dishesService.createDish(user, newDish);
     }
 

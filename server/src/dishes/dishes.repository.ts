@@ -13,11 +13,15 @@ export interface DishListRow {
     createdAt: Date;
 }
 
-export type DishRow = DishListRow & Pick<DishResponse, 'story' | 'tags' | 'regionName' | 'isUnderReview' | 'failureCode'>;
+export type DishRow = DishListRow &
+    Pick<DishResponse, 'story' | 'tags' | 'regionName' | 'isUnderReview' | 'failureCode'>;
 
 export type ProcessingDish = Pick<Dish, 'id' | 'ownerId' | 'createdAt'> & {mediaKey: string};
 
-type InsertedDish = Pick<Dish, 'id' | 'ownerId' | 'title' | 'story' | 'tags' | 'mediaKey' | 'status' | 'seasonId' | 'createdAt'>;
+type InsertedDish = Pick<
+    Dish,
+    'id' | 'ownerId' | 'title' | 'story' | 'tags' | 'mediaKey' | 'status' | 'seasonId' | 'createdAt'
+>;
 
 const LIST_COLUMNS = sql`${selectDishSummary('dish')} AS summary, ${isDishListed('dish')} AS is_listed, dish.created_at`;
 
@@ -27,7 +31,9 @@ export class DishesRepository {
 
     /** Deleted dishes count too. */
     async hasDish(ownerId: string, dishId: string): Promise<boolean> {
-        return (await this.database.execute(sql`SELECT FROM dishes WHERE id = ${dishId} AND owner_id = ${ownerId}`)) === 1;
+        return (
+            (await this.database.execute(sql`SELECT FROM dishes WHERE id = ${dishId} AND owner_id = ${ownerId}`)) === 1
+        );
     }
 
     /** Returns false when a dish with this id exists. */
@@ -60,7 +66,10 @@ export class DishesRepository {
     }
 
     findDishesOfOwner(ownerId: string, viewerId: string, {cursor, limit}: DishPageQuery): Promise<DishListRow[]> {
-        const isShown = ownerId === viewerId ? sql`dish.status IN ('processing', 'live', 'hidden')` : isDishVisible('dish', viewerId);
+        const isShown =
+            ownerId === viewerId
+                ? sql`dish.status IN ('processing', 'live', 'hidden')`
+                : isDishVisible('dish', viewerId);
         return this.database.queryRows(sql`
             SELECT ${LIST_COLUMNS} FROM dishes dish
             WHERE dish.owner_id = ${ownerId} AND ${isShown}

@@ -10,7 +10,10 @@ const MAX_TAG_COUNT = 3;
 const MAX_COMPETITION_COUNT = 20;
 
 const storySchema = createTextSchema({maxLength: 500, isMultiline: true});
-const tagInputSchema = z.preprocess(tag => (typeof tag === 'string' ? tag.trim().toLowerCase().replace(' ', '_') : tag), cuisineTagSchema);
+const tagInputSchema = z.preprocess(
+    tag => (typeof tag === 'string' ? tag.trim().toLowerCase().replace(' ', '_') : tag),
+    cuisineTagSchema,
+);
 
 export const newDishSchema = z
     .object({

@@ -48,7 +48,12 @@ export class DishesService {
             throw new ApiException('not_found', `user ${ownerId} does not exist`);
         }
         const rows = await this.dishesRepository.findDishesOfOwner(ownerId, viewer.id, query);
-        return createPage(rows, query.limit, row => [row.createdAt, row.summary.id], row => this.toSummary(row));
+        return createPage(
+            rows,
+            query.limit,
+            row => [row.createdAt, row.summary.id],
+            row => this.toSummary(row),
+        );
     }
 
     updateDish(owner: Viewer, dishId: string, {story}: DishChanges): Promise<DishResponse> {
@@ -75,7 +80,17 @@ export class DishesService {
         const season = await this.seasonsRepository.findOrCreateSeason(createdAt);
         const status = media.type === 'video' ? 'processing' : 'live';
         await this.ratingsService.changeListing(ownerId, async () => {
-            const isInserted = await this.dishesRepository.insertDish({id: dishId, ownerId, title, story, tags, mediaKey: media.key, status, seasonId: season.id, createdAt});
+            const isInserted = await this.dishesRepository.insertDish({
+                id: dishId,
+                ownerId,
+                title,
+                story,
+                tags,
+                mediaKey: media.key,
+                status,
+                seasonId: season.id,
+                createdAt,
+            });
             if (!isInserted) {
                 return;
             }

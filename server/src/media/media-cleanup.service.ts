@@ -23,7 +23,10 @@ export class MediaCleanupService implements OnModuleInit {
     ) {}
 
     onModuleInit(): void {
-        this.jobs.registerJob<{mediaKey: string}>({name: DELETE_MEDIA_JOB, handle: ({mediaKey}) => this.deleteMedia(mediaKey)});
+        this.jobs.registerJob<{mediaKey: string}>({
+            name: DELETE_MEDIA_JOB,
+            handle: ({mediaKey}) => this.deleteMedia(mediaKey),
+        });
         this.jobs.registerJob({
             name: 'clean-up-media',
             cron: '23 * * * *',

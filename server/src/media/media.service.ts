@@ -22,7 +22,10 @@ export function isRefusal(error: unknown): error is ApiException {
     return error instanceof ApiException && STATUS_BY_ERROR_CODE[error.code] < 500;
 }
 
-function assertImportable({id, mediaType, storedOffset, byteLength, refusalCode}: Upload, purpose: UploadPurpose): void {
+function assertImportable(
+    {id, mediaType, storedOffset, byteLength, refusalCode}: Upload,
+    purpose: UploadPurpose,
+): void {
     if (refusalCode !== null) {
         throw new ApiException(refusalCode, `upload ${id} was refused earlier`);
     }
@@ -73,7 +76,8 @@ export class MediaService {
 
     private async processUpload(upload: Upload, purpose: UploadPurpose): Promise<void> {
         try {
-            const mediaKey = upload.mediaType === 'photo' ? await this.storePhoto(upload) : await this.storePoster(upload);
+            const mediaKey =
+                upload.mediaType === 'photo' ? await this.storePhoto(upload) : await this.storePoster(upload);
             await this.uploadsService.attachMedia(upload.id, mediaKey, purpose);
         } catch (error) {
             if (isRefusal(error)) {
@@ -102,7 +106,11 @@ export class MediaService {
         });
     }
 
-    private async storeMedia(upload: Upload, {files, perceptualHash, ...attributes}: RenderedPhoto, durationSec: number | null): Promise<string> {
+    private async storeMedia(
+        upload: Upload,
+        {files, perceptualHash, ...attributes}: RenderedPhoto,
+        durationSec: number | null,
+    ): Promise<string> {
         const key = randomBytes(16).toString('hex');
         // The row comes first, so that the clean-up job can find the files after a crash.
         await this.mediaRepository.insertMedia({
@@ -115,7 +123,9 @@ export class MediaService {
             createdAt: this.clock.getNow(),
         });
         await Promise.all(
-            Object.entries(files).map(([name, content]) => this.storage.writeObject(getRenditionKey(key, name as RenditionName), content)),
+            Object.entries(files).map(([name, content]) =>
+                this.storage.writeObject(getRenditionKey(key, name as RenditionName), content),
+            ),
         );
         return key;
     }

@@ -1,22 +1,34 @@
 import {Injectable} from '@nestjs/common';
-import {MediaUrls} from '../media/media-urls.js';
+import {MediaUrls, type RenditionName} from '../media/media-urls.js';
 import type {DishSummary, MediaResponse, UserSummary} from './summaries.schemas.js';
 import type {StoredDishSummary, StoredMedia, StoredUserSummary} from './summaries.sql.js';
 
 const HIDDEN_PROFILE_NAME = 'Hidden member';
 
+function toMediaResponse(
+    {key: _key, ...attributes}: StoredMedia,
+    getUrl: (name: RenditionName) => string,
+): MediaResponse {
+    return {
+        ...attributes,
+        url: getUrl(attributes.type === 'video' ? 'video.mp4' : 'detail.jpg'),
+        posterUrl: getUrl('detail.jpg'),
+        cardUrl: getUrl('card.jpg'),
+        thumbnailUrl: getUrl('thumbnail.jpg'),
+    };
+}
+
 @Injectable()
 export class SummaryPresenter {
     constructor(private readonly mediaUrls: MediaUrls) {}
 
-    toMedia({key, ...attributes}: StoredMedia): MediaResponse {
-        return {
-            ...attributes,
-            url: this.mediaUrls.getUrl(key, attributes.type === 'video' ? 'video.mp4' : 'detail.jpg'),
-            posterUrl: this.mediaUrls.getUrl(key, 'detail.jpg'),
-            cardUrl: this.mediaUrls.getUrl(key, 'card.jpg'),
-            thumbnailUrl: this.mediaUrls.getUrl(key, 'thumbnail.jpg'),
-        };
+    toMedia(media: StoredMedia): MediaResponse {
+        return toMediaResponse(media, name => this.mediaUrls.getUrl(media.key, name));
+    }
+
+    /** For the owner of a dish that is not listed, and for moderators. */
+    toSignedMedia(media: StoredMedia): MediaResponse {
+        return toMediaResponse(media, name => this.mediaUrls.getSignedUrl(media.key, name));
     }
 
     toAvatarUrl(avatarKey: string | null): string | null {

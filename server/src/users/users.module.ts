@@ -1,11 +1,12 @@
 import {Module} from '@nestjs/common';
+import {MediaModule} from '../media/media.module.js';
 import {RatingsModule} from '../ratings/ratings.module.js';
 import {MeController} from './me.controller.js';
 import {UsersRepository} from './users.repository.js';
 import {UsersService} from './users.service.js';
 
 @Module({
-    imports: [RatingsModule],
+    imports: [MediaModule, RatingsModule],
     controllers: [MeController],
     providers: [UsersRepository, UsersService],
     exports: [UsersService],

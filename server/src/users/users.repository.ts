@@ -43,6 +43,10 @@ export class UsersRepository {
         await this.database.execute(sql`UPDATE users SET bio = ${bio} WHERE id = ${userId}`);
     }
 
+    async updateAvatar(userId: string, avatarKey: string | null): Promise<void> {
+        await this.database.execute(sql`UPDATE users SET avatar_key = ${avatarKey} WHERE id = ${userId}`);
+    }
+
     async hasCity(cityId: number): Promise<boolean> {
         return (await this.database.execute(sql`SELECT FROM cities WHERE id = ${cityId}`)) === 1;
     }

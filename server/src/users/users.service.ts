@@ -3,6 +3,7 @@ import {ApiException} from '../common/api-error.js';
 import {Clock} from '../common/clock.js';
 import {DomainEvents} from '../common/domain-events.js';
 import {Database, isUniqueViolation} from '../database/database.js';
+import {MediaService} from '../media/media.service.js';
 import {RatingsService} from '../ratings/ratings.service.js';
 import {SummaryPresenter} from '../summaries/summary-presenter.js';
 import {UsersRepository} from './users.repository.js';
@@ -15,6 +16,7 @@ export class UsersService {
         private readonly database: Database,
         private readonly events: DomainEvents,
         private readonly presenter: SummaryPresenter,
+        private readonly mediaService: MediaService,
         private readonly ratingsService: RatingsService,
         private readonly usersRepository: UsersRepository,
     ) {}
@@ -36,13 +38,17 @@ export class UsersService {
         return {...me, avatarUrl: this.presenter.toAvatarUrl(avatarKey)};
     }
 
-    updateProfile(userId: string, {displayName, bio, cityId}: ProfileChanges): Promise<Me> {
+    async updateProfile(userId: string, {displayName, bio, cityId, avatarUploadId}: ProfileChanges): Promise<Me> {
+        const avatar = avatarUploadId ? await this.mediaService.importUpload(userId, avatarUploadId, 'avatar') : null;
         return this.ratingsService.changeListing(userId, async () => {
             if (displayName !== undefined) {
                 await this.updateDisplayName(userId, displayName);
             }
             if (bio !== undefined) {
                 await this.usersRepository.updateBio(userId, bio);
+            }
+            if (avatarUploadId !== undefined) {
+                await this.usersRepository.updateAvatar(userId, avatar?.key ?? null);
             }
             if (cityId !== undefined) {
                 await this.updateCity(userId, cityId);

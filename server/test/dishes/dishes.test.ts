@@ -2,7 +2,14 @@ import {range} from 'es-toolkit';
 import sql from 'sql-template-tag';
 import {beforeEach, describe, expect, it} from 'vitest';
 import type {TestUser} from '../../dev/factories.js';
-import {createClient, createUpload, generatePhoto, postDish, postPhotoDish, uploadContent} from '../media/upload-media.js';
+import {
+    createClient,
+    createUpload,
+    generatePhoto,
+    postDish,
+    postPhotoDish,
+    uploadContent,
+} from '../media/upload-media.js';
 import type {ApiClient} from '../support/api-client.js';
 import {PORTLAND_OREGON} from '../support/cities.js';
 import {setUpTestServer} from '../support/test-server.js';
@@ -29,7 +36,17 @@ describe('POST /dishes', () => {
         const {status, body} = await postPhotoDish(api, undefined, {story: 'Braised overnight.', tags: ['japanese']});
 
         expect(status).toBe(201);
-        expect(body).toMatchObject({title: 'Miso Short Rib', story: 'Braised overnight.', tags: ['japanese'], status: 'live', wins: 0, losses: 0, rating: 1500, regionName: 'Oregon', owner: {id: owner.id}});
+        expect(body).toMatchObject({
+            title: 'Miso Short Rib',
+            story: 'Braised overnight.',
+            tags: ['japanese'],
+            status: 'live',
+            wins: 0,
+            losses: 0,
+            rating: 1500,
+            regionName: 'Oregon',
+            owner: {id: owner.id},
+        });
     });
 
     it('gives the chef a rating', async () => {
@@ -58,7 +75,11 @@ describe('POST /dishes', () => {
     });
 
     it('normalizes text and tags as people type them', async () => {
-        const {body} = await postPhotoDish(api, undefined, {title: ' Phở ', story: 'One\r\nTwo\n', tags: ['Middle Eastern', 'thai', 'Thai']});
+        const {body} = await postPhotoDish(api, undefined, {
+            title: ' Phở ',
+            story: 'One\r\nTwo\n',
+            tags: ['Middle Eastern', 'thai', 'Thai'],
+        });
 
         expect(body).toMatchObject({title: 'Phở', story: 'One\nTwo', tags: ['middle_eastern', 'thai']});
     });
@@ -81,7 +102,10 @@ describe('POST /dishes', () => {
     });
 
     it('returns 409 for an incomplete upload', async () => {
-        expect((await postDish(api, await createUpload(api, 10))).body).toMatchObject({statusCode: 409, code: 'upload_incomplete'});
+        expect((await postDish(api, await createUpload(api, 10))).body).toMatchObject({
+            statusCode: 409,
+            code: 'upload_incomplete',
+        });
     });
 
     it('refuses a suspended user', async () => {
@@ -123,7 +147,9 @@ describe.each(['owner', 'viewer'])('when the %s has blocked the other', blocker 
     it('returns 404 for the dish and for the list', async () => {
         const dish = await createOwnDish();
         const viewer = await server.factories.createUser();
-        await (blocker === 'owner' ? server.factories.createBlock(owner.id, viewer.id) : server.factories.createBlock(viewer.id, owner.id));
+        await (blocker === 'owner'
+            ? server.factories.createBlock(owner.id, viewer.id)
+            : server.factories.createBlock(viewer.id, owner.id));
 
         expect((await server.getClient(viewer).get(`/dishes/${dish.id}`)).status).toBe(404);
         expect((await server.getClient(viewer).get(`/users/${owner.id}/dishes`)).status).toBe(404);
@@ -195,7 +221,12 @@ describe('GET /users/:id/dishes', () => {
         const {body: firstPage} = await api.get(`/users/${owner.id}/dishes?limit=2`);
         const {body: lastPage} = await api.get(`/users/${owner.id}/dishes?limit=2&cursor=${firstPage.nextCursor}`);
 
-        expect([...firstPage.items, ...lastPage.items].map(dish => dish.id)).toEqual(dishes.map(dish => dish.id).sort().reverse());
+        expect([...firstPage.items, ...lastPage.items].map(dish => dish.id)).toEqual(
+            dishes
+                .map(dish => dish.id)
+                .sort()
+                .reverse(),
+        );
         expect(lastPage.nextCursor).toBeNull();
     });
 });

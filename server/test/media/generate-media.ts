@@ -31,7 +31,9 @@ export async function measureColorError(image: Buffer, expectedColors = QUADRANT
     const differences = expectedColors.flatMap((color, index) => {
         const x = Math.floor(info.width * (index % 2 === 0 ? 0.25 : 0.75));
         const y = Math.floor(info.height * (index < 2 ? 0.25 : 0.75));
-        return color.map((value, channel) => Math.abs(data.readUInt8((y * info.width + x) * info.channels + channel) - value));
+        return color.map((value, channel) =>
+            Math.abs(data.readUInt8((y * info.width + x) * info.channels + channel) - value),
+        );
     });
     return Math.max(...differences);
 }
@@ -64,7 +66,14 @@ interface VideoOptions {
     format?: string;
 }
 
-export async function generateVideo({width, height, durationSec = 0.4, frameRate = 10, options = '-pix_fmt yuv420p', format = 'mp4'}: VideoOptions = {}) {
+export async function generateVideo({
+    width,
+    height,
+    durationSec = 0.4,
+    frameRate = 10,
+    options = '-pix_fmt yuv420p',
+    format = 'mp4',
+}: VideoOptions = {}) {
     return convertWithFfmpeg(
         await createQuadrantImage(width, height).png().toBuffer(),
         `-f png_pipe -loop 1 -framerate ${frameRate} -i input ${options} -t ${durationSec} -f ${format}`,
@@ -77,7 +86,11 @@ export function extractFirstFrame(video: Buffer) {
 
 export function inspectVideo(video: Buffer) {
     return runInTemporaryDirectory(video, async directory => {
-        const {stdout} = await execFileAsync('ffprobe', ['-v', 'error', '-of', 'json', '-show_streams', '-show_format', 'input'], {cwd: directory});
+        const {stdout} = await execFileAsync(
+            'ffprobe',
+            ['-v', 'error', '-of', 'json', '-show_streams', '-show_format', 'input'],
+            {cwd: directory},
+        );
         return JSON.parse(stdout) as {streams: Record<string, unknown>[]; format: {tags: Record<string, string>}};
     });
 }

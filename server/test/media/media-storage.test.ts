@@ -17,7 +17,11 @@ async function openDirectoryStorage() {
 /** `TEST_S3_URL` has the form `http://<access key id>:<secret access key>@<host>:<port>`. */
 async function openS3Storage() {
     const {origin, username, password} = new URL(process.env.TEST_S3_URL!);
-    const options = {endpoint: origin, region: 'us-east-1', credentials: {accessKeyId: username, secretAccessKey: password}};
+    const options = {
+        endpoint: origin,
+        region: 'us-east-1',
+        credentials: {accessKeyId: username, secretAccessKey: password},
+    };
     const bucket = `cloche-test-${randomUUID()}`;
     const client = new S3Client({...options, forcePathStyle: true});
     await client.send(new CreateBucketCommand({Bucket: bucket}));

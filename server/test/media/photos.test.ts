@@ -5,7 +5,16 @@ import {beforeEach, describe, expect, it} from 'vitest';
 import type {ApiClient} from '../support/api-client.js';
 import {setUpTestServer} from '../support/test-server.js';
 import {createQuadrantImage, generateVideo, measureColorError, type Rgb} from './generate-media.js';
-import {createClient, downloadFile, generatePhoto, getMediaKey, listStoredFiles, postDish, postPhotoDish, uploadContent} from './upload-media.js';
+import {
+    createClient,
+    downloadFile,
+    generatePhoto,
+    getMediaKey,
+    listStoredFiles,
+    postDish,
+    postPhotoDish,
+    uploadContent,
+} from './upload-media.js';
 
 const JPEG_TOLERANCE = 8;
 
@@ -29,13 +38,21 @@ describe('renditions', () => {
     it('are sized for detail, card and thumbnail', async () => {
         const media = await postImage(createQuadrantImage(2400, 1800).jpeg());
 
-        expect(await Promise.all([media.url, media.cardUrl, media.thumbnailUrl].map(measureSize))).toEqual([[1600, 1200], [960, 720], [300, 300]]);
+        expect(await Promise.all([media.url, media.cardUrl, media.thumbnailUrl].map(measureSize))).toEqual([
+            [1600, 1200],
+            [960, 720],
+            [300, 300],
+        ]);
     });
 
     it('are never enlarged', async () => {
         const media = await postImage(createQuadrantImage(120, 80).jpeg());
 
-        expect(await Promise.all([media.url, media.cardUrl, media.thumbnailUrl].map(measureSize))).toEqual([[120, 80], [120, 80], [80, 80]]);
+        expect(await Promise.all([media.url, media.cardUrl, media.thumbnailUrl].map(measureSize))).toEqual([
+            [120, 80],
+            [120, 80],
+            [80, 80],
+        ]);
     });
 
     // sharp mirrors before it rotates.
@@ -49,7 +66,11 @@ describe('renditions', () => {
         [7, true, 90],
         [8, false, 90],
     ])('are upright for EXIF orientation %i', async (orientation, isMirrored, angle) => {
-        const storedPixels = await sharp(await generatePhoto()).flop(isMirrored).rotate(angle).png().toBuffer();
+        const storedPixels = await sharp(await generatePhoto())
+            .flop(isMirrored)
+            .rotate(angle)
+            .png()
+            .toBuffer();
 
         const media = await postImage(sharp(storedPixels).withMetadata({orientation}).jpeg());
 
@@ -79,12 +100,16 @@ describe('renditions', () => {
     it('show transparency as white', async () => {
         const media = await postImage(createQuadrantImage().ensureAlpha(0).png());
 
-        expect(await measureColorError(await downloadFile(media.url), Array<Rgb>(4).fill([255, 255, 255]))).toBeLessThan(2);
+        expect(
+            await measureColorError(await downloadFile(media.url), Array<Rgb>(4).fill([255, 255, 255])),
+        ).toBeLessThan(2);
     });
 
     it('have no metadata', async () => {
         const exif = {IFD0: {Make: 'KitchenPhone'}, IFD3: {GPSLatitudeRef: 'N', GPSLatitude: '45/1 31/1 0/1'}};
-        const media = await postImage(createQuadrantImage().withExif(exif).withXmp('<x>KitchenPhone</x>').withIccProfile('p3').jpeg());
+        const media = await postImage(
+            createQuadrantImage().withExif(exif).withXmp('<x>KitchenPhone</x>').withIccProfile('p3').jpeg(),
+        );
 
         for (const url of [media.url, media.cardUrl, media.thumbnailUrl]) {
             const {exif: servedExif, xmp, iptc, icc} = await sharp(await downloadFile(url)).metadata();
@@ -115,7 +140,9 @@ describe('perceptual hash', () => {
     }
 
     it('barely changes when a photo is resized and recompressed', async () => {
-        expect(await countDifferentBits(createTexture(1, 900).png(), createTexture(1, 300).jpeg({quality: 40}))).toBeLessThanOrEqual(4);
+        expect(
+            await countDifferentBits(createTexture(1, 900).png(), createTexture(1, 300).jpeg({quality: 40})),
+        ).toBeLessThanOrEqual(4);
     });
 
     it('differs widely between different photos', async () => {
@@ -130,7 +157,10 @@ describe('refusals', () => {
         ['GIF', () => createQuadrantImage().gif().toBuffer()],
         ['HEIF', () => createQuadrantImage().heif({compression: 'av1'}).toBuffer()],
     ])('returns 415 for %s', async (_name, createContent) => {
-        expect((await postPhotoDish(api, await createContent())).body).toMatchObject({statusCode: 415, code: 'media_unsupported'});
+        expect((await postPhotoDish(api, await createContent())).body).toMatchObject({
+            statusCode: 415,
+            code: 'media_unsupported',
+        });
     });
 
     it('returns media_corrupt for a truncated JPEG', async () => {

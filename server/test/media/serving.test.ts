@@ -5,7 +5,14 @@ import type {TestUser} from '../../dev/factories.js';
 import {MediaCleanupService} from '../../src/media/media-cleanup.service.js';
 import type {ApiClient} from '../support/api-client.js';
 import {setUpTestServer} from '../support/test-server.js';
-import {downloadFile, generatePhoto, getMediaKey, listStoredFiles, postPhotoDish, uploadContent} from './upload-media.js';
+import {
+    downloadFile,
+    generatePhoto,
+    getMediaKey,
+    listStoredFiles,
+    postPhotoDish,
+    uploadContent,
+} from './upload-media.js';
 
 const MINUTE_MS = 60_000;
 const WEEK_MS = 7 * 24 * 60 * MINUTE_MS;
@@ -38,7 +45,10 @@ describe('GET /media/:key/:name', () => {
     it('is cached privately for an hour', async () => {
         const {headers} = await fetch(dish.media.url);
 
-        expect(Object.fromEntries(headers)).toMatchObject({'cache-control': 'private, max-age=3600', 'content-type': 'image/jpeg'});
+        expect(Object.fromEntries(headers)).toMatchObject({
+            'cache-control': 'private, max-age=3600',
+            'content-type': 'image/jpeg',
+        });
     });
 
     it('returns 304 for a matching ETag', async () => {
@@ -55,7 +65,9 @@ describe('GET /media/:key/:name', () => {
         const response = await fetch(dish.media.url, {headers: {range}});
 
         expect(response.status).toBe(206);
-        expect(Buffer.from(await response.arrayBuffer())).toEqual((await downloadFile(dish.media.url)).subarray(start, end));
+        expect(Buffer.from(await response.arrayBuffer())).toEqual(
+            (await downloadFile(dish.media.url)).subarray(start, end),
+        );
     });
 
     it('returns 416 for a range after the end', async () => {

@@ -36,7 +36,14 @@ export async function uploadContent(api: ApiClient, content: Buffer, mediaType =
 }
 
 export function postDish(api: ApiClient, uploadId: string, overrides = {}) {
-    return api.post('/dishes', {uploadId, title: 'Miso Short Rib', story: '', tags: [], competitionIds: [], ...overrides});
+    return api.post('/dishes', {
+        uploadId,
+        title: 'Miso Short Rib',
+        story: '',
+        tags: [],
+        competitionIds: [],
+        ...overrides,
+    });
 }
 
 export async function postPhotoDish(api: ApiClient, photo?: Buffer, overrides = {}) {

@@ -10,12 +10,21 @@ import type {TestUser} from '../../dev/factories.js';
 import {UploadsService} from '../../src/media/uploads/uploads.service.js';
 import {ApiClient} from '../support/api-client.js';
 import {setUpTestServer} from '../support/test-server.js';
-import {createClient, createUpload, generatePhoto, getStoredOffset, listStoredFiles, postDish, postPhotoDish, putChunk} from './upload-media.js';
+import {
+    createClient,
+    createUpload,
+    generatePhoto,
+    getStoredOffset,
+    listStoredFiles,
+    postDish,
+    postPhotoDish,
+    putChunk,
+} from './upload-media.js';
 
 const MEGABYTE = 1024 * 1024;
 const DAY_MS = 24 * 3_600_000;
 
-const server = setUpTestServer();
+const server = setUpTestServer({LOG_LEVEL: 'silent'});
 let user: TestUser;
 let api: ApiClient;
 
@@ -39,7 +48,10 @@ describe('POST /media/uploads', () => {
         ['video', 300 * MEGABYTE],
     ])('accepts a %s of at most %i bytes', async (mediaType, limit) => {
         expect((await requestUpload(limit, mediaType)).status).toBe(201);
-        expect((await requestUpload(limit + 1, mediaType)).body).toMatchObject({statusCode: 413, code: `${mediaType}_too_large`});
+        expect((await requestUpload(limit + 1, mediaType)).body).toMatchObject({
+            statusCode: 413,
+            code: `${mediaType}_too_large`,
+        });
     });
 
     it.each([0, -1, 1.5, '10', 1e30])('returns 400 for byteLength %j', async byteLength => {
@@ -85,7 +97,11 @@ describe('PUT /media/uploads/:id', () => {
         const serverReceipt = once(server.app.getHttpServer(), 'request');
         const clientRequest = request(`${server.url}/media/uploads/${uploadId}?offset=0`, {
             method: 'PUT',
-            headers: {authorization: `Bearer ${user.token}`, 'content-type': 'application/octet-stream', 'content-length': 100},
+            headers: {
+                authorization: `Bearer ${user.token}`,
+                'content-type': 'application/octet-stream',
+                'content-length': 100,
+            },
         }).on('error', noop);
         clientRequest.write(Buffer.alloc(40, 'x'));
         const [, serverResponse] = await serverReceipt;
@@ -100,7 +116,9 @@ describe('PUT /media/uploads/:id', () => {
         const uploadId = await createUpload(api, 1000);
         const chunks = range(8).map(index => randomBytes(100 + index));
 
-        const statuses = (await Promise.all(chunks.map(chunk => putChunk(api, uploadId, 0, chunk)))).map(({status}) => status);
+        const statuses = (await Promise.all(chunks.map(chunk => putChunk(api, uploadId, 0, chunk)))).map(
+            ({status}) => status,
+        );
 
         expect(statuses.filter(status => status === 409)).toHaveLength(7);
         expect(await readStoredContent(uploadId)).toEqual(chunks[statuses.indexOf(204)]);
@@ -158,7 +176,9 @@ describe('PUT /media/uploads/:id', () => {
 
     it('always stores a prefix of the file, whatever offsets and lengths arrive', async () => {
         const content = randomBytes(200);
-        const writes = fc.array(fc.record({offsetError: fc.constantFrom(0, 0, -1, 1, -20, 20), length: fc.integer({min: 1, max: 60})}));
+        const writes = fc.array(
+            fc.record({offsetError: fc.constantFrom(0, 0, -1, 1, -20, 20), length: fc.integer({min: 1, max: 60})}),
+        );
 
         await fc.assert(
             fc.asyncProperty(writes, async chunks => {

@@ -6,8 +6,22 @@ import {MediaStorage} from '../../src/media/storage/media-storage.js';
 import {getChunkKey} from '../../src/media/storage/storage-keys.js';
 import type {ApiClient} from '../support/api-client.js';
 import {setUpTestServer} from '../support/test-server.js';
-import {convertWithFfmpeg, extractFirstFrame, generateVideo, inspectVideo, measureColorError} from './generate-media.js';
-import {createClient, downloadFile, listStoredFiles, postDish, postPhotoDish, postVideoDish, uploadContent} from './upload-media.js';
+import {
+    convertWithFfmpeg,
+    extractFirstFrame,
+    generateVideo,
+    inspectVideo,
+    measureColorError,
+} from './generate-media.js';
+import {
+    createClient,
+    downloadFile,
+    listStoredFiles,
+    postDish,
+    postPhotoDish,
+    postVideoDish,
+    uploadContent,
+} from './upload-media.js';
 
 const VIDEO_TOLERANCE = 12;
 const SINE_INPUT = '-f lavfi -i sine';
@@ -15,7 +29,7 @@ const HLG_OPTIONS = `
     -vf format=gbrp,setparams=color_primaries=bt709:color_trc=bt709:colorspace=gbr,zscale=p=bt2020:t=arib-std-b67:m=bt2020nc:r=tv:npl=203,format=yuv420p10le
     -c:v libx265 -x265-params log-level=none -color_primaries bt2020 -color_trc arib-std-b67 -colorspace bt2020nc`;
 
-const server = setUpTestServer();
+const server = setUpTestServer({LOG_LEVEL: 'silent'});
 let api: ApiClient;
 
 beforeEach(async () => {
@@ -79,7 +93,9 @@ describe('processing', () => {
         const {body: dish} = await postVideoDish(api, await generateVideo());
         await rm(join(server.variables.MEDIA_DIRECTORY, 'uploads', dish.id), {recursive: true});
 
-        await expect(server.runJob('transcode-dish-video', {dishId: dish.id})).rejects.toMatchObject({code: 'storage_unavailable'});
+        await expect(server.runJob('transcode-dish-video', {dishId: dish.id})).rejects.toMatchObject({
+            code: 'storage_unavailable',
+        });
         server.clock.advanceTime(30 * 60_000);
 
         expect(await runTranscoding(dish.id)).toMatchObject({status: 'failed', failureCode: 'video_unavailable'});
@@ -118,7 +134,9 @@ describe('output', () => {
     });
 
     it('has square pixels', async () => {
-        const {streams} = await publishVideo(await generateVideo({width: 160, options: '-vf setsar=2 -pix_fmt yuv420p'}));
+        const {streams} = await publishVideo(
+            await generateVideo({width: 160, options: '-vf setsar=2 -pix_fmt yuv420p'}),
+        );
 
         expect(streams).toMatchObject([{width: 320, height: 180, sample_aspect_ratio: '1:1'}]);
     });
@@ -145,7 +163,8 @@ describe('output', () => {
     });
 
     it('has no location or device metadata', async () => {
-        const options = '-pix_fmt yuv420p -metadata location=+45.5-122.6/ -metadata make=KitchenPhone -metadata:s:v handler_name=KitchenPhone';
+        const options =
+            '-pix_fmt yuv420p -metadata location=+45.5-122.6/ -metadata make=KitchenPhone -metadata:s:v handler_name=KitchenPhone';
         const video = await generateVideo({format: 'mov', options});
         const privateData = /45\.5|KitchenPhone|loci/;
 
@@ -174,7 +193,10 @@ describe('duration', () => {
     it('is measured when the header does not state it', async () => {
         const options = '-c:v libvpx -pix_fmt yuv420p -live 1';
 
-        const {body} = await postVideoDish(api, await generateVideo({...smallFrames, durationSec: 31, format: 'webm', options}));
+        const {body} = await postVideoDish(
+            api,
+            await generateVideo({...smallFrames, durationSec: 31, format: 'webm', options}),
+        );
 
         expect(body.code).toBe('video_too_long');
     });
@@ -182,7 +204,11 @@ describe('duration', () => {
 
 describe('refusals', () => {
     it.each([
-        ['an audio-only file', 'video_track_missing', () => convertWithFfmpeg(Buffer.alloc(0), `${SINE_INPUT} -t 1 -f mp4`)],
+        [
+            'an audio-only file',
+            'video_track_missing',
+            () => convertWithFfmpeg(Buffer.alloc(0), `${SINE_INPUT} -t 1 -f mp4`),
+        ],
         ['a truncated file', 'media_corrupt', async () => (await generateVideo()).subarray(0, 600)],
         ['an AVI container', 'media_unsupported', () => generateVideo({format: 'avi'})],
         ['a text file', 'media_unsupported', async () => Buffer.from('my recipe')],

@@ -4,7 +4,9 @@ const SAMPLE_SIZE = 32;
 const FREQUENCY_COUNT = 8;
 
 const COSINES = Array.from({length: FREQUENCY_COUNT}, (_, frequency) =>
-    Array.from({length: SAMPLE_SIZE}, (__, index) => Math.cos(((2 * index + 1) * (frequency + 1) * Math.PI) / (2 * SAMPLE_SIZE))),
+    Array.from({length: SAMPLE_SIZE}, (__, index) =>
+        Math.cos(((2 * index + 1) * (frequency + 1) * Math.PI) / (2 * SAMPLE_SIZE)),
+    ),
 );
 
 function calculateDotProduct(weights: number[], values: ArrayLike<number>): number {
@@ -17,7 +19,9 @@ function calculateDotProduct(weights: number[], values: ArrayLike<number>): numb
  */
 export async function calculatePerceptualHash(image: Sharp): Promise<bigint> {
     const pixels = await image.resize(SAMPLE_SIZE, SAMPLE_SIZE, {fit: 'fill'}).greyscale().raw().toBuffer();
-    const rows = Array.from({length: SAMPLE_SIZE}, (_, index) => pixels.subarray(index * SAMPLE_SIZE, (index + 1) * SAMPLE_SIZE));
+    const rows = Array.from({length: SAMPLE_SIZE}, (_, index) =>
+        pixels.subarray(index * SAMPLE_SIZE, (index + 1) * SAMPLE_SIZE),
+    );
     const coefficients = COSINES.flatMap(horizontalWeights => {
         const rowCoefficients = rows.map(row => calculateDotProduct(horizontalWeights, row));
         return COSINES.map(verticalWeights => calculateDotProduct(verticalWeights, rowCoefficients));

@@ -36,7 +36,14 @@ const probeSchema = z.object({
     format: z.object({start_time: secondsSchema, duration: secondsSchema}),
     streams: z.array(streamSchema).default([]),
     packets: z
-        .array(z.object({stream_index: z.number(), pts_time: secondsSchema, duration_time: secondsSchema, flags: z.string()}))
+        .array(
+            z.object({
+                stream_index: z.number(),
+                pts_time: secondsSchema,
+                duration_time: secondsSchema,
+                flags: z.string(),
+            }),
+        )
         .default([]),
 });
 
@@ -73,7 +80,10 @@ async function readFileHeader(path: string): Promise<Buffer> {
 function measureDuration({format, packets}: Probe, streamIndex: number): number {
     return packets
         .filter(packet => packet.stream_index === streamIndex && !packet.flags.includes('D'))
-        .reduce((duration, packet) => Math.max(duration, packet.pts_time + packet.duration_time - format.start_time), format.duration);
+        .reduce(
+            (duration, packet) => Math.max(duration, packet.pts_time + packet.duration_time - format.start_time),
+            format.duration,
+        );
 }
 
 function calculateDisplaySize(stream: Stream): Pick<VideoSource, 'displayWidth' | 'displayHeight'> {
@@ -93,7 +103,15 @@ export async function probeVideo(path: string): Promise<VideoSource> {
     }
     const output = await runMediaTool(
         'ffprobe',
-        ['-of', 'json=compact=1', '-show_entries', PROBED_ENTRIES, '-read_intervals', `%+${PROBED_INTERVAL_SEC}`, ...buildInputArguments({path, demuxer})],
+        [
+            '-of',
+            'json=compact=1',
+            '-show_entries',
+            PROBED_ENTRIES,
+            '-read_intervals',
+            `%+${PROBED_INTERVAL_SEC}`,
+            ...buildInputArguments({path, demuxer}),
+        ],
         {timeoutMs: PROBE_TIMEOUT_MS},
     );
     const probe = probeSchema.parse(JSON.parse(output.toString()));
@@ -107,7 +125,10 @@ export async function probeVideo(path: string): Promise<VideoSource> {
         throw new ApiException('media_corrupt', 'video track has no frame size');
     }
     if (pixelCount > MAX_PIXEL_COUNT) {
-        throw new ApiException('media_too_many_pixels', `video of ${video.width}x${video.height} exceeds ${MAX_PIXEL_COUNT} pixels`);
+        throw new ApiException(
+            'media_too_many_pixels',
+            `video of ${video.width}x${video.height} exceeds ${MAX_PIXEL_COUNT} pixels`,
+        );
     }
     const durationSec = measureDuration(probe, video.index);
     if (durationSec > MAX_VIDEO_DURATION_SEC) {

@@ -37,7 +37,10 @@ async function decodePhoto(content: Buffer): Promise<DecodedPhoto> {
     const image = sharp(content, {failOn: 'error', limitInputPixels: false});
     const {width, height} = await image.metadata().catch(throwCorruptPhoto);
     if (width * height > MAX_PIXEL_COUNT) {
-        throw new ApiException('media_too_many_pixels', `photo of ${width}x${height} exceeds ${MAX_PIXEL_COUNT} pixels`);
+        throw new ApiException(
+            'media_too_many_pixels',
+            `photo of ${width}x${height} exceeds ${MAX_PIXEL_COUNT} pixels`,
+        );
     }
     const {data, info} = await image
         .autoOrient()

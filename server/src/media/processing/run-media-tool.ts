@@ -19,7 +19,8 @@ function convertToolError(tool: string, error: ExecFileException): Error {
     if (error.code === 'ENOENT') {
         return new ApiException('video_unavailable', `${tool} is not on PATH`);
     }
-    const isInputInvalid = typeof error.code === 'number' && error.code !== 255 && !error.stderr?.includes('No space left');
+    const isInputInvalid =
+        typeof error.code === 'number' && error.code !== 255 && !error.stderr?.includes('No space left');
     return isInputInvalid
         ? new ApiException('media_corrupt', `${tool} cannot decode the video`)
         : new ApiException('video_unavailable', `${tool} did not finish (${error.signal ?? error.code})`);

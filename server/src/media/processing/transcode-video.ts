@@ -59,7 +59,16 @@ function buildFilterArguments(source: VideoSource, outputFilters: string[]): str
 export async function extractPoster(source: VideoSource): Promise<Buffer> {
     const poster = await runMediaTool(
         'ffmpeg',
-        [...buildFilterArguments(source, ['format=rgb24']), '-frames:v', '1', '-c:v', 'png', '-f', 'image2pipe', 'pipe:1'],
+        [
+            ...buildFilterArguments(source, ['format=rgb24']),
+            '-frames:v',
+            '1',
+            '-c:v',
+            'png',
+            '-f',
+            'image2pipe',
+            'pipe:1',
+        ],
         {timeoutMs: POSTER_TIMEOUT_MS},
     );
     if (poster.length === 0) {
@@ -75,7 +84,17 @@ export async function transcodeVideo(source: VideoSource, outputPath: string): P
         VIDEO_ARGUMENTS,
         source.audioStreamIndex === null ? [] : ['-map', `0:${source.audioStreamIndex}`, ...AUDIO_ARGUMENTS],
         METADATA_REMOVAL_ARGUMENTS,
-        ['-t', String(MAX_VIDEO_DURATION_SEC), '-abort_on', 'empty_output', '-movflags', '+faststart', '-f', 'mp4', outputPath],
+        [
+            '-t',
+            String(MAX_VIDEO_DURATION_SEC),
+            '-abort_on',
+            'empty_output',
+            '-movflags',
+            '+faststart',
+            '-f',
+            'mp4',
+            outputPath,
+        ],
     ].flat();
     await runMediaTool('ffmpeg', toolArguments, {timeoutMs: TRANSCODE_TIMEOUT_MS, hasLowPriority: true});
 }

@@ -2,7 +2,12 @@ import {Controller, Get, Param, Query, Req, Res} from '@nestjs/common';
 import {ApiProduces, ApiResponse} from '@nestjs/swagger';
 import type {FastifyReply, FastifyRequest} from 'fastify';
 import {Public} from '../../auth/access.decorators.js';
-import {type RenditionPath, renditionPathSchema, type RenditionQuery, renditionQuerySchema} from './renditions.schemas.js';
+import {
+    type RenditionPath,
+    renditionPathSchema,
+    type RenditionQuery,
+    renditionQuerySchema,
+} from './renditions.schemas.js';
 import {RenditionsService} from './renditions.service.js';
 
 @Controller('media')

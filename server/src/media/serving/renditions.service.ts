@@ -39,7 +39,11 @@ export class RenditionsService {
         private readonly mediaUrls: MediaUrls,
     ) {}
 
-    async getRendition({key, name}: RenditionPath, signature: string | undefined, requestHeaders: IncomingHttpHeaders): Promise<RenditionResponse> {
+    async getRendition(
+        {key, name}: RenditionPath,
+        signature: string | undefined,
+        requestHeaders: IncomingHttpHeaders,
+    ): Promise<RenditionResponse> {
         const isSigned = signature !== undefined && this.mediaUrls.isSignatureValid(key, signature);
         const storageKey = getRenditionKey(key, name);
         const isServable = await this.mediaRepository.isMediaServable(key, isSigned);

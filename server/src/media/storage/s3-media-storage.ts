@@ -55,7 +55,11 @@ export class S3MediaStorage extends MediaStorage {
     readObject(key: string, range?: ByteRange): Promise<Readable> {
         return runStorageOperation('read', async () => {
             const response = await this.client.send(
-                new GetObjectCommand({Bucket: this.bucket, Key: key, Range: range && `bytes=${range.start}-${range.end}`}),
+                new GetObjectCommand({
+                    Bucket: this.bucket,
+                    Key: key,
+                    Range: range && `bytes=${range.start}-${range.end}`,
+                }),
             );
             return response.Body as Readable;
         });

@@ -6,10 +6,20 @@ import type {AuthenticatedUser} from '../../auth/authenticated-user.js';
 import {IdParam, RespondEmpty, RespondWith} from '../../common/http.decorators.js';
 import {RateLimit} from '../../rate-limits/rate-limit.guard.js';
 import {CHUNK_CONTENT_TYPE, readChunkBody} from './read-chunk-body.js';
-import {type ChunkQuery, chunkQuerySchema, type CreatedUpload, createdUploadSchema, type NewUpload, newUploadSchema, UPLOAD_OFFSET_HEADER} from './uploads.schemas.js';
+import {
+    type ChunkQuery,
+    chunkQuerySchema,
+    type CreatedUpload,
+    createdUploadSchema,
+    type NewUpload,
+    newUploadSchema,
+    UPLOAD_OFFSET_HEADER,
+} from './uploads.schemas.js';
 import {UploadsService} from './uploads.service.js';
 
-const OFFSET_HEADERS = {[UPLOAD_OFFSET_HEADER]: {description: 'Number of bytes that are durably stored', schema: {type: 'integer'}}};
+const OFFSET_HEADERS = {
+    [UPLOAD_OFFSET_HEADER]: {description: 'Number of bytes that are durably stored', schema: {type: 'integer'}},
+};
 
 @Controller('media/uploads')
 export class UploadsController {
@@ -19,7 +29,10 @@ export class UploadsController {
     @RejectSuspended()
     @RateLimit({name: 'uploads', maxRequestCount: 120, windowSeconds: 3600})
     @RespondWith(createdUploadSchema, 201)
-    createUpload(@CurrentUser() user: AuthenticatedUser, @Body({schema: newUploadSchema}) upload: NewUpload): Promise<CreatedUpload> {
+    createUpload(
+        @CurrentUser() user: AuthenticatedUser,
+        @Body({schema: newUploadSchema}) upload: NewUpload,
+    ): Promise<CreatedUpload> {
         return this.uploadsService.createUpload(user.id, upload);
     }
 
@@ -48,7 +61,12 @@ export class UploadsController {
         @Req() request: FastifyRequest,
         @Res({passthrough: true}) reply: FastifyReply,
     ): Promise<void> {
-        const storedOffset = await this.uploadsService.appendChunk(user.id, uploadId, offset, await readChunkBody(request));
+        const storedOffset = await this.uploadsService.appendChunk(
+            user.id,
+            uploadId,
+            offset,
+            await readChunkBody(request),
+        );
         void reply.header(UPLOAD_OFFSET_HEADER, storedOffset);
     }
 

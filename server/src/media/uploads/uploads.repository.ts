@@ -61,7 +61,9 @@ export class UploadsRepository {
     }
 
     findExpiredUploads(now: Date, limit: number): Promise<Pick<Upload, 'id'>[]> {
-        return this.database.queryRows(sql`SELECT id FROM uploads WHERE expires_at <= ${now} ORDER BY expires_at LIMIT ${limit}`);
+        return this.database.queryRows(
+            sql`SELECT id FROM uploads WHERE expires_at <= ${now} ORDER BY expires_at LIMIT ${limit}`,
+        );
     }
 
     findUploadsOfOwner(ownerId: string): Promise<Pick<Upload, 'id'>[]> {

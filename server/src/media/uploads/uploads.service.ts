@@ -53,13 +53,19 @@ export class UploadsService {
     async createUpload(ownerId: string, upload: NewUpload): Promise<CreatedUpload> {
         const {mediaType, byteLength} = upload;
         if (byteLength > MAX_UPLOAD_BYTES[mediaType]) {
-            throw new ApiException(`${mediaType}_too_large`, `byteLength ${byteLength} exceeds ${MAX_UPLOAD_BYTES[mediaType]}`);
+            throw new ApiException(
+                `${mediaType}_too_large`,
+                `byteLength ${byteLength} exceeds ${MAX_UPLOAD_BYTES[mediaType]}`,
+            );
         }
         return this.database.runInTransaction(async () => {
             await this.database.acquireLocks([`uploads:${ownerId}`]);
             const unfinishedCount = await this.uploadsRepository.countUnfinishedUploads(ownerId, this.clock.getNow());
             if (unfinishedCount >= MAX_UNFINISHED_UPLOAD_COUNT) {
-                throw new ApiException('upload_limit_reached', `user ${ownerId} has ${unfinishedCount} unfinished uploads`);
+                throw new ApiException(
+                    'upload_limit_reached',
+                    `user ${ownerId} has ${unfinishedCount} unfinished uploads`,
+                );
             }
             return this.uploadsRepository.insertUpload(ownerId, upload, this.calculateExpiry());
         });
