@@ -80,7 +80,7 @@ export function Device({navigator}: Props): ReactElement {
         <div className="device">
             {mountedStacks.flatMap(stack => stack.screens.map(screen => renderScreen(stack, screen)))}
             {overlays.map(overlay => (
-                <div key={overlay.id} className="layer overlay">
+                <div key={overlay.id} className="layer overlay" data-testid="overlay">
                     <MountedComponent
                         navigator={navigator}
                         screen={overlay}

@@ -1,0 +1,115 @@
+import {unwrapData} from '../src/services/api/apiClient';
+import {expect, test} from './support/fixtures';
+import type {TestApp} from './support/TestApp';
+import type {TestUser} from './support/TestServer';
+
+const PORTLAND_CITY_ID = 5746545;
+
+async function completeSetup(app: TestApp) {
+    await app.getButton('Start judging').click();
+    await expect(app.screen.getByRole('tablist', {name: 'Main'})).toBeVisible();
+}
+
+test.describe('Profile setup', () => {
+    let user: TestUser;
+
+    test.beforeEach(async ({app, server}) => {
+        user = await server.createUser({displayName: null});
+        await app.signInAs(user);
+    });
+
+    test('saves the name, bio and city', async ({app}) => {
+        await app.getField('Display name').fill('  Zoë Bakes ');
+        await app.getField('Bio').fill('Sourdough, mostly.');
+        await app.getButton('Choose your city').click();
+        await app.screen.getByLabel('Search for a city').fill('portland oregon');
+        await app.getButton('Portland, Oregon, United States').click();
+
+        await completeSetup(app);
+
+        expect(await unwrapData(user.api.GET('/me'))).toMatchObject({
+            displayName: 'Zoë Bakes',
+            bio: 'Sourdough, mostly.',
+            region: {name: 'Oregon'},
+        });
+    });
+
+    test('needs only a name', async ({app}) => {
+        await app.getField('Display name').fill('ada');
+
+        await completeSetup(app);
+
+        expect(await unwrapData(user.api.GET('/me'))).toMatchObject({displayName: 'ada', cityId: null});
+    });
+
+    test('explains a name that is too short', async ({app}) => {
+        await app.getField('Display name').fill('ab');
+
+        await app.getButton('Start judging').click();
+
+        await expect(app.screen.getByText('Use at least 3 characters.')).toBeVisible();
+    });
+
+    test('explains a taken name and keeps the input', async ({app, server}) => {
+        await server.createUser({displayName: 'socarrat'});
+        await app.getField('Display name').fill('Socarrat');
+        await app.getField('Bio').fill('Rice and fire.');
+
+        await app.getButton('Start judging').click();
+
+        await expect(app.screen.getByText('That name is taken')).toBeVisible();
+        await expect(app.getField('Bio')).toHaveValue('Rice and fire.');
+    });
+});
+
+test.describe('Edit profile', () => {
+    let user: TestUser;
+
+    test.beforeEach(async ({app, server}) => {
+        user = await server.createUser({displayName: 'ada_cooks', cityId: PORTLAND_CITY_ID});
+        await app.signInAs(user);
+        await app.selectTab('Profile');
+        await app.getButton('Edit profile').click();
+    });
+
+    test('shows the new name on the profile', async ({app}) => {
+        await app.getField('Display name').fill('ada_bakes');
+
+        await app.getButton('Save').click();
+
+        await expect(app.screen.getByRole('heading', {name: 'ada_bakes'})).toBeVisible();
+    });
+
+    test('removes the location', async ({app}) => {
+        await app.getButton('Remove location').click();
+
+        await app.getButton('Save').click();
+
+        await app.expectScreen('Profile/Profile');
+        expect(await unwrapData(user.api.GET('/me'))).toMatchObject({cityId: null, region: null});
+    });
+
+    test('closes without a question when nothing changed', async ({app}) => {
+        await app.getButton('Close').click();
+
+        await app.expectScreen('Profile/Profile');
+    });
+
+    test('keeps the input when the user declines to discard it', async ({app}) => {
+        await app.getField('Bio').fill('Mostly soup.');
+
+        await app.getButton('Close').click();
+        await app.getButton('Keep editing').click();
+
+        await expect(app.getField('Bio')).toHaveValue('Mostly soup.');
+    });
+
+    test('closes when the user discards the input', async ({app}) => {
+        await app.getField('Bio').fill('Mostly soup.');
+
+        await app.getButton('Close').click();
+        await app.getButton('Discard').click();
+
+        await app.expectScreen('Profile/Profile');
+    });
+});

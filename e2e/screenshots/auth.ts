@@ -1,0 +1,44 @@
+import {expect} from '../support/fixtures';
+import {test} from '../support/screenshots';
+
+test('sign in', async ({app, screenshots}) => {
+    await app.launch();
+    await screenshots.captureScreen('sign-in');
+
+    await app.getField('Email address').fill('a.rather.long.address@example.com');
+    await app.getButton('Email me a code').click();
+    await app.getField('6-digit code').fill('481');
+    await screenshots.captureScreen('code-entry');
+
+    await app.getField('6-digit code').fill('000000');
+    await expect(app.screen.getByText("That code isn't right")).toBeVisible();
+    await screenshots.captureScreen('code-entry-error');
+});
+
+test('community rules', async ({app, screenshots}) => {
+    await app.launch();
+    await screenshots.captureStates('community-rules', {
+        openScreen: () => app.screen.getByRole('link', {name: 'community rules'}).click(),
+        requestPath: '/documents/community-rules',
+    });
+});
+
+test('profile setup', async ({app, server, screenshots}) => {
+    await app.signInAs(await server.createUser({displayName: null}));
+    await screenshots.captureScreen('profile-setup');
+
+    await app.getField('Display name').fill('The Weeknight Braising Society');
+    await app.getButton('Start judging').click();
+    await screenshots.captureScreen('profile-setup-error');
+});
+
+test('edit profile', async ({app, server, screenshots}) => {
+    await app.signInAs(await server.createSession('cook@cloche.test'));
+    await app.selectTab('Profile');
+    await app.getButton('Edit profile').click();
+    await screenshots.captureScreen('edit-profile');
+
+    await app.getField('Bio').fill('Mostly soup.');
+    await app.getButton('Close').click();
+    await screenshots.captureScreen('edit-profile-discard');
+});
