@@ -6,7 +6,10 @@ import {SESSION_TOKEN_KEY} from '../../src/services/session/sessionToken';
 import {startApp} from '../../src/startApp';
 
 /** Runs the real `startApp` under react-native-navigation's mock. With a `token`, the app starts signed in. */
-export async function renderApp({token, platform = createTestPlatform()}: {token?: string; platform?: TestPlatform} = {}) {
+export async function renderApp({
+    token,
+    platform = createTestPlatform(),
+}: {token?: string; platform?: TestPlatform} = {}) {
     if (token !== undefined) {
         await platform.secureStorage.setSecret(SESSION_TOKEN_KEY, token);
     }
