@@ -1,4 +1,4 @@
-import {type ReactElement, useEffect, useEffectEvent, useImperativeHandle, useRef} from 'react';
+import {type CSSProperties, type ReactElement, useEffect, useEffectEvent, useImperativeHandle, useRef} from 'react';
 import {View} from 'react-native';
 
 import type {CameraProps} from '../../../src/platform/Camera';
@@ -11,7 +11,9 @@ const FRAME_WIDTH = 720;
 const FRAME_HEIGHT = 960;
 const FRAME_INTERVAL_MS = 66;
 
-function record(recorder: MediaRecorder, maxDurationSeconds: number): Promise<LocalVideo> {
+const canvasStyle: CSSProperties = {...fillParentStyle, objectFit: 'cover'};
+
+function recordUntilStopped(recorder: MediaRecorder, maxDurationSeconds: number): Promise<LocalVideo> {
     return new Promise(resolve => {
         const startTimeMs = Date.now();
         const timeoutId = setTimeout(() => recorder.stop(), maxDurationSeconds * 1000);
@@ -46,19 +48,14 @@ export function BrowserCamera({ref, position, isActive, style, onReady}: CameraP
         takePhoto: () => encodeJpeg(canvasRef.current!, FRAME_WIDTH, FRAME_HEIGHT),
         recordVideo: maxDurationSeconds => {
             recorderRef.current = new MediaRecorder(canvasRef.current!.captureStream(), {mimeType: 'video/webm'});
-            return record(recorderRef.current, maxDurationSeconds);
+            return recordUntilStopped(recorderRef.current, maxDurationSeconds);
         },
         stopRecording: async () => recorderRef.current?.stop(),
     }));
 
     return (
         <View style={style}>
-            <canvas
-                ref={canvasRef}
-                width={FRAME_WIDTH}
-                height={FRAME_HEIGHT}
-                style={{...fillParentStyle, objectFit: 'cover'}}
-            />
+            <canvas ref={canvasRef} width={FRAME_WIDTH} height={FRAME_HEIGHT} style={canvasStyle} />
         </View>
     );
 }

@@ -7,9 +7,9 @@ const REDIRECT_URL = `${location.origin}/oauth.html`;
 
 function encodeBase64Url(bytes: Uint8Array): string {
     return btoa(String.fromCharCode(...bytes))
-        .replace(/\+/g, '-')
-        .replace(/\//g, '_')
-        .replace(/=/g, '');
+        .replaceAll('+', '-')
+        .replaceAll('/', '_')
+        .replaceAll('=', '');
 }
 
 function readRedirectParameters(popup: Window): URLSearchParams | null {
