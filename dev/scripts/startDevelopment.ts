@@ -18,7 +18,7 @@ const {commands, result} = concurrently(
         {name: 'metro', command: `react-native start --port ${METRO_PORT} --no-interactive`},
         {
             name: 'preview',
-            command: `vite --config dev/vite.config.ts --port ${PREVIEW_PORT} --strictPort --logLevel warn`,
+            command: `vite --config dev/vite.config.mts --port ${PREVIEW_PORT} --strictPort --logLevel warn`,
             env,
         },
     ],

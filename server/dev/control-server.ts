@@ -12,7 +12,9 @@ import {deleteAllRows} from './database-admin.js';
 import {Factories} from './factories.js';
 import {LOCAL_CORS_OPTIONS} from './local-cors.js';
 import type {MailCatcher} from './mail-catcher.js';
+import {postDish} from './post-dish.js';
 import {runQueuedJobs} from './run-queued-jobs.js';
+import {ILLUSTRATED_DISHES} from './seed/dish-catalog.js';
 
 interface ControlTargets {
     app: INestApplicationContext;
@@ -33,6 +35,12 @@ const userSchema = z
         status: z.enum(USER_STATUSES),
     })
     .partial();
+const dishSchema = z.object({
+    ownerId: z.uuid(),
+    title: z.string().optional(),
+    story: z.string().optional(),
+    tags: z.array(z.string()).optional(),
+});
 
 function registerStateRoutes(server: FastifyInstance, {app, clock, mailCatcher}: ControlTargets): void {
     server.get('/health', () => ({status: 'ok'}));
@@ -64,6 +72,7 @@ function registerStateRoutes(server: FastifyInstance, {app, clock, mailCatcher}:
 
 function registerFactoryRoutes(server: FastifyInstance, {app}: ControlTargets): void {
     const factories = new Factories(app);
+    let dishCount = 0;
 
     server.post('/sessions', async request => {
         const {email} = z.object({email: emailSchema}).parse(request.body);
@@ -71,6 +80,12 @@ function registerFactoryRoutes(server: FastifyInstance, {app}: ControlTargets): 
     });
 
     server.post('/users', request => factories.createUser(userSchema.parse(request.body ?? {})));
+
+    server.post('/dishes', request => {
+        const {ownerId, ...overrides} = dishSchema.parse(request.body);
+        const defaults = ILLUSTRATED_DISHES[dishCount++ % ILLUSTRATED_DISHES.length]!;
+        return postDish(app, {id: ownerId, role: 'member', status: 'active'}, {...defaults, ...overrides});
+    });
 }
 
 /** The unauthenticated API of the preview's side panel and of Playwright. Listen on a loopback address only. */

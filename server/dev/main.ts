@@ -12,6 +12,7 @@ import {createDatabaseIfMissing, createTemporaryDatabase, dropDatabase} from './
 import {createDevelopmentConfig} from './development-config.js';
 import {LOCAL_CORS_OPTIONS} from './local-cors.js';
 import {MailCatcher} from './mail-catcher.js';
+import {seedDatabaseIfEmpty} from './seed/seed-database.js';
 
 const options = z
     .object({
@@ -51,6 +52,9 @@ const {DATABASE_URL, HOST, MEDIA_DIRECTORY, PORT, PUBLIC_URL} = config.env;
 try {
     await createDatabaseIfMissing(DATABASE_URL);
     await migrateDatabase(DATABASE_URL);
+    if (options.SEED) {
+        await seedDatabaseIfEmpty(variables, options.SEED_PHOTO_DIRECTORY);
+    }
 
     const app = await createApp({config, clock});
     app.enableCors(LOCAL_CORS_OPTIONS);

@@ -1,0 +1,37 @@
+import {DateTime} from 'luxon';
+import {Clock} from '../../../src/common/clock.js';
+import {postDish} from '../../post-dish.js';
+import {TIMELINE_DAY_COUNT} from '../schedules.js';
+import {getSeededUser, type SeedContext, type SeededDish, type SeededUser, TEST_COOK_EMAIL} from '../seed-context.js';
+
+/** The share of the catalog that is posted on the first day. The rest follows evenly until today. */
+const INITIAL_SHARE = 0.24;
+const TEST_COOK_DISH_COUNT = 6;
+
+function selectOwner(context: SeedContext, catalogIndex: number): SeededUser {
+    const {catalog, users} = context;
+    // Counted from the end, so that the test cook's newest dish can enter any open competition.
+    if ((catalog.length - 1 - catalogIndex) % Math.ceil(catalog.length / TEST_COOK_DISH_COUNT) === 0) {
+        return getSeededUser(context, TEST_COOK_EMAIL);
+    }
+    const otherUsers = users.filter(user => user.email !== TEST_COOK_EMAIL);
+    // A stride, so that both regions have dishes from the first day.
+    return otherUsers[(catalogIndex * 7) % otherUsers.length]!;
+}
+
+export async function postDueDishes(context: SeedContext): Promise<void> {
+    const {app, catalog, dishes, endsAt, random} = context;
+    const postedAt = app.get(Clock).getNow();
+    const remainingDayCount = Math.round(endsAt.diff(DateTime.fromJSDate(postedAt)).as('days'));
+    const dueCount = Math.floor(catalog.length * (1 - ((1 - INITIAL_SHARE) * remainingDayCount) / TIMELINE_DAY_COUNT));
+
+    const newDishes = await Promise.all(
+        catalog.slice(dishes.length, dueCount).map(async (dish, index): Promise<SeededDish> => {
+            const owner = selectOwner(context, dishes.length + index);
+            const quality = random.nextNumber(owner.email === TEST_COOK_EMAIL ? 1500 : 1200, 1800);
+            const {id} = await postDish(app, owner, dish);
+            return {id, owner, title: dish.title, tags: dish.tags, postedAt, quality};
+        }),
+    );
+    dishes.push(...newDishes);
+}

@@ -1,0 +1,22 @@
+import {type Schedule, scheduleDaily, scheduleDaysAgo, TIMELINE_DAY_COUNT} from './schedules.js';
+import type {SeedContext} from './seed-context.js';
+import {postDueDishes} from './steps/post-due-dishes.js';
+import {castDailyVotes} from './steps/cast-votes.js';
+import {createUsers} from './steps/create-users.js';
+
+interface SeedStep {
+    schedule: Schedule;
+    run: (context: SeedContext) => Promise<void>;
+}
+
+/**
+ * The past eight weeks of the community. To add sample data, write a step in steps/ and list it here with a schedule:
+ * `scheduleMondays()`, `scheduleDaysAgo(n)`, `scheduleDaily(n)` or `scheduleAtEnd()`.
+ * Steps run in order of time, and those at the same time in the order of this list.
+ */
+export const TIMELINE: SeedStep[] = [
+    {schedule: scheduleDaysAgo(TIMELINE_DAY_COUNT + 1), run: createUsers},
+    {schedule: scheduleDaysAgo(TIMELINE_DAY_COUNT), run: postDueDishes},
+    {schedule: scheduleDaily(3), run: castDailyVotes},
+    {schedule: scheduleDaily(2), run: postDueDishes},
+];
