@@ -1,6 +1,6 @@
 import {FlashList, type FlashListRef} from '@shopify/flash-list';
 import type {UseInfiniteQueryResult} from '@tanstack/react-query';
-import {useMemo, type ReactElement, type ReactNode, type Ref} from 'react';
+import {useEffect, useMemo, useState, type ReactElement, type ReactNode, type Ref} from 'react';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {getErrorMessage} from '../entities/errorMessages';
@@ -62,11 +62,15 @@ export function PagedList<Item>({
     }, [query.data, keyExtractor]);
     const rows = items.slice(headerItemCount);
 
-    function loadNextPage(): void {
-        if (query.hasNextPage && !query.isFetching && !query.isFetchNextPageError) {
-            query.fetchNextPage();
+    // The list reports its end only once, possibly during a refetch, so the request waits until the query is idle.
+    const [itemCountAtEnd, setItemCountAtEnd] = useState<number>();
+    const {fetchNextPage, hasNextPage, isFetching, isFetchNextPageError} = query;
+    const isNextPageDue = itemCountAtEnd === items.length && hasNextPage && !isFetching && !isFetchNextPageError;
+    useEffect(() => {
+        if (isNextPageDue) {
+            void fetchNextPage();
         }
-    }
+    }, [isNextPageDue, fetchNextPage, query.dataUpdatedAt]);
 
     function renderCell({item, index}: {item: Item; index: number}): ReactElement {
         const content = renderItem(item, index);
@@ -86,12 +90,12 @@ export function PagedList<Item>({
         if (query.isFetchingNextPage) {
             return <ActivityIndicator aria-label="Loading more" color={colors.textMuted} />;
         }
-        if (query.isFetchNextPageError) {
+        if (isFetchNextPageError) {
             return (
                 <Notice
                     tone="error"
                     message={getErrorMessage(query.error)}
-                    action={{title: 'Retry', onPress: () => query.fetchNextPage()}}
+                    action={{title: 'Retry', onPress: () => fetchNextPage()}}
                 />
             );
         }
@@ -112,7 +116,7 @@ export function PagedList<Item>({
                 </View>
             }
             ListFooterComponent={<View style={styles.footer}>{renderFooter()}</View>}
-            onEndReached={loadNextPage}
+            onEndReached={() => setItemCountAtEnd(items.length)}
             onEndReachedThreshold={1}
             refreshControl={refreshControl}
             // Enabled, it would keep items that a refresh prepends above the viewport.
