@@ -121,8 +121,16 @@ test('shows the next pair complete, with no loading indicator, at 300 ms of late
     await app.signInAs(await server.createUser());
     await expect(app.getButton(/^Vote for/)).toHaveCount(2);
     const session = await app.page.context().newCDPSession(app.page);
-    await session.send('Network.emulateNetworkConditions', {offline: false, latency: 300, downloadThroughput: -1, uploadThroughput: -1});
-    await app.getButton(/^Vote for/).first().click();
+    await session.send('Network.emulateNetworkConditions', {
+        offline: false,
+        latency: 300,
+        downloadThroughput: -1,
+        uploadThroughput: -1,
+    });
+    await app
+        .getButton(/^Vote for/)
+        .first()
+        .click();
     await expect(app.screen.getByText('Lids off!')).toBeVisible();
 
     const firstFrameAfterReveal = await app.page.waitForFunction(() => {

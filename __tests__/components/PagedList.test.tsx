@@ -10,7 +10,13 @@ import {renderComponent} from '../support/renderComponent';
 function NameList({fetchPage}: {fetchPage: jest.Mock}) {
     const query = usePagedQuery<string>({queryKey: ['names'], fetchPage});
     return (
-        <PagedList query={query} keyExtractor={name => name} renderItem={name => <Text>{name}</Text>} skeleton={null} empty={<Text>No names</Text>} />
+        <PagedList
+            query={query}
+            keyExtractor={name => name}
+            renderItem={name => <Text>{name}</Text>}
+            skeleton={null}
+            empty={<Text>No names</Text>}
+        />
     );
 }
 
@@ -36,7 +42,10 @@ test('shows the empty state for a list without items', async () => {
 
 test('shows an item once when it is in two pages', async () => {
     renderList(
-        jest.fn().mockResolvedValueOnce({items: ['Ada'], nextCursor: 'page-2'}).mockResolvedValueOnce({items: ['Ada', 'Bo'], nextCursor: null}),
+        jest
+            .fn()
+            .mockResolvedValueOnce({items: ['Ada'], nextCursor: 'page-2'})
+            .mockResolvedValueOnce({items: ['Ada', 'Bo'], nextCursor: null}),
     );
 
     await scrollToEnd();

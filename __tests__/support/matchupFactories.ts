@@ -16,7 +16,11 @@ export function createTestMedia(overrides: Partial<Media> = {}): Media {
     };
 }
 
-export function createTestMatchup({id = 'matchup-1', leftTitle = 'Shakshuka', media = createTestMedia()} = {}): Matchup {
+export function createTestMatchup({
+    id = 'matchup-1',
+    leftTitle = 'Shakshuka',
+    media = createTestMedia(),
+} = {}): Matchup {
     return {
         id,
         left: {title: leftTitle, story: 'The last of the garden tomatoes.', media},
@@ -24,17 +28,42 @@ export function createTestMatchup({id = 'matchup-1', leftTitle = 'Shakshuka', me
     };
 }
 
-export function createTestNextMatchup(matchup: Matchup | null, dailyLimit: Partial<NextMatchup['dailyLimit']> = {}): NextMatchup {
+export function createTestNextMatchup(
+    matchup: Matchup | null,
+    dailyLimit: Partial<NextMatchup['dailyLimit']> = {},
+): NextMatchup {
     return {
         matchup,
-        dailyLimit: {answeredCount: 12, maxCount: 200, isReached: false, resetsAt: '2027-01-12T00:00:00Z', ...dailyLimit},
+        dailyLimit: {
+            answeredCount: 12,
+            maxCount: 200,
+            isReached: false,
+            resetsAt: '2027-01-12T00:00:00Z',
+            ...dailyLimit,
+        },
     };
 }
 
 export function createTestVoteResult(): VoteResult {
     return {
         winner: 'left',
-        left: {dishId: 'dish-1', owner: {id: 'user-2', displayName: 'saffron', avatarUrl: null}, rating: 1634, ratingChange: 14, wins: 39, losses: 15, winRate: 39 / 54},
-        right: {dishId: 'dish-2', owner: {id: 'user-3', displayName: 'nonna', avatarUrl: null}, rating: 1571, ratingChange: -14, wins: 29, losses: 21, winRate: 29 / 50},
+        left: {
+            dishId: 'dish-1',
+            owner: {id: 'user-2', displayName: 'saffron', avatarUrl: null},
+            rating: 1634,
+            ratingChange: 14,
+            wins: 39,
+            losses: 15,
+            winRate: 39 / 54,
+        },
+        right: {
+            dishId: 'dish-2',
+            owner: {id: 'user-3', displayName: 'nonna', avatarUrl: null},
+            rating: 1571,
+            ratingChange: -14,
+            wins: 29,
+            losses: 21,
+            winRate: 29 / 50,
+        },
     };
 }

@@ -14,6 +14,8 @@ export async function renderApp({
         await platform.secureStorage.setSecret(SESSION_TOKEN_KEY, token);
     }
     mockNativeComponents();
+    // The mock keeps the overlays of the previous test.
+    await platform.navigator.dismissAllOverlays();
     render(<ApplicationMock entryPoint={() => startApp(platform)} />);
     return platform;
 }

@@ -16,7 +16,10 @@ test('vote', async ({app, screenshots}) => {
 });
 
 test('reveal', async ({app, screenshots}) => {
-    await app.getButton(/^Vote for/).first().click();
+    await app
+        .getButton(/^Vote for/)
+        .first()
+        .click();
     // Holding the card pauses the reveal.
     await app.page.mouse.down();
     await expect(app.screen.getByText('Lids off!')).toBeVisible();
@@ -24,7 +27,10 @@ test('reveal', async ({app, screenshots}) => {
 });
 
 test('full-screen dish', async ({app, screenshots}) => {
-    await app.getButton(/in full screen$/).first().click();
+    await app
+        .getButton(/in full screen$/)
+        .first()
+        .click();
     await screenshots.captureScreen('vote-full-screen');
 });
 
@@ -34,7 +40,9 @@ test('region without a location', async ({app, screenshots}) => {
 });
 
 test('daily limit', async ({app, screenshots}) => {
-    await app.page.route('**/matchups/next?*', route => route.fulfill({json: {matchup: null, dailyLimit: DAILY_LIMIT}}));
+    await app.page.route('**/matchups/next?*', route =>
+        route.fulfill({json: {matchup: null, dailyLimit: DAILY_LIMIT}}),
+    );
     await app.launch();
     await screenshots.captureScreen('vote-daily-limit');
 });

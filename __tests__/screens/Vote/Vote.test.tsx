@@ -6,12 +6,21 @@ import {AccessibilityInfo, Image} from 'react-native';
 import type {VoteResult} from '../../../src/entities/Matchup';
 import {createTestToken, createTestUser} from '../../support/factories';
 import {FakeApi} from '../../support/FakeApi';
-import {createTestMatchup, createTestMedia, createTestNextMatchup, createTestVoteResult} from '../../support/matchupFactories';
+import {
+    createTestMatchup,
+    createTestMedia,
+    createTestNextMatchup,
+    createTestVoteResult,
+} from '../../support/matchupFactories';
 import {getVisibleScreen, renderApp} from '../../support/renderApp';
 
 const NEXT_MATCHUP_ROUTE = 'GET /matchups/next';
 const VOTE_ROUTE = 'POST /votes';
-const secondMatchup = createTestMatchup({id: 'matchup-2', leftTitle: 'Paella', media: createTestMedia({cardUrl: 'https://media.example.com/paella.jpg'})});
+const secondMatchup = createTestMatchup({
+    id: 'matchup-2',
+    leftTitle: 'Paella',
+    media: createTestMedia({cardUrl: 'https://media.example.com/paella.jpg'}),
+});
 
 let api: FakeApi;
 
@@ -240,7 +249,10 @@ describe('full-screen view', () => {
     });
 
     test('pauses the video of the card beneath it', async () => {
-        api.setResponse(NEXT_MATCHUP_ROUTE, createTestNextMatchup(createTestMatchup({media: createTestMedia({type: 'video'})})));
+        api.setResponse(
+            NEXT_MATCHUP_ROUTE,
+            createTestNextMatchup(createTestMatchup({media: createTestMedia({type: 'video'})})),
+        );
         await renderVote();
         await waitFor(() => expect(screen.getByTestId('video')).toHaveProp('isPaused', false));
 
