@@ -1,0 +1,27 @@
+import {z} from 'zod';
+import {createPageQuerySchema, createPageSchema} from '../common/pagination.js';
+import {idSchema, instantInputSchema, ratingOutputSchema} from '../common/schemas.js';
+import {regionSchema} from '../locations/locations.schemas.js';
+import {dishSummarySchema, userSummarySchema} from '../summaries/summaries.schemas.js';
+
+export const profileSchema = z
+    .object({
+        ...userSummarySchema.shape,
+        bio: z.string(),
+        region: regionSchema.nullable(),
+        chefRating: ratingOutputSchema.nullable().describe('Null for a chef without a listed dish'),
+        worldwideRank: z.int().nullable(),
+        regionalRank: z.int().nullable().describe('Also null while the region has no league'),
+        followerCount: z.int(),
+        followingCount: z.int(),
+        followCountLimit: z.int().describe('A count equal to this value means "at least"'),
+        isFollowing: z.boolean().describe('The viewer follows this user'),
+    })
+    .meta({id: 'Profile'});
+export type Profile = z.input<typeof profileSchema>;
+
+export const profileDishPageQuerySchema = createPageQuerySchema(z.tuple([instantInputSchema, idSchema]));
+export type ProfileDishPageQuery = z.output<typeof profileDishPageQuerySchema>;
+
+export const profileDishPageSchema = createPageSchema(dishSummarySchema);
+export type ProfileDishPage = z.input<typeof profileDishPageSchema>;

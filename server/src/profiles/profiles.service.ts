@@ -1,0 +1,39 @@
+import {Injectable} from '@nestjs/common';
+import {ApiException} from '../common/api-error.js';
+import {createPage} from '../common/pagination.js';
+import {FollowsService} from '../follows/follows.service.js';
+import {SummaryPresenter} from '../summaries/summary-presenter.js';
+import {ProfilesRepository} from './profiles.repository.js';
+import type {Profile, ProfileDishPage, ProfileDishPageQuery} from './profiles.schemas.js';
+
+@Injectable()
+export class ProfilesService {
+    constructor(
+        private readonly presenter: SummaryPresenter,
+        private readonly followsService: FollowsService,
+        private readonly profilesRepository: ProfilesRepository,
+    ) {}
+
+    async getProfile(userId: string, viewerId: string): Promise<Profile> {
+        const profile = await this.profilesRepository.findProfile(userId, viewerId);
+        if (!profile) {
+            throw new ApiException('not_found', `user ${userId} does not exist`);
+        }
+        const {user, ...attributes} = profile;
+        return {
+            ...this.presenter.toUserSummary(user),
+            ...attributes,
+            ...(await this.followsService.getFollowCounts(userId, viewerId)),
+        };
+    }
+
+    async listDishes(ownerId: string, viewerId: string, query: ProfileDishPageQuery): Promise<ProfileDishPage> {
+        await this.followsService.assertUserVisible(ownerId, viewerId);
+        return createPage(
+            await this.profilesRepository.listDishes(ownerId, viewerId, query),
+            query.limit,
+            ({createdAt, dish}) => [createdAt, dish.id],
+            ({dish}) => this.presenter.toDishSummary(dish),
+        );
+    }
+}
