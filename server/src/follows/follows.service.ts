@@ -76,7 +76,7 @@ export class FollowsService implements OnModuleInit {
         );
     }
 
-    async assertUserVisible(userId: string, viewerId: string): Promise<void> {
+    private async assertUserVisible(userId: string, viewerId: string): Promise<void> {
         if (!(await this.followsRepository.isUserVisible(userId, viewerId))) {
             throw new ApiException('not_found', `user ${userId} does not exist`);
         }

@@ -1,16 +1,11 @@
 import {Injectable} from '@nestjs/common';
-import sql, {empty} from 'sql-template-tag';
-import {isDishVisible, isUserVisible} from '../common/visibility.js';
+import sql from 'sql-template-tag';
+import {isUserVisible} from '../common/visibility.js';
 import {Database} from '../database/database.js';
 import {isFollowedBy} from '../follows/follow-conditions.js';
 import {selectLiveRank, selectRegionMemberCount} from '../rankings/ranks.sql.js';
-import {
-    selectDishSummary,
-    selectUserSummary,
-    type StoredDishSummary,
-    type StoredUserSummary,
-} from '../summaries/summaries.sql.js';
-import type {Profile, ProfileDishPageQuery} from './profiles.schemas.js';
+import {selectUserSummary, type StoredUserSummary} from '../summaries/summaries.sql.js';
+import type {Profile} from './profiles.schemas.js';
 
 interface StoredProfile extends Pick<
     Profile,
@@ -44,20 +39,5 @@ export class ProfilesRepository {
                 WHERE chef.user_id = users.id AND chef.league_key = 'worldwide'
             ) worldwide ON true
             WHERE users.id = ${userId} AND ${isUserVisible('users', viewerId)}`);
-    }
-
-    /** Owners also get their hidden dishes, and keep their dishes while suspended. */
-    listDishes(
-        ownerId: string,
-        viewerId: string,
-        {cursor, limit}: ProfileDishPageQuery,
-    ): Promise<{dish: StoredDishSummary; createdAt: Date}[]> {
-        const isShown = ownerId === viewerId ? sql`dish.status IN ('live', 'hidden')` : isDishVisible('dish', viewerId);
-        return this.database.queryRows(sql`
-            SELECT ${selectDishSummary('dish')} AS dish, dish.created_at
-            FROM dishes dish
-            WHERE dish.owner_id = ${ownerId} AND ${isShown}
-                ${cursor ? sql`AND (dish.created_at, dish.id) < (${cursor[0]}, ${cursor[1]})` : empty}
-            ORDER BY dish.created_at DESC, dish.id DESC LIMIT ${limit + 1}`);
     }
 }

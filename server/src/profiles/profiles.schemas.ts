@@ -1,8 +1,7 @@
 import {z} from 'zod';
-import {createPageQuerySchema, createPageSchema} from '../common/pagination.js';
-import {idSchema, instantInputSchema, ratingOutputSchema} from '../common/schemas.js';
+import {ratingOutputSchema} from '../common/schemas.js';
 import {regionSchema} from '../locations/locations.schemas.js';
-import {dishSummarySchema, userSummarySchema} from '../summaries/summaries.schemas.js';
+import {userSummarySchema} from '../summaries/summaries.schemas.js';
 
 export const profileSchema = z
     .object({
@@ -19,9 +18,3 @@ export const profileSchema = z
     })
     .meta({id: 'Profile'});
 export type Profile = z.input<typeof profileSchema>;
-
-export const profileDishPageQuerySchema = createPageQuerySchema(z.tuple([instantInputSchema, idSchema]));
-export type ProfileDishPageQuery = z.output<typeof profileDishPageQuerySchema>;
-
-export const profileDishPageSchema = createPageSchema(dishSummarySchema);
-export type ProfileDishPage = z.input<typeof profileDishPageSchema>;

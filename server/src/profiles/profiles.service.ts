@@ -1,10 +1,9 @@
 import {Injectable} from '@nestjs/common';
 import {ApiException} from '../common/api-error.js';
-import {createPage} from '../common/pagination.js';
 import {FollowsService} from '../follows/follows.service.js';
 import {SummaryPresenter} from '../summaries/summary-presenter.js';
 import {ProfilesRepository} from './profiles.repository.js';
-import type {Profile, ProfileDishPage, ProfileDishPageQuery} from './profiles.schemas.js';
+import type {Profile} from './profiles.schemas.js';
 
 @Injectable()
 export class ProfilesService {
@@ -25,15 +24,5 @@ export class ProfilesService {
             ...attributes,
             ...(await this.followsService.getFollowCounts(userId, viewerId)),
         };
-    }
-
-    async listDishes(ownerId: string, viewerId: string, query: ProfileDishPageQuery): Promise<ProfileDishPage> {
-        await this.followsService.assertUserVisible(ownerId, viewerId);
-        return createPage(
-            await this.profilesRepository.listDishes(ownerId, viewerId, query),
-            query.limit,
-            ({createdAt, dish}) => [createdAt, dish.id],
-            ({dish}) => this.presenter.toDishSummary(dish),
-        );
     }
 }
