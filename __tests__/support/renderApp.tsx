@@ -1,4 +1,4 @@
-import {render, screen, within} from '@testing-library/react-native';
+import {renderAsync, screen, within} from '@testing-library/react-native';
 import {ApplicationMock, mockNativeComponents, VISIBLE_SCREEN_TEST_ID} from 'react-native-navigation/Mock';
 
 import {createTestPlatform, type TestPlatform} from '../../dev/fakes/memory/createTestPlatform';
@@ -16,7 +16,7 @@ export async function renderApp({
     mockNativeComponents();
     // The mock keeps the overlays of the previous test.
     await platform.navigator.dismissAllOverlays();
-    render(<ApplicationMock entryPoint={() => startApp(platform)} />);
+    await renderAsync(<ApplicationMock entryPoint={() => startApp(platform)} />);
     return platform;
 }
 

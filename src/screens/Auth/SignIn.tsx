@@ -62,7 +62,7 @@ export default function SignIn(): ReactElement {
             <KeyboardAwareScrollView
                 bottomOffset={KEYBOARD_CLEARANCE}
                 keyboardShouldPersistTaps="handled"
-                contentContainerStyle={[styles.content, {paddingBottom: insets.bottom}]}>
+                contentContainerStyle={[styles.content, {paddingBottom: Math.max(insets.bottom, spacing.sm)}]}>
                 <SignInArtwork />
                 <View style={styles.introduction}>
                     <Text role="heading" variant="display">

@@ -8,7 +8,7 @@ import {radii} from '../../styles/metrics';
 
 const MAX_CARD_HEIGHT = 228;
 /** The height of the text, form and system bars that share the screen with the artwork. */
-const RESERVED_HEIGHT = 450;
+const RESERVED_HEIGHT = 410;
 const MIN_CARD_HEIGHT = 112;
 const CARD_ASPECT_RATIO = 0.73;
 

@@ -17,7 +17,7 @@ export class Account implements AccountContext {
     readonly storage: AccountStorage;
     readonly services: AccountServices;
     private token: string | null;
-    private subscriptions: (() => void)[] = [];
+    private readonly cleanups: (() => void)[] = [];
 
     constructor(
         readonly platform: Platform,
@@ -34,13 +34,14 @@ export class Account implements AccountContext {
     readonly getToken = (): string | null => this.token;
 
     async start(): Promise<void> {
-        this.subscriptions = [
+        this.cleanups.push(
             await startQueryPersistence(this.queryClient, this.storage),
             focusManager.subscribe(this.renewTokenIfDue),
             onlineManager.subscribe(this.renewTokenIfDue),
-        ];
+        );
         for (const service of this.listServices()) {
             await service.start();
+            this.cleanups.push(() => service.stop());
         }
         void this.renewTokenIfDue(true);
     }
@@ -48,8 +49,7 @@ export class Account implements AccountContext {
     /** Stops all activity. Drafts and unsent messages stay on the device for this user's next sign-in. */
     async stop(): Promise<void> {
         this.token = null;
-        this.subscriptions.forEach(unsubscribe => unsubscribe());
-        this.listServices().forEach(service => service.stop());
+        this.cleanups.splice(0).forEach(runCleanup => runCleanup());
         this.storage.close();
         await this.storage.removeItem(QUERY_CACHE_KEY);
     }

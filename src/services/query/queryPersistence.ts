@@ -19,7 +19,6 @@ const CACHE_FORMAT_VERSION = '1';
 
 /** Android cannot read a stored value above 2 MB, and a UTF-16 code unit takes up to 3 bytes. */
 const MAX_CACHE_LENGTH = 600_000;
-const SAVE_INTERVAL_MS = 250;
 
 /** Keeps the most recently updated queries that fit in `MAX_CACHE_LENGTH`, without the errors of failed refetches. */
 function serializeCache(client: PersistedClient): string {
@@ -47,7 +46,6 @@ export async function startQueryPersistence(queryClient: QueryClient, storage: A
         persister: createAsyncStoragePersister({
             storage,
             key: QUERY_CACHE_KEY,
-            throttleTime: SAVE_INTERVAL_MS,
             serialize: serializeCache,
         }),
         buster: CACHE_FORMAT_VERSION,

@@ -1,6 +1,6 @@
 import {createStore} from 'zustand/vanilla';
 
-import {ApiError} from '../../entities/ApiError';
+import {ApiError, hasErrorCode} from '../../entities/ApiError';
 import type {Platform} from '../../platform/Platform';
 import {Account} from '../account/Account';
 import {isTokenUsable, SESSION_TOKEN_KEY} from './sessionToken';
@@ -27,7 +27,7 @@ export class Session {
                 await this.forgetToken();
             }
         } catch (error) {
-            if (error instanceof ApiError && error.statusCode === 401) {
+            if (hasErrorCode(error, 'unauthenticated')) {
                 await this.forgetToken();
             } else {
                 this.store.setState({status: 'restoreFailed', account: null, error}, true);
@@ -59,6 +59,10 @@ export class Session {
         const account: Account = new Account(this.platform, token, () => void this.closeAccount(account));
         try {
             await account.start();
+            // One service's first request can receive a 401 while the others are still starting.
+            if (account.getToken() === null) {
+                throw new ApiError('unauthenticated', `session of user ${account.userId} ended during startup`);
+            }
         } catch (error) {
             await account.stop();
             throw error;
@@ -75,7 +79,7 @@ export class Session {
     }
 
     private async forgetToken(): Promise<void> {
-        await this.platform.secureStorage.removeSecret(SESSION_TOKEN_KEY);
         this.store.setState({status: 'signedOut', account: null}, true);
+        await this.platform.secureStorage.removeSecret(SESSION_TOKEN_KEY);
     }
 }

@@ -13,39 +13,45 @@ const STORAGE_KEY = 'currentUser.v1';
  */
 export class CurrentUserCache implements AccountService {
     private readonly observer: QueryObserver<CurrentUser>;
+    private user: CurrentUser | null = null;
 
     constructor(private readonly context: AccountContext) {
         this.observer = new QueryObserver(context.queryClient, createCurrentUserQuery(context.api));
     }
 
     async start(): Promise<void> {
-        const {api, platform, queryClient, storage} = this.context;
+        const {api, queryClient, storage} = this.context;
         const storedUser = await storage.getItem(STORAGE_KEY);
         if (storedUser === null) {
-            await queryClient.fetchQuery(createCurrentUserQuery(api));
+            this.saveUser(await queryClient.fetchQuery(createCurrentUserQuery(api)));
         } else {
-            queryClient.setQueryData(currentUserQueryKey, JSON.parse(storedUser), {updatedAt: 0});
+            this.user = JSON.parse(storedUser);
+            queryClient.setQueryData(currentUserQueryKey, this.user, {updatedAt: 0});
         }
-        this.subscribe(user => {
-            storage
-                .setItem(STORAGE_KEY, JSON.stringify(user))
-                .catch(error => platform.crashReporter.recordError(error));
-        });
+        this.observer.subscribe(({data}) => data !== undefined && data !== this.user && this.saveUser(data));
     }
 
     stop(): void {
         this.observer.destroy();
     }
 
+    /** The last known user, also while the query has been reset. */
+    getUser(): CurrentUser {
+        if (this.user === null) {
+            throw new Error(`user ${this.context.userId} was read before the service started`);
+        }
+        return this.user;
+    }
+
     /** Calls `listener` with the user now and after every update, until the service stops. */
     subscribe(listener: (user: CurrentUser) => void): void {
-        const notifyListener = (): void => {
-            const user = this.context.queryClient.getQueryData<CurrentUser>(currentUserQueryKey);
-            if (user !== undefined) {
-                listener(user);
-            }
-        };
-        this.observer.subscribe(notifyListener);
-        notifyListener();
+        this.observer.subscribe(() => listener(this.getUser()));
+        listener(this.getUser());
+    }
+
+    private saveUser(user: CurrentUser): void {
+        const {platform, storage} = this.context;
+        this.user = user;
+        storage.setItem(STORAGE_KEY, JSON.stringify(user)).catch(error => platform.crashReporter.recordError(error));
     }
 }

@@ -6,10 +6,6 @@ import {createCurrentUserQuery} from './currentUserQuery';
 
 /** The signed-in user. It is loaded before any signed-in screen appears, offline too. */
 export function useCurrentUser(): CurrentUser {
-    const {api, userId} = useAccount();
-    const {data: user} = useQuery(createCurrentUserQuery(api));
-    if (user === undefined) {
-        throw new Error(`user ${userId} is missing from the query cache`);
-    }
-    return user;
+    const {api, services} = useAccount();
+    return useQuery(createCurrentUserQuery(api)).data ?? services.currentUser.getUser();
 }

@@ -1,0 +1,21 @@
+import {DateTime} from 'luxon';
+
+import {formatRelativeTime, formatTime} from '../../src/utils/dates';
+
+const NOW = DateTime.local(2027, 1, 20, 15, 30);
+
+test.each([
+    [{seconds: -30}, 'just now'],
+    [{seconds: 59}, 'just now'],
+    [{minutes: 4}, '4 min ago'],
+    [{minutes: 119}, '1 h ago'],
+    [{days: 6}, '6 d ago'],
+    [{days: 12}, 'Jan 8'],
+    [{days: 30}, 'Dec 21, 2026'],
+])('formats an age of %j as "%s"', (age, expectedText) => {
+    expect(formatRelativeTime(NOW.minus(age).toISO()!, NOW)).toBe(expectedText);
+});
+
+test("formats a time in the device's zone", () => {
+    expect(formatTime(NOW.toUTC().toISO()!)).toBe('3:30 PM');
+});
