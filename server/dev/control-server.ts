@@ -81,10 +81,12 @@ function registerFactoryRoutes(server: FastifyInstance, {app}: ControlTargets): 
 
     server.post('/users', request => factories.createUser(userSchema.parse(request.body ?? {})));
 
-    server.post('/dishes', request => {
+    server.post('/dishes', async request => {
         const {ownerId, ...overrides} = dishSchema.parse(request.body);
         const defaults = ILLUSTRATED_DISHES[dishCount++ % ILLUSTRATED_DISHES.length]!;
-        return postDish(app, {id: ownerId, role: 'member', status: 'active'}, {...defaults, ...overrides});
+        const owner = {id: ownerId, role: 'member', status: 'active'} as const;
+        const {id, title} = await postDish(app, owner, {...defaults, ...overrides});
+        return {id, title};
     });
 }
 

@@ -34,7 +34,7 @@ function drawToppingLayer(random: SeededRandom, name: string, count: number, isB
         .join('');
 }
 
-/** Above and below the vessel, where the tall crop of a vote card still shows them. */
+/** In opposite corners, partly outside the picture. */
 function drawIngredients(random: SeededRandom, names: string[]): string {
     const side = random.pickItem([-1, 1]);
     return names
