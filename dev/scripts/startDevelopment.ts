@@ -11,7 +11,7 @@ if (!existsSync('server/node_modules')) {
     process.exit(1);
 }
 
-const env = {PORT, CONTROL_PORT};
+const env = {PORT, CONTROL_PORT, PREVIEW_PORT};
 const {commands, result} = concurrently(
     [
         {name: 'server', command: 'npm run --silent dev --prefix server', env},

@@ -11,6 +11,7 @@ import {createControlServer} from './control-server.js';
 import {createDatabaseIfMissing, createTemporaryDatabase, dropDatabase} from './database-admin.js';
 import {createDevelopmentConfig} from './development-config.js';
 import {LOCAL_CORS_OPTIONS} from './local-cors.js';
+import {LocalOidcProvider} from './local-oidc-provider.js';
 import {MailCatcher} from './mail-catcher.js';
 import {seedDatabaseIfEmpty} from './seed/seed-database.js';
 
@@ -18,6 +19,7 @@ const options = z
     .object({
         CONTROL_PORT: z.coerce.number().int().default(3001),
         EPHEMERAL_DATABASE: z.stringbool().default(false),
+        PREVIEW_PORT: z.coerce.number().int().default(5173),
         SEED: z.stringbool().default(true),
         SEED_PHOTO_DIRECTORY: z.string().optional(),
     })
@@ -27,6 +29,21 @@ async function createEphemeralStorage(): Promise<Record<string, string>> {
     return {
         DATABASE_URL: await createTemporaryDatabase(),
         MEDIA_DIRECTORY: await mkdtemp(path.join(tmpdir(), 'cloche-media-')),
+    };
+}
+
+/** Both buttons lead to the local provider. */
+function createOidcVariables(issuer: string): Record<string, string> {
+    const client = {issuer, clientId: 'cloche-development', clientSecret: 'development-secret'};
+    const previewRedirectUris = ['localhost', '127.0.0.1'].map(
+        host => `http://${host}:${options.PREVIEW_PORT}/oauth.html`,
+    );
+    return {
+        OIDC_PROVIDERS: JSON.stringify([
+            {id: 'apple', name: 'Apple', ...client},
+            {id: 'google', name: 'Google', ...client},
+        ]),
+        APP_REDIRECT_URIS: ['app.cloche://oauth', ...previewRedirectUris].join(),
     };
 }
 
@@ -41,7 +58,9 @@ if (spawnSync('ffmpeg', ['-version']).error) {
 
 const clock = new AdjustableClock();
 const mailCatcher = new MailCatcher();
+const oidcProvider = new LocalOidcProvider();
 const variables = {
+    ...createOidcVariables(await oidcProvider.start()),
     ...process.env,
     ...(options.EPHEMERAL_DATABASE && (await createEphemeralStorage())),
     SMTP_URL: await mailCatcher.start(),
@@ -68,6 +87,7 @@ try {
     await app.close();
 } finally {
     await mailCatcher.stop();
+    await oidcProvider.stop();
     if (options.EPHEMERAL_DATABASE) {
         await dropDatabase(DATABASE_URL);
         await rm(MEDIA_DIRECTORY, {recursive: true, force: true});

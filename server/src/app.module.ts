@@ -1,15 +1,31 @@
 import {type DynamicModule, Module} from '@nestjs/common';
+import {AppReleaseModule} from './app-release/app-release.module.js';
 import {AuthModule} from './auth/auth.module.js';
 import {type AppDependencies, CoreModule} from './core.module.js';
+import {DiscoverModule} from './discover/discover.module.js';
 import {DishesModule} from './dishes/dishes.module.js';
 import {DocumentsModule} from './documents/documents.module.js';
+import {OidcModule} from './oidc/oidc.module.js';
 import {ProfilesModule} from './profiles/profiles.module.js';
 import {SeasonsModule} from './seasons/seasons.module.js';
+import {SharingModule} from './sharing/sharing.module.js';
 import {UsersModule} from './users/users.module.js';
 import {VotesModule} from './votes/votes.module.js';
 
 @Module({
-    imports: [AuthModule, DishesModule, DocumentsModule, ProfilesModule, SeasonsModule, UsersModule, VotesModule],
+    imports: [
+        AppReleaseModule,
+        AuthModule,
+        DiscoverModule,
+        DishesModule,
+        DocumentsModule,
+        OidcModule,
+        ProfilesModule,
+        SeasonsModule,
+        SharingModule,
+        UsersModule,
+        VotesModule,
+    ],
 })
 export class AppModule {
     static forRoot(dependencies: AppDependencies): DynamicModule {

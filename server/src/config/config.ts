@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {oidcProvidersJsonSchema} from './oidc-provider.schema.js';
 
 const environmentSchema = z.object({
     DATABASE_URL: z.url({protocol: /^postgres(ql)?$/}),
@@ -19,6 +20,17 @@ const environmentSchema = z.object({
     S3_ACCESS_KEY_ID: z.string().optional(),
     S3_SECRET_ACCESS_KEY: z.string().optional(),
     RUN_JOBS: z.stringbool().default(true),
+    OIDC_PROVIDERS: oidcProvidersJsonSchema.default([]),
+    APP_REDIRECT_URIS: z
+        .string()
+        .transform(list => list.split(',').map(uri => uri.trim()))
+        .default(['app.cloche://oauth']),
+    MINIMUM_SUGGESTED_VERSION: z
+        .string()
+        .regex(/^\d+\.\d+\.\d+$/)
+        .optional(),
+    IOS_STORE_URL: z.url({protocol: /^https$/}).optional(),
+    ANDROID_STORE_URL: z.url({protocol: /^https$/}).optional(),
 });
 
 /** The validated environment. The class is the injection token. */

@@ -12,6 +12,7 @@ export type UserStatus = (typeof USER_STATUSES)[number];
 @Index('users_email_key', ['email'], {unique: true})
 @Index('users_display_name_key', ['normalizedDisplayName'], {unique: true})
 @Index('users_active_region_idx', ['regionId'], {where: `status = 'active'`})
+@Index('users_city_idx', ['cityId', 'createdAt', 'id'])
 @Index('users_avatar_idx', ['avatarKey'], {where: 'avatar_key IS NOT NULL'})
 export class User {
     @PrimaryGeneratedColumn('uuid')

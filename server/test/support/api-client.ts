@@ -18,6 +18,20 @@ export class ApiClient {
     patch = (path: string, body?: unknown) => this.sendRequest('PATCH', path, body);
     delete = (path: string, body?: unknown) => this.sendRequest('DELETE', path, body);
 
+    /** Follows `nextCursor` to the end of a list. */
+    async getAllItems(path: string): Promise<any[]> {
+        const url = new URL(path, this.baseUrl);
+        const items = [];
+        for (;;) {
+            const {body} = await this.get(url.href);
+            items.push(...body.items);
+            if (body.nextCursor === null) {
+                return items;
+            }
+            url.searchParams.set('cursor', body.nextCursor);
+        }
+    }
+
     async sendRequest(method: string, path: string, body?: unknown): Promise<ApiResponse> {
         const isBinary = body instanceof Uint8Array;
         const response = await fetch(new URL(path, this.baseUrl), {

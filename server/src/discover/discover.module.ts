@@ -1,0 +1,7 @@
+import {Module} from '@nestjs/common';
+import {DiscoverController} from './discover.controller.js';
+import {DiscoverRepository} from './discover.repository.js';
+import {DiscoverService} from './discover.service.js';
+
+@Module({controllers: [DiscoverController], providers: [DiscoverRepository, DiscoverService]})
+export class DiscoverModule {}
