@@ -49,6 +49,7 @@ export function MatchupView({matchup, answeredCount, revealCaption, onSubmit, on
     const vote = useVote(matchup.id);
     const result = vote.data ?? null;
     const pendingChoice = vote.isPending ? vote.variables : null;
+    const prompt = isOffline ? 'Reconnect to vote' : 'Tap your favorite';
     useAnnouncement(result && describeVoteResult(matchup, result));
 
     function submitChoice(choice: VoteChoice): void {
@@ -76,7 +77,7 @@ export function MatchupView({matchup, answeredCount, revealCaption, onSubmit, on
     return (
         <View style={styles.container}>
             <SectionHeader
-                title={result ? 'Lids off!' : 'Tap your favorite'}
+                title={result ? 'Lids off!' : prompt}
                 detail={answeredCount === undefined ? undefined : `${answeredCount + (result ? 1 : 0)} judged today`}
             />
             <Animated.View

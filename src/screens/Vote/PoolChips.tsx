@@ -9,7 +9,7 @@ import {spacing} from '../../styles/metrics';
 
 const styles = StyleSheet.create({
     // The chips' touch areas already provide space, and the photos need the height.
-    container: {marginTop: -spacing.sm, marginBottom: -spacing.xs},
+    container: {marginVertical: -spacing.xs},
 });
 
 export function PoolChips(): ReactElement {
