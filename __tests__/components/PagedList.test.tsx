@@ -79,7 +79,9 @@ test('loads the next page when the end was reached during a refetch', async () =
         .mockResolvedValueOnce({items: ['Bo'], nextCursor: null});
     const queryClient = renderList(fetchPage);
     await screen.findByText('Ada');
-    act(() => void queryClient.invalidateQueries());
+    act(() => {
+        void queryClient.invalidateQueries();
+    });
 
     await scrollToEnd();
     finishRefetch();
