@@ -8,3 +8,8 @@ export function formatWinRate({wins, losses}: DishRecord): string {
     const matchupCount = wins + losses;
     return matchupCount === 0 ? '–' : `${Math.round((100 * wins) / matchupCount)}%`;
 }
+
+/** Example: "39-15". */
+export function formatRecord({wins, losses}: DishRecord): string {
+    return `${wins}-${losses}`;
+}

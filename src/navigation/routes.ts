@@ -3,6 +3,7 @@ import type {Options} from 'react-native-navigation';
 
 import type {DocumentName} from '../entities/Document';
 import type {Matchup, MatchupSide} from '../entities/Matchup';
+import type {Media} from '../entities/media';
 import type {LocalMedia, LocalMediaType} from '../platform/LocalMedia';
 import type {City} from '../services/cities/searchCities';
 
@@ -15,6 +16,12 @@ export interface RouteParams {
     'Auth/SignIn': undefined;
     /** The first call of `onFinish` has the result, which is null if the user closed the camera. */
     'Dishes/Camera': {mediaTypes: readonly LocalMediaType[]; onFinish(media: LocalMedia | null): void};
+    'Dishes/DishDetail': {dishId: string};
+    'Dishes/DishViewer': {media: Media};
+    'Dishes/Drafts': undefined;
+    'Dishes/EditStory': {dishId: string; story: string};
+    /** `competitionId` is preselected in a new draft. */
+    'Dishes/PostDish': {draftId?: string; competitionId?: string} | undefined;
     'Profile/CityPicker': {onSelect(city: City): void};
     'Profile/EditProfile': undefined;
     'Profile/Profile': undefined;

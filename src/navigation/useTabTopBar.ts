@@ -1,8 +1,21 @@
+import {barIcons} from '../../assets/icons';
+import {useNavigation} from './useNavigation';
 import {type TopBarButton, useTopBar} from './useTopBar';
 
 /** Shows the buttons that all tabs share, to the right of the tab's own. */
 export function useTabTopBar(ownButtons: TopBarButton[] = []): void {
+    const navigation = useNavigation();
+
     useTopBar({
-        buttons: [...ownButtons],
+        buttons: [
+            ...ownButtons,
+            {
+                id: 'postDish',
+                label: 'Post dish',
+                icon: barIcons.circlePlus,
+                isPrimary: true,
+                onPress: () => navigation.showModal('Dishes/PostDish'),
+            },
+        ],
     });
 }

@@ -7,6 +7,11 @@ import Launch from './Auth/Launch';
 import ProfileSetup from './Auth/ProfileSetup';
 import SignIn from './Auth/SignIn';
 import Camera from './Dishes/Camera';
+import DishDetail from './Dishes/DishDetail';
+import DishViewer from './Dishes/DishViewer';
+import Drafts from './Dishes/Drafts';
+import EditStory from './Dishes/EditStory';
+import PostDish from './Dishes/PostDish';
 import CityPicker from './Profile/CityPicker';
 import EditProfile from './Profile/EditProfile';
 import Profile from './Profile/Profile';
@@ -20,6 +25,11 @@ const SCREENS: {[Name in RouteName]: ScreenComponent<ScreenProps<Name>>} = {
     'Auth/ProfileSetup': ProfileSetup,
     'Auth/SignIn': SignIn,
     'Dishes/Camera': Camera,
+    'Dishes/DishDetail': DishDetail,
+    'Dishes/DishViewer': DishViewer,
+    'Dishes/Drafts': Drafts,
+    'Dishes/EditStory': EditStory,
+    'Dishes/PostDish': PostDish,
     'Profile/CityPicker': CityPicker,
     'Profile/EditProfile': EditProfile,
     'Profile/Profile': Profile,

@@ -11,6 +11,7 @@ import {useTabTopBar} from '../../navigation/useTabTopBar';
 import {useCurrentUser} from '../../services/users/useCurrentUser';
 import {spacing} from '../../styles/metrics';
 import {useSignOut} from '../Auth/useSignOut';
+import {DraftsSection} from '../Dishes/DraftsSection';
 
 const styles = StyleSheet.create({
     row: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
@@ -48,6 +49,7 @@ export default function Profile(): ReactElement {
                 />
                 <Button title="Sign out" variant="secondary" style={styles.flexible} onPress={signOut} />
             </View>
+            <DraftsSection />
         </>
     );
 

@@ -1,0 +1,7 @@
+import type {Media} from './media';
+
+/** A photo or video in the device's `FileStore`. */
+export interface StoredFile {
+    fileName: string;
+    mediaType: Media['type'];
+}

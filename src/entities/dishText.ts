@@ -1,0 +1,24 @@
+import {foldSearchText} from '../utils/foldSearchText';
+import {countCharacters} from '../utils/graphemes';
+
+export const MAX_TITLE_LENGTH = 60;
+export const MAX_STORY_LENGTH = 500;
+
+function validateLength(text: string, maxLength: number): string | undefined {
+    return countCharacters(text) > maxLength ? `Keep it to ${maxLength} characters or fewer.` : undefined;
+}
+
+/** Returns the message for the user, or undefined when the title is valid. */
+export function validateTitle(title: string): string | undefined {
+    return countCharacters(title) === 0 ? 'Give your dish a title.' : validateLength(title, MAX_TITLE_LENGTH);
+}
+
+export function validateStory(story: string): string | undefined {
+    return validateLength(story, MAX_STORY_LENGTH);
+}
+
+/** Ignores case, diacritics and punctuation. A name without letters or digits is compared as typed. */
+export function containsDisplayName(text: string, displayName: string): boolean {
+    const foldedName = foldSearchText(displayName);
+    return foldedName === '' ? text.includes(displayName) : foldSearchText(text).includes(foldedName);
+}

@@ -1,0 +1,50 @@
+import type {ReactElement} from 'react';
+
+import {EmptyState} from '../../components/EmptyState';
+import {QueryView} from '../../components/QueryView';
+import {ScrollScreen} from '../../components/ScrollScreen';
+import {CardSkeleton, RowsSkeleton} from '../../components/Skeleton';
+import {hasErrorCode} from '../../entities/ApiError';
+import {createScreenOptions} from '../../navigation/options';
+import type {ScreenProps} from '../../navigation/routes';
+import {useNavigation} from '../../navigation/useNavigation';
+import {useDish} from '../../services/dishes/useDish';
+import {useAccount} from '../../services/ServicesContext';
+import {DishSections} from './DishSections';
+import {useDishTopBar} from './useDishTopBar';
+
+export default function DishDetail({dishId}: ScreenProps<'Dishes/DishDetail'>): ReactElement {
+    const navigation = useNavigation();
+    const {queryClient} = useAccount();
+    const query = useDish(dishId);
+    useDishTopBar(dishId, query.data);
+
+    if (hasErrorCode(query.error, 'not_found')) {
+        return (
+            <ScrollScreen>
+                <EmptyState
+                    title="This dish isn't available"
+                    message="It may have been deleted or taken down."
+                    action={{title: 'Go back', variant: 'secondary', onPress: navigation.pop}}
+                />
+            </ScrollScreen>
+        );
+    }
+
+    const skeleton = (
+        <>
+            <CardSkeleton />
+            <RowsSkeleton count={3} />
+        </>
+    );
+
+    return (
+        <ScrollScreen onRefresh={() => queryClient.refetchQueries({type: 'active'})}>
+            <QueryView query={query} skeleton={skeleton}>
+                {dish => <DishSections dish={dish} />}
+            </QueryView>
+        </ScrollScreen>
+    );
+}
+
+DishDetail.options = createScreenOptions();

@@ -1,0 +1,52 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+
+import {MediaView} from '../../components/MediaView';
+import {Text} from '../../components/Text';
+import {Touchable} from '../../components/Touchable';
+import {formatTag} from '../../entities/cuisineTags';
+import type {Dish} from '../../entities/Dish';
+import type {Media} from '../../entities/media';
+import {useIsScreenVisible} from '../../navigation/useIsScreenVisible';
+import {useNavigation} from '../../navigation/useNavigation';
+import {sizes, spacing} from '../../styles/metrics';
+
+const MIN_ASPECT_RATIO = 1;
+const MAX_ASPECT_RATIO = 1.5;
+
+const styles = StyleSheet.create({
+    frame: {justifyContent: 'flex-end'},
+    // The top padding keeps a long title clear of the video controls.
+    caption: {gap: 2, padding: spacing.lg, paddingTop: 2 * sizes.touchTarget, pointerEvents: 'none'},
+});
+
+export function DishHero({dish}: {dish: Dish}): ReactElement {
+    const navigation = useNavigation();
+    const isVisible = useIsScreenVisible();
+    const {width} = useWindowDimensions();
+    // Until a video is transcoded, only its poster exists.
+    const isPosterOnly = dish.status === 'processing' || dish.status === 'failed';
+    const media: Media = isPosterOnly ? {...dish.media, type: 'photo'} : dish.media;
+    const aspectRatio = Math.min(MAX_ASPECT_RATIO, Math.max(MIN_ASPECT_RATIO, media.width / media.height));
+    const minHeight = (width - 2 * sizes.screenMargin) / aspectRatio;
+
+    return (
+        <MediaView media={media} hasGradient hasSoundControl isPaused={!isVisible} style={[styles.frame, {minHeight}]}>
+            <Touchable
+                aria-label="View full screen"
+                onPress={() => navigation.showModal('Dishes/DishViewer', {media})}
+                style={StyleSheet.absoluteFill}
+            />
+            <View style={styles.caption}>
+                <Text role="heading" variant="title" color="onMedia">
+                    {dish.title}
+                </Text>
+                {dish.tags.length > 0 && (
+                    <Text variant="caption" color="onMedia">
+                        {dish.tags.map(formatTag).join(' · ')}
+                    </Text>
+                )}
+            </View>
+        </MediaView>
+    );
+}

@@ -1,0 +1,27 @@
+import type {ReactElement} from 'react';
+
+import {StatRow} from '../../components/StatRow';
+import {Text} from '../../components/Text';
+import type {Dish} from '../../entities/Dish';
+import {formatRecord, formatWinRate} from '../../entities/dishRecord';
+import {DishHero} from './DishHero';
+import {DishOwnerRow} from './DishOwnerRow';
+import {DishStatusNotice} from './DishStatusNotice';
+
+export function DishSections({dish}: {dish: Dish}): ReactElement {
+    const stats = [
+        {label: 'Record', value: formatRecord(dish)},
+        {label: 'Win rate', value: formatWinRate(dish)},
+        {label: 'Rating', value: String(dish.rating)},
+    ];
+
+    return (
+        <>
+            <DishHero dish={dish} />
+            <DishStatusNotice dish={dish} />
+            <DishOwnerRow dish={dish} />
+            {dish.story !== '' && <Text selectable>{dish.story}</Text>}
+            <StatRow stats={stats} />
+        </>
+    );
+}

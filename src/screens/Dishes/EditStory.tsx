@@ -1,0 +1,45 @@
+import {type ReactElement, useState} from 'react';
+
+import {Button} from '../../components/Button';
+import {FormScreen} from '../../components/FormScreen';
+import {validateStory} from '../../entities/dishText';
+import {getErrorMessage} from '../../entities/errorMessages';
+import {createScreenOptions} from '../../navigation/options';
+import type {ScreenProps} from '../../navigation/routes';
+import {useDiscardConfirmation} from '../../navigation/useDiscardConfirmation';
+import {useNavigation} from '../../navigation/useNavigation';
+import {useIsOffline} from '../../platform/useIsOffline';
+import {useUpdateStory} from '../../services/dishes/useDish';
+import {DisplayNameWarning} from './DisplayNameWarning';
+import {StoryField} from './StoryField';
+
+export default function EditStory({dishId, story: savedStory}: ScreenProps<'Dishes/EditStory'>): ReactElement {
+    const navigation = useNavigation();
+    const isOffline = useIsOffline();
+    const update = useUpdateStory(dishId);
+    const [story, setStory] = useState(savedStory);
+    const lengthError = validateStory(story);
+    useDiscardConfirmation(story !== savedStory);
+
+    const footer = (
+        <Button
+            title="Save"
+            isLoading={update.isPending}
+            isDisabled={isOffline || lengthError !== undefined}
+            onPress={() => update.mutate(story, {onSuccess: navigation.dismissModal})}
+        />
+    );
+
+    return (
+        <FormScreen offlineDetail="reconnect to save" footer={footer}>
+            <StoryField
+                value={story}
+                error={lengthError ?? (update.isError ? getErrorMessage(update.error) : undefined)}
+                onChange={setStory}
+            />
+            <DisplayNameWarning text={story} />
+        </FormScreen>
+    );
+}
+
+EditStory.options = createScreenOptions({title: 'Edit story'});

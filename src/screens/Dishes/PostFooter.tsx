@@ -1,0 +1,66 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import {Button} from '../../components/Button';
+import {Card} from '../../components/Card';
+import {Notice} from '../../components/Notice';
+import {ProgressBar} from '../../components/ProgressBar';
+import {Text} from '../../components/Text';
+import {useAnnouncement} from '../../components/useAnnouncement';
+import {describeDraftStatus, type Draft, hasErrors} from '../../entities/Draft';
+import {useIsOffline} from '../../platform/useIsOffline';
+import {spacing} from '../../styles/metrics';
+
+interface Props {
+    draft: Draft;
+    onSubmit: () => void;
+    onPause: () => void;
+}
+
+const styles = StyleSheet.create({
+    card: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
+    status: {flex: 1},
+    detail: {marginBottom: spacing.sm},
+});
+
+export function PostFooter({draft, onSubmit, onPause}: Props): ReactElement {
+    const {status, progress, errors} = draft;
+    const isOffline = useIsOffline();
+    const isPaused = status === 'paused';
+    const statusText = describeDraftStatus(draft);
+    useAnnouncement(isPaused ? statusText : null);
+
+    if (status === 'editing') {
+        return (
+            <>
+                {errors.form !== undefined && <Notice tone="error" message={errors.form} />}
+                {errors.form === undefined && hasErrors(errors) && (
+                    <Text variant="caption" color="negative" align="center">
+                        Check the fields marked above.
+                    </Text>
+                )}
+                <Button title="Post" isDisabled={isOffline} onPress={onSubmit} />
+            </>
+        );
+    }
+
+    return (
+        <>
+            {errors.form !== undefined && <Notice tone="error" message={errors.form} />}
+            <Card style={styles.card}>
+                <View style={styles.status}>
+                    <Text variant="bodyStrong">{statusText}</Text>
+                    <Text variant="caption" color="textMuted" style={styles.detail}>
+                        {isPaused ? 'Saved as a draft. Nothing is lost.' : 'You can close this screen.'}
+                    </Text>
+                    <ProgressBar progress={progress} label="Upload progress" />
+                </View>
+                {isPaused ? (
+                    <Button title="Resume" isDisabled={isOffline} onPress={onSubmit} />
+                ) : (
+                    <Button title="Pause" variant="secondary" isLoading={progress === 1} onPress={onPause} />
+                )}
+            </Card>
+        </>
+    );
+}

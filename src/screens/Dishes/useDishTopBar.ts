@@ -1,0 +1,65 @@
+import type {ComponentProps} from 'react';
+
+import {barIcons} from '../../../assets/icons';
+import type {ActionSheet} from '../../components/ActionSheet';
+import type {Dish} from '../../entities/Dish';
+import {getErrorMessage} from '../../entities/errorMessages';
+import {useNavigation} from '../../navigation/useNavigation';
+import {useOverlays} from '../../navigation/useOverlays';
+import {useTopBar} from '../../navigation/useTopBar';
+import {useIsOffline} from '../../platform/useIsOffline';
+import {useDeleteDish} from '../../services/dishes/useDish';
+import {useAccount} from '../../services/ServicesContext';
+
+type Actions = ComponentProps<typeof ActionSheet>['actions'];
+
+/** `dish` is undefined until it has loaded. */
+export function useDishTopBar(dishId: string, dish: Dish | undefined): void {
+    const navigation = useNavigation();
+    const {showActionSheet, requestConfirmation, showToast} = useOverlays();
+    const {userId} = useAccount();
+    const isOffline = useIsOffline();
+    const deletion = useDeleteDish(dishId);
+
+    async function deleteDish(title: string): Promise<void> {
+        const isConfirmed = await requestConfirmation({
+            title: `Delete “${title}”?`,
+            message: "Its picture, story, record and competition entries go with it. This can't be undone.",
+            confirmTitle: 'Delete',
+            isDestructive: true,
+        });
+        if (isConfirmed) {
+            deletion.mutate(undefined, {
+                onSuccess() {
+                    navigation.pop();
+                    showToast('Dish deleted.');
+                },
+                onError: error => showToast(getErrorMessage(error)),
+            });
+        }
+    }
+
+    function listActions({owner, title, story}: Dish): Actions {
+        if (owner.id !== userId) {
+            return [];
+        }
+        return [
+            {
+                title: 'Edit story',
+                icon: 'pencil',
+                onPress: () => navigation.showModal('Dishes/EditStory', {dishId, story}),
+            },
+            {title: 'Delete dish', icon: 'trash-2', isDestructive: true, onPress: () => deleteDish(title)},
+        ];
+    }
+
+    const actions = dish ? listActions(dish) : [];
+    const moreButton = {
+        id: 'more',
+        label: 'More actions',
+        icon: barIcons.ellipsis,
+        isDisabled: isOffline || deletion.isPending,
+        onPress: () => showActionSheet({actions}),
+    };
+    useTopBar({buttons: actions.length > 0 ? [moreButton] : []});
+}
