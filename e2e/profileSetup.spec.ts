@@ -1,3 +1,5 @@
+import sharp from 'sharp';
+
 import {unwrapData} from '../src/services/api/apiClient';
 import {expect, test} from './support/fixtures';
 import type {TestApp} from './support/TestApp';
@@ -8,6 +10,18 @@ const PORTLAND_CITY_ID = 5746545;
 async function completeSetup(app: TestApp) {
     await app.getButton('Start judging').click();
     await expect(app.screen.getByRole('tablist', {name: 'Main'})).toBeVisible();
+}
+
+async function selectAvatar(app: TestApp) {
+    const image = sharp({create: {width: 600, height: 400, channels: 3, background: 'teal'}});
+    const file = {name: 'avatar.png', mimeType: 'image/png', buffer: await image.png().toBuffer()};
+    await app.getButton('Add a photo').click();
+    await app.pickFile(app.getButton('Choose from library'), file);
+    await expect(app.getButton('Change photo')).toBeVisible();
+}
+
+async function getAvatarUrl(user: TestUser) {
+    return (await unwrapData(user.api.GET('/me'))).avatarUrl;
 }
 
 test.describe('Profile setup', () => {
@@ -40,6 +54,28 @@ test.describe('Profile setup', () => {
         await completeSetup(app);
 
         expect(await unwrapData(user.api.GET('/me'))).toMatchObject({displayName: 'ada', cityId: null});
+    });
+
+    test('uploads the avatar', async ({app, request}) => {
+        await selectAvatar(app);
+        await app.getField('Display name').fill('ada');
+
+        await completeSetup(app);
+
+        await expect(await request.get(String(await getAvatarUrl(user)))).toBeOK();
+    });
+
+    test('keeps the avatar when the first name is refused', async ({app, server}) => {
+        await server.createUser({displayName: 'socarrat'});
+        await selectAvatar(app);
+        await app.getField('Display name').fill('socarrat');
+        await app.getButton('Start judging').click();
+        await expect(app.screen.getByText('That name is taken')).toBeVisible();
+
+        await app.getField('Display name').fill('ada');
+        await completeSetup(app);
+
+        expect(await getAvatarUrl(user)).not.toBeNull();
     });
 
     test('explains a name that is too short', async ({app}) => {
@@ -87,6 +123,18 @@ test.describe('Edit profile', () => {
 
         await app.expectScreen('Profile/Profile');
         expect(await unwrapData(user.api.GET('/me'))).toMatchObject({cityId: null, region: null});
+    });
+
+    test('removes the avatar', async ({app}) => {
+        await selectAvatar(app);
+        await app.getButton('Save').click();
+        await app.getButton('Edit profile').click();
+
+        await app.getButton('Remove photo').click();
+        await app.getButton('Save').click();
+
+        await app.expectScreen('Profile/Profile');
+        expect(await getAvatarUrl(user)).toBeNull();
     });
 
     test('closes without a question when nothing changed', async ({app}) => {

@@ -11,6 +11,7 @@ import {TextField} from '../../components/TextField';
 import {MAX_BIO_LENGTH, MAX_DISPLAY_NAME_LENGTH} from '../../entities/profile';
 import {useNavigation} from '../../navigation/useNavigation';
 import {useIsOffline} from '../../platform/useIsOffline';
+import {AvatarField} from './AvatarField';
 import type {ProfileFormState} from './useProfileForm';
 
 interface Props {
@@ -19,7 +20,7 @@ interface Props {
 }
 
 export function ProfileForm({form, submitTitle}: Props): ReactElement {
-    const {values, errors, isSaving, changeValues, submitForm} = form;
+    const {values, avatar, errors, isSaving, changeValues, submitForm} = form;
     const navigation = useNavigation();
     const isOffline = useIsOffline();
 
@@ -36,6 +37,7 @@ export function ProfileForm({form, submitTitle}: Props): ReactElement {
 
     return (
         <FormScreen offlineDetail="reconnect to save" footer={footer}>
+            <AvatarField displayName={values.displayName} avatar={avatar} />
             <TextField
                 label="Display name"
                 value={values.displayName}

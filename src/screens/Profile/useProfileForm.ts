@@ -5,8 +5,9 @@ import {getProfileErrors, type ProfileErrors, validateProfile} from '../../entit
 import type {CurrentUser} from '../../entities/User';
 import {useCurrentUser} from '../../services/users/useCurrentUser';
 import {useUpdateCurrentUser} from '../../services/users/useUpdateCurrentUser';
+import {type AvatarSelection, useAvatarSelection} from './useAvatarSelection';
 
-export interface ProfileValues {
+interface ProfileValues {
     displayName: string;
     bio: string;
     city: {id: number; name: string} | null;
@@ -14,6 +15,7 @@ export interface ProfileValues {
 
 export interface ProfileFormState {
     values: ProfileValues;
+    avatar: AvatarSelection;
     errors: ProfileErrors;
     hasChanges: boolean;
     isSaving: boolean;
@@ -33,19 +35,26 @@ export function useProfileForm(onSaved?: () => void): ProfileFormState {
     const savedValues = getSavedValues(useCurrentUser());
     const {mutateAsync: updateCurrentUser} = useUpdateCurrentUser();
     const [values, setValues] = useState(savedValues);
+    const avatar = useAvatarSelection();
     const [errors, setErrors] = useState<ProfileErrors>({});
 
     const saveProfile = useMutation({
-        mutationFn: () =>
-            updateCurrentUser({displayName: values.displayName, bio: values.bio, cityId: values.city?.id ?? null}),
+        mutationFn: async () =>
+            updateCurrentUser({
+                displayName: values.displayName,
+                bio: values.bio,
+                cityId: values.city?.id ?? null,
+                avatarUploadId: await avatar.uploadPhoto(),
+            }),
         onSuccess: onSaved,
         onError: error => setErrors(getProfileErrors(error)),
     });
 
     return {
         values,
+        avatar,
         errors,
-        hasChanges: JSON.stringify(values) !== JSON.stringify(savedValues),
+        hasChanges: avatar.hasChanged || JSON.stringify(values) !== JSON.stringify(savedValues),
         isSaving: saveProfile.isPending,
         changeValues(changes) {
             setValues(currentValues => ({...currentValues, ...changes}));

@@ -56,7 +56,7 @@ export class Session {
     }
 
     private async openAccount(token: string): Promise<void> {
-        const account: Account = new Account(this.platform, token, () => void this.closeAccount(account));
+        const account: Account = new Account(this.platform, token, () => this.closeAccount(account));
         try {
             await account.start();
             // One service's first request can receive a 401 while the others are still starting.

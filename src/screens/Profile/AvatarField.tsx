@@ -1,0 +1,74 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import {Avatar} from '../../components/Avatar';
+import {Button} from '../../components/Button';
+import {Logo} from '../../components/Logo';
+import {useCurrentUser} from '../../services/users/useCurrentUser';
+import {radii, spacing} from '../../styles/metrics';
+import {useColors} from '../../styles/useColors';
+import {useMediaSelection} from '../Dishes/useMediaSelection';
+import type {AvatarSelection} from './useAvatarSelection';
+
+interface Props {
+    displayName: string;
+    avatar: AvatarSelection;
+}
+
+const AVATAR_SIZE = 84;
+
+const styles = StyleSheet.create({
+    row: {flexDirection: 'row', alignItems: 'center', gap: spacing.lg},
+    placeholder: {
+        width: AVATAR_SIZE,
+        height: AVATAR_SIZE,
+        alignItems: 'center',
+        justifyContent: 'center',
+        borderRadius: radii.full,
+    },
+    buttons: {flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs},
+});
+
+export function AvatarField({displayName, avatar}: Props): ReactElement {
+    const colors = useColors();
+    const {id} = useCurrentUser();
+    const selectMedia = useMediaSelection();
+    const user = {id, displayName: displayName.trim(), avatarUrl: avatar.uri};
+
+    async function selectPhoto(): Promise<void> {
+        const photo = await selectMedia(['photo']);
+        if (photo !== null) {
+            await avatar.selectPhoto(photo.uri);
+        }
+    }
+
+    return (
+        <View style={styles.row}>
+            {user.displayName === '' && avatar.uri === null ? (
+                <View style={[styles.placeholder, {backgroundColor: colors.primaryMuted}]}>
+                    <Logo size={AVATAR_SIZE * 0.55} />
+                </View>
+            ) : (
+                <Avatar user={user} size={AVATAR_SIZE} />
+            )}
+            <View style={styles.buttons}>
+                <Button
+                    title={avatar.uri === null ? 'Add a photo' : 'Change photo'}
+                    variant="tonal"
+                    icon="camera"
+                    isCompact
+                    onPress={selectPhoto}
+                />
+                {avatar.uri !== null && (
+                    <Button
+                        title="Remove"
+                        label="Remove photo"
+                        variant="plain"
+                        isCompact
+                        onPress={avatar.removePhoto}
+                    />
+                )}
+            </View>
+        </View>
+    );
+}

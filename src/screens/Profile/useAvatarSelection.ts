@@ -1,0 +1,65 @@
+import {useEffect, useRef, useState} from 'react';
+
+import {useAccount} from '../../services/ServicesContext';
+import {uploadFile} from '../../services/uploads/uploadFile';
+import {useCurrentUser} from '../../services/users/useCurrentUser';
+
+export interface AvatarSelection {
+    uri: string | null;
+    hasChanged: boolean;
+    /** `temporaryUri` is a JPEG in a purgeable directory. */
+    selectPhoto(temporaryUri: string): Promise<void>;
+    removePhoto(): void;
+    /** Resolves to the `avatarUploadId` of PATCH /me: undefined keeps the saved avatar, and null removes it. */
+    uploadPhoto(): Promise<string | null | undefined>;
+}
+
+/** Holds a newly selected avatar on the device until the form is saved or closed. */
+export function useAvatarSelection(): AvatarSelection {
+    const account = useAccount();
+    const {files} = account.platform;
+    const {avatarUrl: savedUrl} = useCurrentUser();
+    const [fileName, setFileName] = useState<string | null>(null);
+    const [isRemoved, setIsRemoved] = useState(false);
+    // A second attempt to save continues the same upload.
+    const uploadIdsRef = useRef<Partial<Record<string, string>>>({});
+
+    useEffect(
+        () => () => {
+            if (fileName !== null) {
+                void files.deleteFile(fileName);
+            }
+        },
+        [files, fileName],
+    );
+
+    const remainingUrl = isRemoved ? null : savedUrl;
+    const uri = fileName === null ? remainingUrl : files.resolveUri(fileName);
+
+    return {
+        uri,
+        hasChanged: uri !== savedUrl,
+        async selectPhoto(temporaryUri) {
+            setFileName(await files.importFile(temporaryUri));
+        },
+        removePhoto() {
+            setFileName(null);
+            setIsRemoved(true);
+        },
+        async uploadPhoto() {
+            if (fileName === null) {
+                return isRemoved ? null : undefined;
+            }
+            return uploadFile(
+                account,
+                {fileName, mediaType: 'photo'},
+                {
+                    uploadId: uploadIdsRef.current[fileName] ?? null,
+                    onProgress: ({uploadId}) => {
+                        uploadIdsRef.current[fileName] = uploadId;
+                    },
+                },
+            );
+        },
+    };
+}
