@@ -1,3 +1,4 @@
+import {AxeBuilder} from '@axe-core/playwright';
 import type {Locator} from '@playwright/test';
 
 import {expect, test} from './support/fixtures';
@@ -90,6 +91,14 @@ test.describe('with one pair', () => {
         await voteAndHold(app, card);
 
         expect(await card.boundingBox()).toEqual(expectedBox);
+    });
+
+    test('has no WCAG violation', async ({app}) => {
+        await expect(getCard(app, 'Shakshuka').locator('../..')).toHaveCSS('opacity', '1');
+
+        const {violations} = await new AxeBuilder({page: app.page}).withTags(['wcag2a', 'wcag2aa']).analyze();
+
+        expect(violations).toEqual([]);
     });
 
     test('does not serve a skipped pair again', async ({app}) => {
