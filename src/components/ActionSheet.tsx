@@ -7,14 +7,11 @@ import {ModalOverlay} from './ModalOverlay';
 import {RowGroup} from './RowGroup';
 import {Text} from './Text';
 
-export interface SheetAction extends Pick<
-    ListRowProps,
-    'title' | 'subtitle' | 'icon' | 'isDestructive' | 'isDisabled'
-> {
+interface SheetAction extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon' | 'isDestructive' | 'isDisabled'> {
     onPress: () => void;
 }
 
-export interface ActionSheetProps {
+interface ActionSheetProps {
     title?: string;
     actions: readonly SheetAction[];
     /** Called for Cancel, the backdrop and the back button, but not for an action. */

@@ -5,7 +5,7 @@ import {Button} from './Button';
 import {ModalOverlay} from './ModalOverlay';
 import {Text} from './Text';
 
-export interface ConfirmationDialogProps {
+interface ConfirmationDialogProps {
     title: string;
     /** For a destructive action, names what is lost. */
     message: string;

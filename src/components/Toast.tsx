@@ -7,7 +7,7 @@ import {Text} from './Text';
 import {useAnnouncement} from './useAnnouncement';
 import {useEntranceProgress} from './useEntranceProgress';
 
-export interface ToastProps {
+interface ToastProps {
     message: string;
     /** Called when the toast has expired. */
     onDismiss: () => void;
