@@ -7,3 +7,8 @@ export function isCompetitionRunning(alias: string, now: Date): Sql {
         ${competition}.opens_at <= ${now} AND ${competition}.voting_ends_at > ${now} AND ${competition}.finalized_at IS NULL
     )`;
 }
+
+export function isCompetitionClosed(alias: string, now: Date): Sql {
+    const competition = raw(alias);
+    return sql`(${competition}.voting_ends_at <= ${now} OR ${competition}.finalized_at IS NOT NULL)`;
+}

@@ -39,7 +39,11 @@ export class Competition {
     @ForeignKey('seasons')
     seasonId: string;
 
-    /** When the final ranks were stored. Votes hold this row `FOR SHARE`, so storing them takes it `FOR UPDATE`. */
+    /** When `competitionOpened` was emitted. */
+    @InstantColumn({nullable: true})
+    announcedAt: Date | null;
+
+    /** When the entry ratings were frozen. Votes hold this row `FOR SHARE`, so setting it waits for them. */
     @InstantColumn({nullable: true})
     finalizedAt: Date | null;
 }

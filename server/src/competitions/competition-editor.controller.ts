@@ -1,0 +1,30 @@
+import {Body, Controller, Delete, Post, Put} from '@nestjs/common';
+import {CurrentUser, RequireRole} from '../auth/access.decorators.js';
+import type {AuthenticatedUser} from '../auth/authenticated-user.js';
+import {IdParam, RespondEmpty, RespondWith} from '../common/http.decorators.js';
+import {CompetitionEditorService} from './competition-editor.service.js';
+import {type CompetitionDetail, competitionDetailSchema, type CompetitionInput, competitionInputSchema} from './competitions.schemas.js';
+
+@Controller('admin/competitions')
+@RequireRole('admin')
+export class CompetitionEditorController {
+    constructor(private readonly editorService: CompetitionEditorService) {}
+
+    @Post()
+    @RespondWith(competitionDetailSchema, 201)
+    createCompetition(@CurrentUser() admin: AuthenticatedUser, @Body({schema: competitionInputSchema}) input: CompetitionInput): Promise<CompetitionDetail> {
+        return this.editorService.createCompetition(admin.id, input);
+    }
+
+    @Put(':id')
+    @RespondWith(competitionDetailSchema)
+    updateCompetition(@CurrentUser() admin: AuthenticatedUser, @IdParam() id: string, @Body({schema: competitionInputSchema}) input: CompetitionInput): Promise<CompetitionDetail> {
+        return this.editorService.updateCompetition(admin.id, id, input);
+    }
+
+    @Delete(':id')
+    @RespondEmpty()
+    cancelCompetition(@IdParam() id: string): Promise<void> {
+        return this.editorService.cancelCompetition(id);
+    }
+}
