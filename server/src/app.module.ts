@@ -1,6 +1,7 @@
 import {type DynamicModule, Module} from '@nestjs/common';
 import {AppReleaseModule} from './app-release/app-release.module.js';
 import {AuthModule} from './auth/auth.module.js';
+import {CompetitionsModule} from './competitions/competitions.module.js';
 import {type AppDependencies, CoreModule} from './core.module.js';
 import {DiscoverModule} from './discover/discover.module.js';
 import {DishesModule} from './dishes/dishes.module.js';
@@ -15,7 +16,7 @@ import {VotesModule} from './votes/votes.module.js';
 @Module({
     imports: [
         AppReleaseModule,
-        AuthModule,
+        AuthModule, CompetitionsModule,
         DiscoverModule,
         DishesModule,
         DocumentsModule,

@@ -42,6 +42,24 @@ const MESSAGE_BY_ERROR_CODE: Record<ErrorCode, string> = {
     video_unavailable: "We can't process videos right now. Please try again later.",
 
     matchup_unavailable: 'That pair is no longer available.',
+
+    competition_unavailable: "That competition was canceled.",
+    competition_not_open: "This competition hasn't opened yet.",
+    competition_entries_closed: "Entries for this competition have closed.",
+    competition_closed: "This competition has ended, so its results are final.",
+    competition_already_open: "This competition has opened, so it can't be canceled.",
+    competition_too_short: "The end must be more than 48 hours after the start.",
+    competition_end_in_past: "The end must be in the future.",
+    competition_start_conflict: "An entered dish was posted before that start. Choose an earlier one.",
+    competition_end_conflict: "With that end, entries would close before the latest one came in. Choose a later one.",
+    competition_region_conflict: "Cooks outside those regions have already entered. Keep their regions in the list.",
+    entry_exists: "You already have a dish in this competition. It's one dish per cook.",
+    entry_disqualified: "Your entry in this competition was disqualified.",
+    entry_record_locked: "Your earlier entry has been judged, so only that dish can enter again.",
+    entry_location_required: "This competition is regional. Add your city to your profile to enter.",
+    entry_region_ineligible: "This competition isn't open to your region.",
+    entry_dish_too_old: "This dish was posted before the competition opened.",
+    entry_dish_unavailable: "This dish isn't live, so it can't enter.",
 };
 
 function describeDetails({code, details}: ApiError): string | undefined {

@@ -8,6 +8,8 @@ interface DomainEventPayloads {
     userDeleted: {userId: string};
     userFollowed: {followerId: string; followeeId: string};
     blockChanged: {blockerId: string; blockedId: string};
+    dishPosted: {dishId: string; ownerId: string; competitionIds: string[]};
+    dishFailed: {dishId: string; ownerId: string};
     dishPublished: {dishId: string; ownerId: string};
     dishEdited: {dishId: string; ownerId: string};
     dishDeleted: {dishId: string; ownerId: string};

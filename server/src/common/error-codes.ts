@@ -35,6 +35,24 @@ export const STATUS_BY_ERROR_CODE = {
     video_unavailable: 503,
 
     matchup_unavailable: 409,
+
+    competition_unavailable: 404,
+    competition_not_open: 409,
+    competition_entries_closed: 409,
+    competition_closed: 409,
+    competition_already_open: 409,
+    competition_too_short: 400,
+    competition_end_in_past: 400,
+    competition_start_conflict: 409,
+    competition_end_conflict: 409,
+    competition_region_conflict: 409,
+    entry_exists: 409,
+    entry_disqualified: 409,
+    entry_record_locked: 409,
+    entry_location_required: 409,
+    entry_region_ineligible: 409,
+    entry_dish_too_old: 409,
+    entry_dish_unavailable: 409,
 } as const;
 
 export type ErrorCode = keyof typeof STATUS_BY_ERROR_CODE;

@@ -42,8 +42,8 @@ export class DishVideosService implements OnModuleInit {
         }
         const failureCode = await this.transcodeVideo(dish);
         await this.ratingsService.changeListing(dish.ownerId, async () => {
-            if ((await this.dishesRepository.finishProcessing(dishId, failureCode)) && failureCode === null) {
-                await this.events.emit('dishPublished', {dishId, ownerId: dish.ownerId});
+            if (await this.dishesRepository.finishProcessing(dishId, failureCode)) {
+                await this.events.emit(failureCode === null ? 'dishPublished' : 'dishFailed', {dishId, ownerId: dish.ownerId});
             }
         });
         await this.uploadsService.discardChunks(dishId);

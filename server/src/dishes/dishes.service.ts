@@ -74,7 +74,7 @@ export class DishesService {
         });
     }
 
-    private async insertDish(ownerId: string, {uploadId: dishId, title, story, tags}: NewDish): Promise<void> {
+    private async insertDish(ownerId: string, {uploadId: dishId, title, story, tags, competitionIds}: NewDish): Promise<void> {
         const createdAt = this.clock.getNow();
         const media = await this.mediaService.importUpload(ownerId, dishId, 'dish');
         const season = await this.seasonsRepository.findOrCreateSeason(createdAt);
@@ -94,6 +94,7 @@ export class DishesService {
             if (!isInserted) {
                 return;
             }
+            await this.events.emit('dishPosted', {dishId, ownerId, competitionIds});
             if (status === 'processing') {
                 await this.dishVideosService.scheduleTranscoding(dishId);
             } else {

@@ -1,13 +1,14 @@
 import {Column, Entity, PrimaryColumn} from 'typeorm';
 
 /**
- * How many listed dishes or ranked chefs of a league have one rounded rating: the sum of `count` over all shards.
- * Triggers on `dishes` and `chef_ratings` maintain it. A rank is 1 plus the counts of all higher ratings.
+ * How many listed dishes or ranked chefs of a league, or active entries of a competition, have one rounded rating: the
+ * sum of `count` over all shards. Triggers on `dishes`, `chef_ratings` and `entries` maintain it.
+ * A rank is 1 plus the counts of all higher ratings.
  */
 @Entity('rating_counts')
 export class RatingCount {
     @PrimaryColumn('text')
-    subjectType: 'dish' | 'chef';
+    subjectType: 'dish' | 'chef' | 'entry';
 
     @PrimaryColumn('text')
     leagueKey: string;
