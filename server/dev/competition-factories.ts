@@ -32,8 +32,12 @@ export class CompetitionFactories {
     constructor(private readonly app: INestApplicationContext) {}
 
     /** Lasts seven days. It is worldwide unless it has `regionIds`. */
-    async createCompetition({state = 'open', ...overrides}: CompetitionOverrides = {}): Promise<CompetitionInput & {id: string}> {
-        const start = DateTime.fromJSDate(this.app.get(Clock).getNow(), {zone: 'utc'}).minus({days: DAYS_SINCE_OPENING[state]});
+    async createCompetition({state = 'open', ...overrides}: CompetitionOverrides = {}): Promise<
+        CompetitionInput & {id: string}
+    > {
+        const start = DateTime.fromJSDate(this.app.get(Clock).getNow(), {zone: 'utc'}).minus({
+            days: DAYS_SINCE_OPENING[state],
+        });
         const input: CompetitionInput = {
             title: 'One-Pan Wonders',
             theme: 'Dinner from a single pan.',

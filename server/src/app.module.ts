@@ -16,7 +16,8 @@ import {VotesModule} from './votes/votes.module.js';
 @Module({
     imports: [
         AppReleaseModule,
-        AuthModule, CompetitionsModule,
+        AuthModule,
+        CompetitionsModule,
         DiscoverModule,
         DishesModule,
         DocumentsModule,

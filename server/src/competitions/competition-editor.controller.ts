@@ -3,7 +3,12 @@ import {CurrentUser, RequireRole} from '../auth/access.decorators.js';
 import type {AuthenticatedUser} from '../auth/authenticated-user.js';
 import {IdParam, RespondEmpty, RespondWith} from '../common/http.decorators.js';
 import {CompetitionEditorService} from './competition-editor.service.js';
-import {type CompetitionDetail, competitionDetailSchema, type CompetitionInput, competitionInputSchema} from './competitions.schemas.js';
+import {
+    type CompetitionDetail,
+    competitionDetailSchema,
+    type CompetitionInput,
+    competitionInputSchema,
+} from './competitions.schemas.js';
 
 @Controller('admin/competitions')
 @RequireRole('admin')
@@ -12,13 +17,20 @@ export class CompetitionEditorController {
 
     @Post()
     @RespondWith(competitionDetailSchema, 201)
-    createCompetition(@CurrentUser() admin: AuthenticatedUser, @Body({schema: competitionInputSchema}) input: CompetitionInput): Promise<CompetitionDetail> {
+    createCompetition(
+        @CurrentUser() admin: AuthenticatedUser,
+        @Body({schema: competitionInputSchema}) input: CompetitionInput,
+    ): Promise<CompetitionDetail> {
         return this.editorService.createCompetition(admin.id, input);
     }
 
     @Put(':id')
     @RespondWith(competitionDetailSchema)
-    updateCompetition(@CurrentUser() admin: AuthenticatedUser, @IdParam() id: string, @Body({schema: competitionInputSchema}) input: CompetitionInput): Promise<CompetitionDetail> {
+    updateCompetition(
+        @CurrentUser() admin: AuthenticatedUser,
+        @IdParam() id: string,
+        @Body({schema: competitionInputSchema}) input: CompetitionInput,
+    ): Promise<CompetitionDetail> {
         return this.editorService.updateCompetition(admin.id, id, input);
     }
 

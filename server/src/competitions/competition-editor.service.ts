@@ -60,10 +60,15 @@ export class CompetitionEditorService {
             throw new ApiException('competition_too_short', 'votingEndsAt must be more than 48 hours after opensAt');
         }
         if (votingEndsAt <= this.clock.getNow()) {
-            throw new ApiException('competition_end_in_past', `votingEndsAt ${votingEndsAt.toISOString()} is in the past`);
+            throw new ApiException(
+                'competition_end_in_past',
+                `votingEndsAt ${votingEndsAt.toISOString()} is in the past`,
+            );
         }
         if ((await this.editorRepository.countRegions(regionIds)) !== regionIds.length) {
-            throw new ApiException('invalid_request', 'regionIds contains an unknown id', {fields: {regionIds: 'invalid'}});
+            throw new ApiException('invalid_request', 'regionIds contains an unknown id', {
+                fields: {regionIds: 'invalid'},
+            });
         }
     }
 
@@ -73,7 +78,10 @@ export class CompetitionEditorService {
             throw new ApiException('competition_start_conflict', 'an entered dish was posted before opensAt');
         }
         if (conflicts.hasLaterEntry) {
-            throw new ApiException('competition_end_conflict', 'an entry was made less than 48 hours before votingEndsAt');
+            throw new ApiException(
+                'competition_end_conflict',
+                'an entry was made less than 48 hours before votingEndsAt',
+            );
         }
         if (conflicts.hasExcludedRegion) {
             throw new ApiException('competition_region_conflict', 'an entry was made from outside regionIds');

@@ -23,7 +23,11 @@ export class CompetitionJobsService implements OnModuleInit {
     ) {}
 
     onModuleInit(): void {
-        this.jobs.registerJob({name: 'advance-competitions', cron: '* * * * *', handle: () => this.advanceCompetitions()});
+        this.jobs.registerJob({
+            name: 'advance-competitions',
+            cron: '* * * * *',
+            handle: () => this.advanceCompetitions(),
+        });
         this.jobs.registerJob({name: 'send-rank-alerts', cron: '*/10 * * * *', handle: () => this.sendRankAlerts()});
     }
 

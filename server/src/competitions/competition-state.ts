@@ -12,7 +12,10 @@ export function getEntriesCloseAt(votingEndsAt: Date): Date {
     return new Date(votingEndsAt.getTime() - VOTING_PERIOD_MS);
 }
 
-export function getCompetitionState({opensAt, votingEndsAt, finalizedAt}: CompetitionSchedule, now: Date): CompetitionState {
+export function getCompetitionState(
+    {opensAt, votingEndsAt, finalizedAt}: CompetitionSchedule,
+    now: Date,
+): CompetitionState {
     if (finalizedAt !== null || now >= votingEndsAt) {
         return 'closed';
     }

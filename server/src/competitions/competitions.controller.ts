@@ -3,7 +3,14 @@ import {CurrentUser} from '../auth/access.decorators.js';
 import type {AuthenticatedUser} from '../auth/authenticated-user.js';
 import {IdParam, RespondWith} from '../common/http.decorators.js';
 import type {Page} from '../common/pagination.js';
-import {type CompetitionDetail, competitionDetailSchema, type CompetitionPageQuery, competitionPageQuerySchema, competitionPageSchema, type CompetitionResponse} from './competitions.schemas.js';
+import {
+    type CompetitionDetail,
+    competitionDetailSchema,
+    type CompetitionPageQuery,
+    competitionPageQuerySchema,
+    competitionPageSchema,
+    type CompetitionResponse,
+} from './competitions.schemas.js';
 import {CompetitionsService} from './competitions.service.js';
 
 @Controller('competitions')
@@ -12,7 +19,10 @@ export class CompetitionsController {
 
     @Get()
     @RespondWith(competitionPageSchema)
-    listCompetitions(@CurrentUser() viewer: AuthenticatedUser, @Query({schema: competitionPageQuerySchema}) query: CompetitionPageQuery): Promise<Page<CompetitionResponse>> {
+    listCompetitions(
+        @CurrentUser() viewer: AuthenticatedUser,
+        @Query({schema: competitionPageQuerySchema}) query: CompetitionPageQuery,
+    ): Promise<Page<CompetitionResponse>> {
         return this.competitionsService.listCompetitions(viewer.id, query);
     }
 

@@ -12,6 +12,12 @@ import {CompetitionsService} from './competitions.service.js';
 @Module({
     imports: [EntriesModule, SeasonsModule],
     controllers: [CompetitionsController, CompetitionEditorController],
-    providers: [CompetitionEditorRepository, CompetitionEditorService, CompetitionJobsService, CompetitionsRepository, CompetitionsService],
+    providers: [
+        CompetitionEditorRepository,
+        CompetitionEditorService,
+        CompetitionJobsService,
+        CompetitionsRepository,
+        CompetitionsService,
+    ],
 })
 export class CompetitionsModule {}

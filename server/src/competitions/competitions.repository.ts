@@ -11,7 +11,9 @@ import {VOTING_PERIOD_MS} from './competition-state.js';
 import type {CompetitionPageQuery, CompetitionResponse} from './competitions.schemas.js';
 
 export interface CompetitionRow
-    extends EligibilityContext, Pick<CompetitionResponse, 'id' | 'title' | 'theme' | 'rules' | 'prizeText' | 'regions' | 'entryCount'> {
+    extends
+        EligibilityContext,
+        Pick<CompetitionResponse, 'id' | 'title' | 'theme' | 'rules' | 'prizeText' | 'regions' | 'entryCount'> {
     cover: StoredMedia | null;
 }
 
@@ -52,7 +54,11 @@ export class CompetitionsRepository {
     }
 
     /** Lists that include closed competitions start with the latest end, and the others with the nearest deadline. */
-    findCompetitions(viewerId: string, now: Date, {filter, cursor, limit}: CompetitionPageQuery): Promise<CompetitionRow[]> {
+    findCompetitions(
+        viewerId: string,
+        now: Date,
+        {filter, cursor, limit}: CompetitionPageQuery,
+    ): Promise<CompetitionRow[]> {
         const order =
             filter === 'all' || filter === 'closed'
                 ? sql`
@@ -66,7 +72,9 @@ export class CompetitionsRepository {
     }
 
     findRunningCompetitions(now: Date): Promise<{id: string}[]> {
-        return this.database.queryRows(sql`SELECT id FROM competitions WHERE ${isCompetitionRunning('competitions', now)}`);
+        return this.database.queryRows(
+            sql`SELECT id FROM competitions WHERE ${isCompetitionRunning('competitions', now)}`,
+        );
     }
 
     /** Marks one running competition that has not been announced. */

@@ -18,7 +18,11 @@ export const competitionInputSchema = z
         rules: createTextSchema({maxLength: 1000, isMultiline: true}).default(''),
         prizeText: createTextSchema({minLength: 1, maxLength: 120}),
         scope: scopeSchema,
-        regionIds: z.array(createTextSchema({maxLength: 20})).overwrite(uniq).max(MAX_REGION_COUNT).default([]),
+        regionIds: z
+            .array(createTextSchema({maxLength: 20}))
+            .overwrite(uniq)
+            .max(MAX_REGION_COUNT)
+            .default([]),
         opensAt: instantInputSchema,
         votingEndsAt: instantInputSchema,
     })
@@ -55,10 +59,15 @@ export const competitionDetailSchema = competitionSchema
     .meta({id: 'CompetitionDetail'});
 export type CompetitionDetail = z.input<typeof competitionDetailSchema>;
 
-export const competitionPageQuerySchema = createPageQuerySchema(z.tuple([z.boolean(), instantInputSchema, idSchema])).extend({
+export const competitionPageQuerySchema = createPageQuerySchema(
+    z.tuple([z.boolean(), instantInputSchema, idSchema]),
+).extend({
     filter: z
         .enum(['all', 'open', 'voting', 'running', 'closed'])
         .default('all')
-        .meta({id: 'CompetitionFilter', description: '`open` lists upcoming competitions last. `running` is open or voting.'}),
+        .meta({
+            id: 'CompetitionFilter',
+            description: '`open` lists upcoming competitions last. `running` is open or voting.',
+        }),
 });
 export type CompetitionPageQuery = z.output<typeof competitionPageQuerySchema>;

@@ -37,7 +37,8 @@ export class CompetitionsService {
         return {
             ...competition,
             ownEntry: await this.entryListsService.findOwnEntry(viewerId, competitionId),
-            podium: competition.state === 'closed' ? await this.entryListsService.listPodium(viewerId, competitionId) : [],
+            podium:
+                competition.state === 'closed' ? await this.entryListsService.listPodium(viewerId, competitionId) : [],
         };
     }
 

@@ -43,7 +43,10 @@ export class DishVideosService implements OnModuleInit {
         const failureCode = await this.transcodeVideo(dish);
         await this.ratingsService.changeListing(dish.ownerId, async () => {
             if (await this.dishesRepository.finishProcessing(dishId, failureCode)) {
-                await this.events.emit(failureCode === null ? 'dishPublished' : 'dishFailed', {dishId, ownerId: dish.ownerId});
+                await this.events.emit(failureCode === null ? 'dishPublished' : 'dishFailed', {
+                    dishId,
+                    ownerId: dish.ownerId,
+                });
             }
         });
         await this.uploadsService.discardChunks(dishId);

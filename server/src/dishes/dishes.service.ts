@@ -74,7 +74,10 @@ export class DishesService {
         });
     }
 
-    private async insertDish(ownerId: string, {uploadId: dishId, title, story, tags, competitionIds}: NewDish): Promise<void> {
+    private async insertDish(
+        ownerId: string,
+        {uploadId: dishId, title, story, tags, competitionIds}: NewDish,
+    ): Promise<void> {
         const createdAt = this.clock.getNow();
         const media = await this.mediaService.importUpload(ownerId, dishId, 'dish');
         const season = await this.seasonsRepository.findOrCreateSeason(createdAt);

@@ -3,7 +3,23 @@ import {CurrentUser, RejectSuspended, RequireProfile} from '../auth/access.decor
 import type {AuthenticatedUser} from '../auth/authenticated-user.js';
 import {IdParam, RespondEmpty, RespondWith} from '../common/http.decorators.js';
 import type {Page} from '../common/pagination.js';
-import {type DishEntries, dishEntriesSchema, type EntryCandidate, entryCandidatePageSchema, type EntryPageQuery, entryPageQuerySchema, entryPageSchema, type EntryResponse, type EntryWithCompetition, entryWithCompetitionPageSchema, entryWithCompetitionSchema, type NewEntryRequest, newEntrySchema, type NewestFirstQuery, newestFirstQuerySchema} from './entries.schemas.js';
+import {
+    type DishEntries,
+    dishEntriesSchema,
+    type EntryCandidate,
+    entryCandidatePageSchema,
+    type EntryPageQuery,
+    entryPageQuerySchema,
+    entryPageSchema,
+    type EntryResponse,
+    type EntryWithCompetition,
+    entryWithCompetitionPageSchema,
+    entryWithCompetitionSchema,
+    type NewEntryRequest,
+    newEntrySchema,
+    type NewestFirstQuery,
+    newestFirstQuerySchema,
+} from './entries.schemas.js';
 import {EntryListsService} from './entry-lists.service.js';
 import {EntryStatusService} from './entry-status.service.js';
 import {EntrySubmissionService} from './entry-submission.service.js';
@@ -18,13 +34,21 @@ export class EntriesController {
 
     @Get('competitions/:id/entries')
     @RespondWith(entryPageSchema)
-    listEntries(@CurrentUser() viewer: AuthenticatedUser, @IdParam() competitionId: string, @Query({schema: entryPageQuerySchema}) query: EntryPageQuery): Promise<Page<EntryResponse>> {
+    listEntries(
+        @CurrentUser() viewer: AuthenticatedUser,
+        @IdParam() competitionId: string,
+        @Query({schema: entryPageQuerySchema}) query: EntryPageQuery,
+    ): Promise<Page<EntryResponse>> {
         return this.entryListsService.listEntries(viewer.id, competitionId, query);
     }
 
     @Get('competitions/:id/candidates')
     @RespondWith(entryCandidatePageSchema)
-    listCandidates(@CurrentUser() owner: AuthenticatedUser, @IdParam() competitionId: string, @Query({schema: newestFirstQuerySchema}) query: NewestFirstQuery): Promise<Page<EntryCandidate>> {
+    listCandidates(
+        @CurrentUser() owner: AuthenticatedUser,
+        @IdParam() competitionId: string,
+        @Query({schema: newestFirstQuerySchema}) query: NewestFirstQuery,
+    ): Promise<Page<EntryCandidate>> {
         return this.entryListsService.listCandidates(owner.id, competitionId, query);
     }
 
@@ -32,7 +56,11 @@ export class EntriesController {
     @RejectSuspended()
     @RequireProfile()
     @RespondWith(entryWithCompetitionSchema, 201)
-    enterDish(@CurrentUser() owner: AuthenticatedUser, @IdParam() competitionId: string, @Body({schema: newEntrySchema}) {dishId}: NewEntryRequest): Promise<EntryWithCompetition> {
+    enterDish(
+        @CurrentUser() owner: AuthenticatedUser,
+        @IdParam() competitionId: string,
+        @Body({schema: newEntrySchema}) {dishId}: NewEntryRequest,
+    ): Promise<EntryWithCompetition> {
         return this.entrySubmissionService.enterDish(owner.id, competitionId, dishId);
     }
 
@@ -44,13 +72,20 @@ export class EntriesController {
 
     @Get('me/entries')
     @RespondWith(entryWithCompetitionPageSchema)
-    listRecentEntries(@CurrentUser() owner: AuthenticatedUser, @Query({schema: newestFirstQuerySchema}) query: NewestFirstQuery): Promise<Page<EntryWithCompetition>> {
+    listRecentEntries(
+        @CurrentUser() owner: AuthenticatedUser,
+        @Query({schema: newestFirstQuerySchema}) query: NewestFirstQuery,
+    ): Promise<Page<EntryWithCompetition>> {
         return this.entryListsService.listRecentEntries(owner.id, query);
     }
 
     @Get('users/:id/awards')
     @RespondWith(entryWithCompetitionPageSchema)
-    listAwards(@CurrentUser() viewer: AuthenticatedUser, @IdParam() ownerId: string, @Query({schema: newestFirstQuerySchema}) query: NewestFirstQuery): Promise<Page<EntryWithCompetition>> {
+    listAwards(
+        @CurrentUser() viewer: AuthenticatedUser,
+        @IdParam() ownerId: string,
+        @Query({schema: newestFirstQuerySchema}) query: NewestFirstQuery,
+    ): Promise<Page<EntryWithCompetition>> {
         return this.entryListsService.listAwards(viewer.id, ownerId, query);
     }
 

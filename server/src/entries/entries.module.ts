@@ -12,7 +12,14 @@ import {EntrySubmissionService} from './entry-submission.service.js';
 @Module({
     imports: [RatingsModule],
     controllers: [EntriesController, EntriesAdminController],
-    providers: [EntriesRepository, EntryListsRepository, EntryListsService, EntryRanksRepository, EntryStatusService, EntrySubmissionService],
+    providers: [
+        EntriesRepository,
+        EntryListsRepository,
+        EntryListsService,
+        EntryRanksRepository,
+        EntryStatusService,
+        EntrySubmissionService,
+    ],
     exports: [EntryListsService, EntryRanksRepository, EntryStatusService],
 })
 export class EntriesModule {}

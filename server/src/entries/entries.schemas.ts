@@ -1,6 +1,12 @@
 import {z} from 'zod';
 import {createPageQuerySchema, createPageSchema} from '../common/pagination.js';
-import {createTextSchema, idSchema, instantInputSchema, instantOutputSchema, ratingOutputSchema} from '../common/schemas.js';
+import {
+    createTextSchema,
+    idSchema,
+    instantInputSchema,
+    instantOutputSchema,
+    ratingOutputSchema,
+} from '../common/schemas.js';
 import {COMPETITION_STATES} from '../competitions/competition-state.js';
 import {dishSummarySchema, userSummarySchema} from '../summaries/summaries.schemas.js';
 import {REFUSAL_CODES} from './eligibility.js';
@@ -20,7 +26,10 @@ export const entrySchema = z
         losses: z.int(),
         disqualificationReason: z.string().nullable(),
         isUnderReview: z.boolean(),
-        dish: dishSummarySchema.pick({id: true, title: true, media: true}).nullable().describe('Null unless the dish is listed'),
+        dish: dishSummarySchema
+            .pick({id: true, title: true, media: true})
+            .nullable()
+            .describe('Null unless the dish is listed'),
         owner: userSummarySchema,
         createdAt: instantOutputSchema,
     })
@@ -29,7 +38,9 @@ export type EntryResponse = z.input<typeof entrySchema>;
 export const entryPageSchema = createPageSchema(entrySchema);
 
 export const entryWithCompetitionSchema = entrySchema
-    .extend({competition: z.object({id: z.string(), title: z.string(), state: competitionStateSchema, entryCount: z.int()})})
+    .extend({
+        competition: z.object({id: z.string(), title: z.string(), state: competitionStateSchema, entryCount: z.int()}),
+    })
     .meta({id: 'EntryWithCompetition'});
 export type EntryWithCompetition = z.input<typeof entryWithCompetitionSchema>;
 export const entryWithCompetitionPageSchema = createPageSchema(entryWithCompetitionSchema);
@@ -38,7 +49,9 @@ export const dishEntriesSchema = z
     .object({
         entries: z.array(entryWithCompetitionSchema),
         refusals: z
-            .array(z.object({competitionId: z.string(), competitionTitle: z.string().nullable(), code: refusalCodeSchema}))
+            .array(
+                z.object({competitionId: z.string(), competitionTitle: z.string().nullable(), code: refusalCodeSchema}),
+            )
             .describe('For the owner of a recent dish: the competitions that refused it when it was posted'),
     })
     .meta({id: 'DishEntries'});
@@ -53,14 +66,22 @@ export const entryCandidatePageSchema = createPageSchema(entryCandidateSchema);
 export const newEntrySchema = z.object({dishId: idSchema});
 export type NewEntryRequest = z.output<typeof newEntrySchema>;
 
-export const disqualificationSchema = z.object({reason: createTextSchema({minLength: 1, maxLength: 300, isMultiline: true})});
+export const disqualificationSchema = z.object({
+    reason: createTextSchema({minLength: 1, maxLength: 300, isMultiline: true}),
+});
 export type Disqualification = z.output<typeof disqualificationSchema>;
 
 export const newestFirstQuerySchema = createPageQuerySchema(z.tuple([instantInputSchema, idSchema]));
 export type NewestFirstQuery = z.output<typeof newestFirstQuerySchema>;
 
 /** The rating, wins, losses, entry time and id, of which each sort order uses a part. */
-const entryCursorSchema = z.tuple([z.number(), z.int().min(0).max(1e9), z.int().min(0).max(1e9), instantInputSchema, idSchema]);
+const entryCursorSchema = z.tuple([
+    z.number(),
+    z.int().min(0).max(1e9),
+    z.int().min(0).max(1e9),
+    instantInputSchema,
+    idSchema,
+]);
 
 export const entryPageQuerySchema = createPageQuerySchema(entryCursorSchema).extend({
     sort: z.enum(['rank', 'newest', 'votes']).default('rank').meta({id: 'EntrySort'}),

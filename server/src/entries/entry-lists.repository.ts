@@ -4,13 +4,20 @@ import {isDishListed, isDishVisible, isUserVisible} from '../common/visibility.j
 import {isCompetitionClosed} from '../competitions/competition-conditions.js';
 import type {CompetitionSchedule} from '../competitions/competition-state.js';
 import {Database} from '../database/database.js';
-import {selectDishSummary, selectUserSummary, type StoredDishSummary, type StoredUserSummary} from '../summaries/summaries.sql.js';
+import {
+    selectDishSummary,
+    selectUserSummary,
+    type StoredDishSummary,
+    type StoredUserSummary,
+} from '../summaries/summaries.sql.js';
 import type {AdminEntryPageQuery, DishEntries, EntryPageQuery, NewestFirstQuery} from './entries.schemas.js';
 import {isEntryVisible, isOnPodium, listRankKey, selectEntryCount, selectPodiumIds} from './entries.sql.js';
 import type {Entry} from './entry.entity.js';
 
 export interface EntryRow
-    extends CompetitionSchedule, Pick<Entry, 'id' | 'status' | 'rating' | 'wins' | 'losses' | 'disqualificationReason' | 'createdAt'> {
+    extends
+        CompetitionSchedule,
+        Pick<Entry, 'id' | 'status' | 'rating' | 'wins' | 'losses' | 'disqualificationReason' | 'createdAt'> {
     isUnderReview: boolean;
     dish: StoredDishSummary | null;
     owner: StoredUserSummary;
@@ -113,7 +120,12 @@ export class EntryListsRepository {
                 AND competition.voting_ends_at > ${endedAfter} ${paginateNewestFirst(sql`entry`, query)}`);
     }
 
-    findAwards(ownerId: string, viewerId: string, now: Date, query: NewestFirstQuery): Promise<EntryWithCompetitionRow[]> {
+    findAwards(
+        ownerId: string,
+        viewerId: string,
+        now: Date,
+        query: NewestFirstQuery,
+    ): Promise<EntryWithCompetitionRow[]> {
         return this.database.queryRows(sql`
             ${SELECT_ENTRIES_WITH_COMPETITION}
             WHERE entry.owner_id = ${ownerId} AND ${isCompetitionClosed('competition', now)}

@@ -8,7 +8,15 @@ import {getCompetitionState} from '../competitions/competition-state.js';
 import {SummaryPresenter} from '../summaries/summary-presenter.js';
 import {type EligibilityContext, findRefusal} from './eligibility.js';
 import {EntriesRepository} from './entries.repository.js';
-import type {AdminEntryPageQuery, DishEntries, EntryCandidate, EntryPageQuery, EntryResponse, EntryWithCompetition, NewestFirstQuery} from './entries.schemas.js';
+import type {
+    AdminEntryPageQuery,
+    DishEntries,
+    EntryCandidate,
+    EntryPageQuery,
+    EntryResponse,
+    EntryWithCompetition,
+    NewestFirstQuery,
+} from './entries.schemas.js';
 import {AWARD_COUNT} from './entries.sql.js';
 import {EntryListsRepository, type EntryRow, type EntryWithCompetitionRow} from './entry-lists.repository.js';
 import {EntryRanksRepository} from './entry-ranks.repository.js';
@@ -77,7 +85,11 @@ export class EntryListsService {
         };
     }
 
-    async listCandidates(ownerId: string, competitionId: string, query: NewestFirstQuery): Promise<Page<EntryCandidate>> {
+    async listCandidates(
+        ownerId: string,
+        competitionId: string,
+        query: NewestFirstQuery,
+    ): Promise<Page<EntryCandidate>> {
         const context = await this.getEligibilityContext(competitionId, ownerId);
         const now = this.clock.getNow();
         return createPage(
@@ -114,12 +126,25 @@ export class EntryListsService {
 
     private async toEntryPage(rows: EntryRow[], limit: number): Promise<Page<EntryResponse>> {
         const ranks = await this.findRanks(rows);
-        return createPage(rows, limit, row => [row.rating, row.wins, row.losses, row.createdAt, row.id], row => this.toEntry(row, ranks));
+        return createPage(
+            rows,
+            limit,
+            row => [row.rating, row.wins, row.losses, row.createdAt, row.id],
+            row => this.toEntry(row, ranks),
+        );
     }
 
-    private async toEntryWithCompetitionPage(rows: EntryWithCompetitionRow[], limit: number): Promise<Page<EntryWithCompetition>> {
+    private async toEntryWithCompetitionPage(
+        rows: EntryWithCompetitionRow[],
+        limit: number,
+    ): Promise<Page<EntryWithCompetition>> {
         const ranks = await this.findRanks(rows);
-        return createPage(rows, limit, row => [row.createdAt, row.id], row => this.toEntryWithCompetition(row, ranks));
+        return createPage(
+            rows,
+            limit,
+            row => [row.createdAt, row.id],
+            row => this.toEntryWithCompetition(row, ranks),
+        );
     }
 
     private toEntry(row: EntryRow, ranks: Ranks): EntryResponse {

@@ -32,7 +32,10 @@ export class EntrySubmissionService implements OnModuleInit {
         return this.database.runInTransaction(async () => {
             const submission = await this.submitDish(ownerId, competitionId, await this.lockDish(ownerId, dishId));
             if ('refusalCode' in submission) {
-                throw new ApiException(submission.refusalCode, `dish ${dishId} cannot enter competition ${competitionId}`);
+                throw new ApiException(
+                    submission.refusalCode,
+                    `dish ${dishId} cannot enter competition ${competitionId}`,
+                );
             }
             return this.entryListsService.getEntry(submission.entryId);
         });
