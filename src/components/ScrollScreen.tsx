@@ -1,30 +1,13 @@
 import type {PropsWithChildren, ReactElement} from 'react';
-import {ScrollView, StyleSheet} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {sizes, spacing} from '../styles/metrics';
 import {Screen, type ScreenProps} from './Screen';
-import {useRefreshControl} from './useRefreshControl';
+import {ScrollContent, type ScrollContentProps} from './ScrollContent';
 
-interface Props extends ScreenProps {
-    onRefresh?: () => Promise<unknown>;
-}
+type Props = PropsWithChildren<ScreenProps & ScrollContentProps>;
 
-const styles = StyleSheet.create({
-    content: {flexGrow: 1, gap: spacing.md, paddingHorizontal: sizes.screenMargin, paddingTop: spacing.sm},
-});
-
-export function ScrollScreen({offlineDetail, onRefresh, children}: PropsWithChildren<Props>): ReactElement {
-    const insets = useSafeAreaInsets();
-    const refreshControl = useRefreshControl(onRefresh);
-
+export function ScrollScreen({offlineDetail, onRefresh, children}: Props): ReactElement {
     return (
         <Screen offlineDetail={offlineDetail}>
-            <ScrollView
-                refreshControl={refreshControl}
-                keyboardShouldPersistTaps="handled"
-                contentContainerStyle={[styles.content, {paddingBottom: insets.bottom + spacing.lg}]}>
-                {children}
-            </ScrollView>
+            <ScrollContent onRefresh={onRefresh}>{children}</ScrollContent>
         </Screen>
     );
 }

@@ -6,6 +6,7 @@ export type ExitGuard = () => Promise<boolean>;
 export interface ScreenInstance {
     componentId: string;
     presenterId?: string;
+    isModalRoot?: boolean;
     exitGuardRef: RefObject<ExitGuard | null>;
 }
 

@@ -20,7 +20,10 @@ export function ScreenHost({componentId, presenterId, isModalRoot, children}: Pr
     const {navigator, crashReporter} = usePlatform();
     const [lastEvent, setLastEvent] = useState<'appear' | 'disappear'>();
     const exitGuardRef = useRef<ExitGuard>(null);
-    const screen = useMemo(() => ({componentId, presenterId, exitGuardRef}), [componentId, presenterId]);
+    const screen = useMemo(
+        () => ({componentId, presenterId, isModalRoot, exitGuardRef}),
+        [componentId, presenterId, isModalRoot],
+    );
 
     async function exitIfAllowed(): Promise<void> {
         if (exitGuardRef.current === null || (await exitGuardRef.current())) {

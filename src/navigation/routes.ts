@@ -25,6 +25,9 @@ export interface RouteParams {
     'Profile/CityPicker': {onSelect(city: City): void};
     'Profile/EditProfile': undefined;
     'Profile/Profile': undefined;
+    'Settings/About': undefined;
+    'Settings/Licenses': undefined;
+    'Settings/Settings': undefined;
     'Vote/BlindDishViewer': {matchup: Matchup; side: MatchupSide};
     'Vote/Vote': undefined;
 }

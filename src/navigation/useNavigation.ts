@@ -10,6 +10,7 @@ import {type TabName, TABS} from './tabs';
 
 interface ScreenNavigation {
     push(...route: Route): void;
+    /** On the first screen of a modal, dismisses the modal. */
     pop(): void;
     showModal(...route: Route): void;
     dismissModal(): void;
@@ -19,7 +20,8 @@ interface ScreenNavigation {
     selectTab(name: TabName): void;
 }
 
-function createScreenNavigation(navigator: Navigator, {componentId, presenterId}: ScreenInstance): ScreenNavigation {
+function createScreenNavigation(navigator: Navigator, screen: ScreenInstance): ScreenNavigation {
+    const {componentId, presenterId, isModalRoot} = screen;
     let isOpeningScreen = false;
 
     /** Ignores the second tap of a double tap, which would open the screen twice. */
@@ -38,7 +40,7 @@ function createScreenNavigation(navigator: Navigator, {componentId, presenterId}
 
     return {
         push: (...route) => openScreen(() => navigator.push(componentId, createPushLayout(route, presenterId))),
-        pop: () => navigator.pop(componentId),
+        pop: () => (isModalRoot ? navigator.dismissModal(componentId) : navigator.pop(componentId)),
         showModal: (...route) => openScreen(() => navigator.showModal(createModalLayout(route, componentId))),
         dismissModal: () => navigator.dismissModal(componentId),
         async dismissModalAndPush(...route) {

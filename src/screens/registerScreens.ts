@@ -15,6 +15,9 @@ import PostDish from './Dishes/PostDish';
 import CityPicker from './Profile/CityPicker';
 import EditProfile from './Profile/EditProfile';
 import Profile from './Profile/Profile';
+import About from './Settings/About';
+import Licenses from './Settings/Licenses';
+import Settings from './Settings/Settings';
 import BlindDishViewer from './Vote/BlindDishViewer';
 import Vote from './Vote/Vote';
 
@@ -33,6 +36,9 @@ const SCREENS: {[Name in RouteName]: ScreenComponent<ScreenProps<Name>>} = {
     'Profile/CityPicker': CityPicker,
     'Profile/EditProfile': EditProfile,
     'Profile/Profile': Profile,
+    'Settings/About': About,
+    'Settings/Licenses': Licenses,
+    'Settings/Settings': Settings,
     'Vote/BlindDishViewer': BlindDishViewer,
     'Vote/Vote': Vote,
 };

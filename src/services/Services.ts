@@ -2,6 +2,7 @@ import type {QueryClient} from '@tanstack/react-query';
 
 import type {Platform} from '../platform/Platform';
 import {type ApiClient, createApiClient} from './api/apiClient';
+import {IncomingLinks} from './links/IncomingLinks';
 import {connectQueriesToDevice, createQueryClient} from './query/queryClient';
 import {Session} from './session/Session';
 
@@ -9,6 +10,7 @@ import {Session} from './session/Session';
 export interface Services {
     platform: Platform;
     session: Session;
+    incomingLinks: IncomingLinks;
     /** Used by the screens that appear before sign-in. */
     anonymous: {api: ApiClient; queryClient: QueryClient};
 }
@@ -19,6 +21,7 @@ export function createServices(platform: Platform): Services {
     return {
         platform,
         session: new Session(platform),
+        incomingLinks: new IncomingLinks(platform.links),
         anonymous: {api: createApiClient(platform.configuration.apiUrl), queryClient: createQueryClient()},
     };
 }

@@ -4,6 +4,7 @@ import {createContext, type ReactElement, type ReactNode, useContext, useState} 
 import {PlatformProvider} from '../platform/PlatformContext';
 import type {Account} from './account/Account';
 import type {ApiClient} from './api/apiClient';
+import type {IncomingLinks} from './links/IncomingLinks';
 import type {Services} from './Services';
 import type {Session} from './session/Session';
 
@@ -14,6 +15,7 @@ interface Props {
 
 interface ScreenServices {
     session: Session;
+    incomingLinks: IncomingLinks;
     account: Account | null;
     api: ApiClient;
 }
@@ -21,12 +23,12 @@ interface ScreenServices {
 const ServicesContext = createContext<ScreenServices | null>(null);
 
 export function ServicesProvider({services, children}: Props): ReactElement {
-    const {platform, session, anonymous} = services;
+    const {platform, session, incomingLinks, anonymous} = services;
     // A screen keeps the account that it was opened with, because it outlives the session until the root is replaced.
     const [{queryClient, screenServices}] = useState(() => {
         const {account} = session.store.getState();
         const scope = account ?? anonymous;
-        return {queryClient: scope.queryClient, screenServices: {session, account, api: scope.api}};
+        return {queryClient: scope.queryClient, screenServices: {session, incomingLinks, account, api: scope.api}};
     });
 
     return (
@@ -52,6 +54,10 @@ export function useApi(): ApiClient {
 
 export function useSession(): Session {
     return useScreenServices().session;
+}
+
+export function useIncomingLinksService(): IncomingLinks {
+    return useScreenServices().incomingLinks;
 }
 
 export function useAccount(): Account {

@@ -15,6 +15,7 @@ import {createScreenOptions} from '../../navigation/options';
 import {useNavigation} from '../../navigation/useNavigation';
 import {useSendEmailCode} from '../../services/session/useEmailSignIn';
 import {sizes, spacing} from '../../styles/metrics';
+import {ProviderButtons} from './ProviderButtons';
 import {SignInArtwork} from './SignInArtwork';
 
 const INVALID_EMAIL_MESSAGE = 'Enter your full email address, like name@example.com.';
@@ -87,6 +88,7 @@ export default function SignIn(): ReactElement {
                     onSubmitEditing={submitEmail}
                 />
                 <Button title="Email me a code" isLoading={sendCode.isPending} onPress={submitEmail} />
+                <ProviderButtons />
                 <Touchable
                     role="link"
                     style={styles.rulesLink}

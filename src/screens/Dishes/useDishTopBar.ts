@@ -10,6 +10,7 @@ import {useTopBar} from '../../navigation/useTopBar';
 import {useIsOffline} from '../../platform/useIsOffline';
 import {useDeleteDish} from '../../services/dishes/useDish';
 import {useAccount} from '../../services/ServicesContext';
+import {useShareButton} from './useShareButton';
 
 type Actions = ComponentProps<typeof ActionSheet>['actions'];
 
@@ -19,6 +20,7 @@ export function useDishTopBar(dishId: string, dish: Dish | undefined): void {
     const {showActionSheet, requestConfirmation, showToast} = useOverlays();
     const {userId} = useAccount();
     const isOffline = useIsOffline();
+    const shareButton = useShareButton(dish);
     const deletion = useDeleteDish(dishId);
 
     async function deleteDish(title: string): Promise<void> {
@@ -61,5 +63,5 @@ export function useDishTopBar(dishId: string, dish: Dish | undefined): void {
         isDisabled: isOffline || deletion.isPending,
         onPress: () => showActionSheet({actions}),
     };
-    useTopBar({buttons: actions.length > 0 ? [moreButton] : []});
+    useTopBar({buttons: [...(shareButton ? [shareButton] : []), ...(actions.length > 0 ? [moreButton] : [])]});
 }

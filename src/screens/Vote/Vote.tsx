@@ -3,6 +3,7 @@ import type {ReactElement} from 'react';
 
 import {ScrollScreen} from '../../components/ScrollScreen';
 import {createScreenOptions} from '../../navigation/options';
+import {useIncomingLinks} from '../../navigation/useIncomingLinks';
 import {useTabTopBar} from '../../navigation/useTabTopBar';
 import {useCurrentUser} from '../../services/users/useCurrentUser';
 import {nextMatchupQueryKey} from '../../services/votes/useNextMatchup';
@@ -18,6 +19,7 @@ export default function Vote(): ReactElement {
     const {pool} = useVotePool();
     const isLocationRequired = pool.id === REGIONAL_POOL.id && region === null;
     useTabTopBar();
+    useIncomingLinks();
 
     return (
         <ScrollScreen

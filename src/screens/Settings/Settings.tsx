@@ -1,0 +1,42 @@
+import type {ReactElement} from 'react';
+
+import {ListRow} from '../../components/ListRow';
+import {RowGroup} from '../../components/RowGroup';
+import {ScrollScreen} from '../../components/ScrollScreen';
+import {SectionHeader} from '../../components/SectionHeader';
+import {createScreenOptions} from '../../navigation/options';
+import {useNavigation} from '../../navigation/useNavigation';
+import {useCurrentUser} from '../../services/users/useCurrentUser';
+import {useSignOut} from '../Auth/useSignOut';
+import {LocationRow} from './LocationRow';
+
+export default function Settings(): ReactElement {
+    const navigation = useNavigation();
+    const {email} = useCurrentUser();
+    const signOut = useSignOut();
+
+    return (
+        <ScrollScreen>
+            <SectionHeader variant="overline" title="Account" />
+            <RowGroup>
+                <ListRow icon="mail" title="Email" subtitle={email} />
+                <LocationRow />
+            </RowGroup>
+            <SectionHeader variant="overline" title="Cloche" />
+            <RowGroup>
+                <ListRow
+                    icon="scroll-text"
+                    title="Community rules"
+                    hasChevron
+                    onPress={() => navigation.push('Auth/Document', {name: 'community-rules'})}
+                />
+                <ListRow icon="info" title="About" hasChevron onPress={() => navigation.push('Settings/About')} />
+            </RowGroup>
+            <RowGroup>
+                <ListRow icon="log-out" title="Sign out" isDestructive onPress={signOut} />
+            </RowGroup>
+        </ScrollScreen>
+    );
+}
+
+Settings.options = createScreenOptions({title: 'Settings'});
