@@ -10,6 +10,7 @@ import {OidcModule} from './oidc/oidc.module.js';
 import {ProfilesModule} from './profiles/profiles.module.js';
 import {SeasonsModule} from './seasons/seasons.module.js';
 import {SharingModule} from './sharing/sharing.module.js';
+import {SocketsModule} from './sockets/sockets.module.js';
 import {UsersModule} from './users/users.module.js';
 import {VotesModule} from './votes/votes.module.js';
 
@@ -25,6 +26,7 @@ import {VotesModule} from './votes/votes.module.js';
         ProfilesModule,
         SeasonsModule,
         SharingModule,
+        SocketsModule,
         UsersModule,
         VotesModule,
     ],

@@ -23,8 +23,10 @@ const TOGGLE_COLUMN_BY_TYPE: Record<NotificationType, string | null> = {
 export type NewNotification = Pick<Notification, 'type' | 'occurrenceKey'> &
     Partial<Pick<Notification, 'actorId' | 'dishId' | 'competitionId' | 'rank' | 'previousRank'>>;
 
-export interface NotificationRow
-    extends Pick<Notification, 'id' | 'type' | 'rank' | 'previousRank' | 'isRead' | 'createdAt'> {
+export interface NotificationRow extends Pick<
+    Notification,
+    'id' | 'type' | 'rank' | 'previousRank' | 'isRead' | 'createdAt'
+> {
     actor: StoredUserSummary | null;
     dish: {id: string; title: string; media: StoredMedia | null} | null;
     competition: {id: string; title: string} | null;

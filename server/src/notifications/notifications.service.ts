@@ -32,7 +32,11 @@ export class NotificationsService implements OnModuleInit {
             return this.notifyUsers([ownerId], {type: 'entry_disqualified', occurrenceKey, ...entry});
         });
         this.events.addListener('dishAutoHidden', ({ownerId, dishId}) =>
-            this.notifyUsers([ownerId], {type: 'dish_under_review', occurrenceKey: this.createDailyKey(dishId), dishId}),
+            this.notifyUsers([ownerId], {
+                type: 'dish_under_review',
+                occurrenceKey: this.createDailyKey(dishId),
+                dishId,
+            }),
         );
     }
 

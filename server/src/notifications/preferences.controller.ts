@@ -2,7 +2,12 @@ import {Body, Controller, Get, Patch} from '@nestjs/common';
 import {CurrentUser} from '../auth/access.decorators.js';
 import type {AuthenticatedUser} from '../auth/authenticated-user.js';
 import {RespondWith} from '../common/http.decorators.js';
-import {type PreferenceChanges, preferenceChangesSchema, type Preferences, preferencesSchema} from './notifications.schemas.js';
+import {
+    type PreferenceChanges,
+    preferenceChangesSchema,
+    type Preferences,
+    preferencesSchema,
+} from './notifications.schemas.js';
 import {PreferencesService} from './preferences.service.js';
 
 @Controller('me/notification-preferences')

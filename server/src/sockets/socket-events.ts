@@ -4,8 +4,7 @@ export const SOCKET_EVENT_CHANNEL = 'socket_events';
 
 /** Carries ids only, because a NOTIFY payload holds at most 8000 bytes. `sync` tells the user's devices to reload. */
 export type SocketEvent =
-    | {type: 'message' | 'notification'; userId: string; subjectId: string}
-    | {type: 'sync'; userId: string};
+    {type: 'message' | 'notification'; userId: string; subjectId: string} | {type: 'sync'; userId: string};
 
 /**
  * An expression that publishes one event per row to every instance, when the transaction commits.

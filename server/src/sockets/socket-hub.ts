@@ -35,7 +35,8 @@ export class SocketHub implements OnModuleInit, OnApplicationBootstrap, OnModule
     async onApplicationBootstrap(): Promise<void> {
         await this.eventListener.startListening({
             onEvent: event => this.deliverEvent(event),
-            onListening: () => this.connectionsByUserId.forEach((_, userId) => this.deliverEvent({type: 'sync', userId})),
+            onListening: () =>
+                this.connectionsByUserId.forEach((_, userId) => this.deliverEvent({type: 'sync', userId})),
         });
         this.heartbeatTimer = setInterval(() => void this.sendHeartbeats(), HEARTBEAT_INTERVAL_MS);
     }

@@ -37,11 +37,14 @@ describe('notification preferences', () => {
         expect(body).toMatchObject({follower: false, updateReminder: false, message: true, pushToken: 'phone-token'});
     });
 
-    it.each([{follower: 'no'}, {pushToken: 'a\0b'}, {pushToken: 'x'.repeat(513)}])('refuse bad input %#', async body => {
-        const {phone} = await createTwoDevices();
+    it.each([{follower: 'no'}, {pushToken: 'a\0b'}, {pushToken: 'x'.repeat(513)}])(
+        'refuse bad input %#',
+        async body => {
+            const {phone} = await createTwoDevices();
 
-        expect((await phone.patch(PATH, body)).status).toBe(400);
-    });
+            expect((await phone.patch(PATH, body)).status).toBe(400);
+        },
+    );
 });
 
 describe('the push token', () => {

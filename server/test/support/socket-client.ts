@@ -27,7 +27,10 @@ export class SocketClient {
     sendMessage(recipient: {id: string}, body: string, clientId: string = randomUUID()) {
         const startIndex = this.frames.length;
         this.socket.send(JSON.stringify({type: 'message.send', clientId, recipientId: recipient.id, body}));
-        return vi.waitUntil(() => this.frames.slice(startIndex).find(frame => frame.clientId === clientId), WAIT_OPTIONS);
+        return vi.waitUntil(
+            () => this.frames.slice(startIndex).find(frame => frame.clientId === clientId),
+            WAIT_OPTIONS,
+        );
     }
 }
 
