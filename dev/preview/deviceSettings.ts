@@ -7,7 +7,7 @@ export interface DeviceSettings {
     deniedPermissions: PermissionName[];
 }
 
-export interface PreviewControls {
+interface PreviewControls {
     platform: PreviewPlatform;
     updateSettings(changes: Partial<DeviceSettings>): void;
 }

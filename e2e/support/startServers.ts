@@ -47,7 +47,12 @@ export default async function startServers({metadata}: FullConfig): Promise<() =
     const outDir = await mkdtemp(path.join(tmpdir(), 'cloche-preview-'));
     const server = spawn(process.execPath, ['--import', '@oxc-node/core/register', 'dev/main.ts'], {
         cwd: path.join(ROOT_DIRECTORY, 'server'),
-        env: {LOG_LEVEL: 'error', ...process.env, EPHEMERAL_DATABASE: 'true', SEED: String(metadata.isSeeded === true)},
+        env: {
+            LOG_LEVEL: 'error',
+            ...process.env,
+            EPHEMERAL_DATABASE: 'true',
+            SEED: String(metadata.isSeeded === true && process.env.SEED !== 'false'),
+        },
         stdio: 'inherit',
     });
 

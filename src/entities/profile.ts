@@ -2,7 +2,7 @@ import {countCharacters} from '../utils/graphemes';
 import {hasErrorCode} from './ApiError';
 import {getErrorMessage} from './errorMessages';
 
-export const MIN_DISPLAY_NAME_LENGTH = 3;
+const MIN_DISPLAY_NAME_LENGTH = 3;
 export const MAX_DISPLAY_NAME_LENGTH = 24;
 export const MAX_BIO_LENGTH = 160;
 

@@ -7,7 +7,6 @@ import {Logo} from '../../components/Logo';
 import {useCurrentUser} from '../../services/users/useCurrentUser';
 import {radii, spacing} from '../../styles/metrics';
 import {useColors} from '../../styles/useColors';
-import {useMediaSelection} from '../Dishes/useMediaSelection';
 import type {AvatarSelection} from './useAvatarSelection';
 
 interface Props {
@@ -32,15 +31,7 @@ const styles = StyleSheet.create({
 export function AvatarField({displayName, avatar}: Props): ReactElement {
     const colors = useColors();
     const {id} = useCurrentUser();
-    const selectMedia = useMediaSelection();
     const user = {id, displayName: displayName.trim(), avatarUrl: avatar.uri};
-
-    async function selectPhoto(): Promise<void> {
-        const photo = await selectMedia(['photo']);
-        if (photo !== null) {
-            await avatar.selectPhoto(photo.uri);
-        }
-    }
 
     return (
         <View style={styles.row}>
@@ -57,7 +48,7 @@ export function AvatarField({displayName, avatar}: Props): ReactElement {
                     variant="tonal"
                     icon="camera"
                     isCompact
-                    onPress={selectPhoto}
+                    onPress={avatar.selectPhoto}
                 />
                 {avatar.uri !== null && (
                     <Button

@@ -3,12 +3,12 @@ import {useEffect, useRef, useState} from 'react';
 import {useAccount} from '../../services/ServicesContext';
 import {uploadFile} from '../../services/uploads/uploadFile';
 import {useCurrentUser} from '../../services/users/useCurrentUser';
+import {useStoredFileSelection} from '../Dishes/useStoredFileSelection';
 
 export interface AvatarSelection {
     uri: string | null;
     hasChanged: boolean;
-    /** `temporaryUri` is a JPEG in a purgeable directory. */
-    selectPhoto(temporaryUri: string): Promise<void>;
+    selectPhoto(): Promise<void>;
     removePhoto(): void;
     /** Resolves to the `avatarUploadId` of PATCH /me: undefined keeps the saved avatar, and null removes it. */
     uploadPhoto(): Promise<string | null | undefined>;
@@ -19,6 +19,7 @@ export function useAvatarSelection(): AvatarSelection {
     const account = useAccount();
     const {files} = account.platform;
     const {avatarUrl: savedUrl} = useCurrentUser();
+    const selectFile = useStoredFileSelection();
     const [fileName, setFileName] = useState<string | null>(null);
     const [isRemoved, setIsRemoved] = useState(false);
     // A second attempt to save continues the same upload.
@@ -39,8 +40,11 @@ export function useAvatarSelection(): AvatarSelection {
     return {
         uri,
         hasChanged: uri !== savedUrl,
-        async selectPhoto(temporaryUri) {
-            setFileName(await files.importFile(temporaryUri));
+        async selectPhoto() {
+            const file = await selectFile(['photo']);
+            if (file !== null) {
+                setFileName(file.fileName);
+            }
         },
         removePhoto() {
             setFileName(null);
