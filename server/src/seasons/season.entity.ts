@@ -17,4 +17,8 @@ export class Season {
     /** Exclusive. */
     @InstantColumn()
     endsAt: Date;
+
+    /** The season has ended, and its standings are in `season_standings`. */
+    @Column('boolean', {default: false})
+    isFinal: boolean;
 }

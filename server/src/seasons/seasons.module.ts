@@ -1,5 +1,6 @@
 import {Module} from '@nestjs/common';
 import {SeasonsRepository} from './seasons.repository.js';
+import {SeasonsService} from './seasons.service.js';
 
-@Module({providers: [SeasonsRepository], exports: [SeasonsRepository]})
+@Module({providers: [SeasonsRepository, SeasonsService], exports: [SeasonsRepository]})
 export class SeasonsModule {}
