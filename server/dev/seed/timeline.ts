@@ -1,8 +1,10 @@
-import {type Schedule, scheduleDaily, scheduleDaysAgo, TIMELINE_DAY_COUNT} from './schedules.js';
+import {type Schedule, scheduleAtEnd, scheduleDaily, scheduleDaysAgo, scheduleMondays, TIMELINE_DAY_COUNT} from './schedules.js';
 import type {SeedContext} from './seed-context.js';
 import {postDueDishes} from './steps/post-due-dishes.js';
 import {castDailyVotes} from './steps/cast-votes.js';
 import {createUsers} from './steps/create-users.js';
+import {followChefs} from './steps/follow-chefs.js';
+import {finalizeSeasons, takeSnapshot} from './steps/run-ranking-jobs.js';
 
 interface SeedStep {
     schedule: Schedule;
@@ -19,4 +21,9 @@ export const TIMELINE: SeedStep[] = [
     {schedule: scheduleDaysAgo(TIMELINE_DAY_COUNT), run: postDueDishes},
     {schedule: scheduleDaily(3), run: castDailyVotes},
     {schedule: scheduleDaily(2), run: postDueDishes},
+    {schedule: scheduleDaily(1), run: followChefs},
+    {schedule: scheduleDaily(0), run: finalizeSeasons},
+    {schedule: scheduleMondays(), run: takeSnapshot},
+    // Ranks have moved since the latest snapshot, even on a Monday.
+    {schedule: scheduleAtEnd(), run: castDailyVotes},
 ];
