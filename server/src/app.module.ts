@@ -6,8 +6,10 @@ import {type AppDependencies, CoreModule} from './core.module.js';
 import {DiscoverModule} from './discover/discover.module.js';
 import {DishesModule} from './dishes/dishes.module.js';
 import {DocumentsModule} from './documents/documents.module.js';
+import {NearbyMatchupsModule} from './nearby-matchups/nearby-matchups.module.js';
 import {OidcModule} from './oidc/oidc.module.js';
 import {ProfilesModule} from './profiles/profiles.module.js';
+import {RankingsModule} from './rankings/rankings.module.js';
 import {SeasonsModule} from './seasons/seasons.module.js';
 import {SharingModule} from './sharing/sharing.module.js';
 import {SocketsModule} from './sockets/sockets.module.js';
@@ -22,8 +24,10 @@ import {VotesModule} from './votes/votes.module.js';
         DiscoverModule,
         DishesModule,
         DocumentsModule,
+        NearbyMatchupsModule,
         OidcModule,
         ProfilesModule,
+        RankingsModule,
         SeasonsModule,
         SharingModule,
         SocketsModule,

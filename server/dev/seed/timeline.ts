@@ -1,4 +1,11 @@
-import {type Schedule, scheduleAtEnd, scheduleDaily, scheduleDaysAgo, scheduleMondays, TIMELINE_DAY_COUNT} from './schedules.js';
+import {
+    type Schedule,
+    scheduleAtEnd,
+    scheduleDaily,
+    scheduleDaysAgo,
+    scheduleMondays,
+    TIMELINE_DAY_COUNT,
+} from './schedules.js';
 import type {SeedContext} from './seed-context.js';
 import {postDueDishes} from './steps/post-due-dishes.js';
 import {castDailyVotes} from './steps/cast-votes.js';

@@ -34,7 +34,10 @@ export class NearbyMatchupsService {
     async serveMatchup(viewer: AuthenticatedUser, nearbyMatchupId: string): Promise<NextMatchup> {
         const matchup = await this.nearbyMatchupsRepository.findMatchup(nearbyMatchupId, this.getScope(viewer));
         if (!matchup || matchup.isRevealed) {
-            throw new ApiException('matchup_unavailable', `nearby matchup ${nearbyMatchupId} is not open to the viewer`);
+            throw new ApiException(
+                'matchup_unavailable',
+                `nearby matchup ${nearbyMatchupId} is not open to the viewer`,
+            );
         }
         return this.matchupsService.serveChosenMatchup(viewer, [matchup.left.id, matchup.right.id]);
     }

@@ -64,7 +64,10 @@ export class RankingsService {
         return {leagues: ranks.filter(rank => rank !== undefined), isProvisional: isProvisional(dish)};
     }
 
-    private async findLeague(viewer: AuthenticatedUser, {league, seasonId}: RankingsQuery): Promise<League | undefined> {
+    private async findLeague(
+        viewer: AuthenticatedUser,
+        {league, seasonId}: RankingsQuery,
+    ): Promise<League | undefined> {
         if (league === 'worldwide') {
             return WORLDWIDE_LEAGUE;
         }

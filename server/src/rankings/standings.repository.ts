@@ -91,7 +91,11 @@ export class StandingsRepository {
         return this.queryStandings(league, subjectType, subjects);
     }
 
-    async findBestStanding(league: League, subjectType: SubjectType, ownerId: string): Promise<StoredStanding | undefined> {
+    async findBestStanding(
+        league: League,
+        subjectType: SubjectType,
+        ownerId: string,
+    ): Promise<StoredStanding | undefined> {
         // Materialized, because the planner might otherwise walk the league by rating until it finds this owner.
         const subjects = sql`
             WITH owned AS MATERIALIZED (

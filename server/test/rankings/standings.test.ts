@@ -76,11 +76,14 @@ describe('GET /rankings', () => {
         expect((await api.get('/rankings?limit=1')).body.ownStanding).toMatchObject({rank: 2, dish: {title: 'Soup'}});
     });
 
-    it.each(['league=galaxy', 'subject=pan', 'cursor=abc', 'limit=0', 'seasonId=1'])('returns 400 for %s', async query => {
-        const {api} = await createViewer();
+    it.each(['league=galaxy', 'subject=pan', 'cursor=abc', 'limit=0', 'seasonId=1'])(
+        'returns 400 for %s',
+        async query => {
+            const {api} = await createViewer();
 
-        expect((await api.get(`/rankings?${query}`)).status).toBe(400);
-    });
+            expect((await api.get(`/rankings?${query}`)).status).toBe(400);
+        },
+    );
 });
 
 describe('a regional league', () => {
