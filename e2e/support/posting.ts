@@ -1,8 +1,9 @@
 import {execFileSync} from 'node:child_process';
 
+import type {Dish} from '../../src/entities/Dish';
 import type {TestApp} from './TestApp';
 
-export interface TestFile {
+interface TestFile {
     name: string;
     mimeType: string;
     buffer: Buffer;
@@ -56,4 +57,12 @@ export async function interruptUpload(app: TestApp, file: TestFile): Promise<num
     await app.getButton('Post').click();
     await app.screen.getByText(/^Upload paused at/).waitFor();
     return sentOffsets;
+}
+
+/** Holds `GET /dishes/:id` in a state that is brief on the real server, or that the app cannot cause. */
+export async function overrideDishResponse(app: TestApp, changes: Partial<Dish>): Promise<void> {
+    await app.page.route(/\/dishes\/[\da-f-]{36}$/, async route => {
+        const response = await route.fetch();
+        await route.fulfill({response, json: {...(await response.json()), ...changes}});
+    });
 }

@@ -1,0 +1,34 @@
+import {containsDisplayName, validateStory, validateTitle} from '../../src/entities/dishText';
+
+describe('validateTitle', () => {
+    it('refuses a title of only spaces', () => {
+        expect(validateTitle('   ')).toBe('Give your dish a title.');
+    });
+
+    it('allows 60 graphemes and no more', () => {
+        expect(validateTitle('👩‍🍳'.repeat(60))).toBeUndefined();
+        expect(validateTitle('👩‍🍳'.repeat(61))).toBeDefined();
+    });
+});
+
+describe('validateStory', () => {
+    it('allows an empty story', () => {
+        expect(validateStory('')).toBeUndefined();
+    });
+
+    it('refuses 501 characters', () => {
+        expect(validateStory('a'.repeat(501))).toBe('Keep it to 500 characters or fewer.');
+    });
+});
+
+describe('containsDisplayName', () => {
+    it.each([
+        ['A WOK HEI original', 'wok_hei', true],
+        ["Zoe's ramen", 'Zoë', true],
+        ['Made by 🍜🍜🍜', '🍜🍜🍜', true],
+        ['Plain ramen', '🍜🍜🍜', false],
+        ['Plain ramen', 'wok_hei', false],
+    ])('for text %j and name %j returns %s', (text, displayName, expected) => {
+        expect(containsDisplayName(text, displayName)).toBe(expected);
+    });
+});

@@ -1,0 +1,223 @@
+import {onlineManager} from '@tanstack/react-query';
+import {waitFor} from '@testing-library/react-native';
+import {randomBytes} from 'node:crypto';
+
+import {createTestPlatform, type TestPlatform} from '../../../dev/fakes/memory/createTestPlatform';
+import {createDraft, type Draft} from '../../../src/entities/Draft';
+import {Account} from '../../../src/services/account/Account';
+import {createTestToken, createTestUser} from '../../support/factories';
+import {FakeUploadServer, UPLOAD_PATH} from './FakeUploadServer';
+
+const CHUNK_BYTES = 512 * 1024;
+const content = randomBytes(2.5 * CHUNK_BYTES);
+
+let server: FakeUploadServer;
+let platform: TestPlatform;
+let account: Account;
+let fileName: string;
+
+async function startAccount(userId = 'user-1') {
+    account = new Account(platform, createTestToken({userId}), jest.fn());
+    await account.start();
+}
+
+async function stopAccount() {
+    await account.stop();
+    account.queryClient.clear();
+}
+
+function findDraft() {
+    return account.services.drafts.findDraft('draft-1');
+}
+
+function submitDraft() {
+    return account.services.draftUploader.submitDraft(findDraft()!);
+}
+
+function waitForStatus(status: Draft['status'] | undefined) {
+    return waitFor(() => expect(findDraft()?.status).toBe(status), {timeout: 20_000});
+}
+
+async function interruptSecondChunk() {
+    server.onChunkStored = () => server.content.length === 2 * CHUNK_BYTES && Promise.reject(new Error('connection lost'));
+    submitDraft();
+    await waitForStatus('paused');
+    server.onChunkStored = jest.fn();
+}
+
+beforeEach(async () => {
+    server = new FakeUploadServer();
+    server.setResponse('GET /me', createTestUser());
+    platform = createTestPlatform();
+    await startAccount();
+    fileName = await platform.files.importFile(platform.files.createTemporaryFile(content));
+    const draft = createDraft('draft-1');
+    await account.services.drafts.addDraft({...draft, file: {fileName, mediaType: 'video'}, form: {...draft.form, title: 'Laksa'}});
+});
+
+afterEach(async () => {
+    await stopAccount();
+    onlineManager.setOnline(true);
+});
+
+describe('uploading', () => {
+    it('sends the file in 512 kB chunks', async () => {
+        submitDraft();
+        await waitForStatus(undefined);
+
+        expect(server.listSentOffsets()).toEqual([0, CHUNK_BYTES, 2 * CHUNK_BYTES]);
+        expect(server.content.equals(content)).toBe(true);
+    });
+
+    it('deletes the local file once the dish is live', async () => {
+        submitDraft();
+
+        await waitFor(() => expect(platform.files.hasFile(fileName)).toBe(false));
+    });
+
+    it('stores the form and the upload id before the first byte is sent', async () => {
+        const storedDrafts = new Promise(resolve => {
+            server.onChunkStored = async () => resolve(JSON.parse((await account.storage.getItem('drafts.v1'))!));
+        });
+        submitDraft();
+
+        expect(await storedDrafts).toMatchObject([{uploadId: 'upload-1', progress: 0, form: {title: 'Laksa'}}]);
+    });
+
+    it('starts one upload for a double tap', async () => {
+        submitDraft();
+        submitDraft();
+        await waitForStatus(undefined);
+
+        expect(server.getRequests('POST /media/uploads')).toHaveLength(1);
+    });
+
+    it('continues from the offset of a 409 response', async () => {
+        server.setHandler('POST /media/uploads', () => {
+            server.content = content.subarray(0, 2 * CHUNK_BYTES);
+            return Response.json({id: 'upload-1'});
+        });
+        submitDraft();
+        await waitForStatus(undefined);
+
+        expect(server.listSentOffsets()).toEqual([0, 2 * CHUNK_BYTES]);
+    });
+
+    it('sends nothing for a draft without a title', async () => {
+        await account.services.drafts.updateDraft('draft-1', {form: createDraft('draft-1').form});
+
+        expect(submitDraft()).toBe(false);
+        expect(findDraft()).toMatchObject({status: 'editing', errors: {title: 'Give your dish a title.'}});
+    });
+});
+
+describe('interruptions', () => {
+    it("resumes from the server's offset after a lost response", async () => {
+        await interruptSecondChunk();
+
+        submitDraft();
+        await waitForStatus(undefined);
+
+        expect(server.listSentOffsets()).toEqual([0, CHUNK_BYTES, 2 * CHUNK_BYTES]);
+    });
+
+    it('starts again from the local file when the upload has expired', async () => {
+        await interruptSecondChunk();
+        server.isExpired = true;
+
+        submitDraft();
+        await waitForStatus(undefined);
+
+        expect(server.getRequests('POST /media/uploads')).toHaveLength(2);
+        expect(server.content.equals(content)).toBe(true);
+    });
+
+    it('pauses as soon as the device goes offline', () => {
+        submitDraft();
+
+        onlineManager.setOnline(false);
+
+        expect(findDraft()?.status).toBe('paused');
+    });
+
+    it('restores a draft that was uploading when the app was killed as paused', async () => {
+        await account.services.drafts.updateDraft('draft-1', {status: 'uploading'});
+        await stopAccount();
+
+        await startAccount();
+
+        expect(findDraft()?.status).toBe('paused');
+    });
+
+    it('pauses with the reason when the server cannot store a chunk', async () => {
+        server.setError(`PUT ${UPLOAD_PATH}`, 503, 'storage_unavailable');
+
+        submitDraft();
+        await waitForStatus('paused');
+
+        expect(findDraft()?.errors.form).toContain("can't store photos and videos");
+    });
+
+    it('returns a refused video to editing, with the cause and its text', async () => {
+        server.setError('POST /dishes', 422, 'video_too_long');
+
+        submitDraft();
+        await waitForStatus('editing');
+
+        expect(findDraft()).toMatchObject({errors: {media: 'Videos must be 30 seconds or shorter'}, form: {title: 'Laksa'}});
+    });
+});
+
+describe('a processing video', () => {
+    beforeEach(async () => {
+        server.dish = {...server.dish, status: 'processing', media: {...server.dish.media, type: 'video'}};
+        submitDraft();
+        await waitForStatus('processing');
+    });
+
+    it('loses its draft when it is live, also after a restart', async () => {
+        await stopAccount();
+        server.dish.status = 'live';
+
+        await startAccount();
+
+        await waitFor(() => expect(findDraft()).toBeUndefined());
+    });
+
+    it('keeps its draft and file when transcoding fails', async () => {
+        server.dish = {...server.dish, status: 'failed', failureCode: 'media_corrupt'};
+
+        await account.queryClient.invalidateQueries();
+        await waitForStatus('editing');
+
+        expect(findDraft()).toMatchObject({uploadId: null, errors: {media: expect.stringContaining('damaged')}});
+        expect(platform.files.hasFile(fileName)).toBe(true);
+    });
+});
+
+describe('removal', () => {
+    it('cancels the upload and deletes the file of a discarded draft', async () => {
+        await interruptSecondChunk();
+
+        await account.services.draftUploader.discardDraft(findDraft()!);
+
+        await waitFor(() => expect(server.getRequests(`DELETE ${UPLOAD_PATH}`)).toHaveLength(1));
+        expect(platform.files.hasFile(fileName)).toBe(false);
+    });
+
+    it('deletes the files of drafts at sign-out', async () => {
+        await account.stop();
+
+        await account.clearDeviceData();
+
+        expect(platform.files.hasFile(fileName)).toBe(false);
+    });
+
+    it("hides one account's drafts from another", async () => {
+        await stopAccount();
+
+        await startAccount('user-2');
+
+        expect(account.services.drafts.listDrafts()).toEqual([]);
+    });
+});

@@ -1,0 +1,70 @@
+import {expect} from '../support/fixtures';
+import {chooseMedia, fillDishForm, generateVideo, interruptUpload, overrideDishResponse} from '../support/posting';
+import {test} from '../support/screenshots';
+import type {TestServer} from '../support/TestServer';
+
+const LONGEST_TITLE = 'Slow-Roasted Pomegranate Lamb Shoulder with Saffron Couscous';
+
+/** The photo of one of the seeded cook's dishes. */
+async function downloadSeededPhoto(server: TestServer) {
+    const {api} = await server.createSession('cook@cloche.test');
+    const {data: me} = await api.GET('/me');
+    const {data: page} = await api.GET('/users/{id}/dishes', {params: {path: {id: me!.id}}});
+    const response = await fetch(page!.items.find(dish => dish.media.type === 'photo')!.media.url);
+    return {name: 'dish.jpg', mimeType: 'image/jpeg', buffer: Buffer.from(await response.arrayBuffer())};
+}
+
+test.beforeEach(async ({app, server}) => app.signInAs(await server.createUser({cityId: 5746545})));
+
+test('post dish', async ({app, server, screenshots}) => {
+    await app.getButton('Post dish').click();
+    await screenshots.captureScreen('post-dish-empty');
+    await app.getButton('Post').click();
+    await screenshots.captureScreen('post-dish-invalid');
+
+    await chooseMedia(app, await downloadSeededPhoto(server));
+    await app.getField('Title').fill(LONGEST_TITLE);
+    await app.getField('Story').fill('Three days from start to finish, in a pan older than I am. Everyone had seconds.');
+    await app.screen.getByRole('checkbox', {name: 'Comfort'}).click();
+    await screenshots.captureScreen('post-dish-filled');
+
+    await app.getButton('Post').click();
+    await app.expectScreen('Dishes/DishDetail');
+    await screenshots.captureScreen('dish-detail-new');
+
+    await app.getButton('More actions').click();
+    await app.getButton('Delete dish').click();
+    await screenshots.captureScreen('dish-detail-delete');
+    await app.getButton('Cancel').click();
+
+    await overrideDishResponse(app, {status: 'hidden', isUnderReview: true});
+    await app.getButton('More actions').click();
+    await app.getButton('Edit story').click();
+    await screenshots.captureScreen('edit-story');
+    await app.getButton('Close').click();
+    await expect(app.screen.getByText('Under review')).toBeVisible();
+    await screenshots.captureScreen('dish-detail-under-review');
+});
+
+test('drafts', async ({app, server, screenshots}) => {
+    await fillDishForm(app, LONGEST_TITLE, await downloadSeededPhoto(server));
+    await app.getButton('Close').click();
+    await app.launch();
+
+    const video = generateVideo();
+    await fillDishForm(app, 'Hand-Pulled Noodles', video);
+    await interruptUpload(app, video);
+    await app.setOffline(false);
+    await screenshots.captureScreen('post-dish-paused');
+
+    await app.launch();
+    await app.selectTab('Profile');
+    await screenshots.captureScreen('drafts-section');
+    await app.getButton('See all 2 drafts').click();
+    await screenshots.captureScreen('drafts');
+
+    await overrideDishResponse(app, {status: 'processing'});
+    await app.getButton('Resume Hand-Pulled Noodles').click();
+    await app.getButton(/Processing your video/).click();
+    await screenshots.captureScreen('dish-detail-processing');
+});
