@@ -12,6 +12,8 @@ async function postDish(app: TestApp, changes: Partial<Dish> = {}, file = genera
 
 test.beforeEach(async ({app, server}) => app.signInAs(await server.createUser()));
 
+test.afterEach(({page}) => page.unrouteAll({behavior: 'wait'}));
+
 test('keeps the dish on screen while offline', async ({app}) => {
     await postDish(app);
 

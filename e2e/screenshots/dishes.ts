@@ -16,6 +16,8 @@ async function downloadSeededPhoto(server: TestServer) {
 
 test.beforeEach(async ({app, server}) => app.signInAs(await server.createUser({cityId: 5746545})));
 
+test.afterEach(({page}) => page.unrouteAll({behavior: 'wait'}));
+
 test('post dish', async ({app, server, screenshots}) => {
     await app.getButton('Post dish').click();
     await screenshots.captureScreen('post-dish-empty');
@@ -24,7 +26,9 @@ test('post dish', async ({app, server, screenshots}) => {
 
     await chooseMedia(app, await downloadSeededPhoto(server));
     await app.getField('Title').fill(LONGEST_TITLE);
-    await app.getField('Story').fill('Three days from start to finish, in a pan older than I am. Everyone had seconds.');
+    await app
+        .getField('Story')
+        .fill('Three days from start to finish, in a pan older than I am. Everyone had seconds.');
     await app.screen.getByRole('checkbox', {name: 'Comfort'}).click();
     await screenshots.captureScreen('post-dish-filled');
 

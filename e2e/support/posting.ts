@@ -14,12 +14,17 @@ function runFfmpeg(options: string): Buffer {
 }
 
 export function generatePhoto(): TestFile {
-    return {name: 'dish.jpg', mimeType: 'image/jpeg', buffer: runFfmpeg('-f lavfi -i mandelbrot=size=2000x1500 -frames:v 1 -f mjpeg')};
+    return {
+        name: 'dish.jpg',
+        mimeType: 'image/jpeg',
+        buffer: runFfmpeg('-f lavfi -i mandelbrot=size=2000x1500 -frames:v 1 -f mjpeg'),
+    };
 }
 
 /** Noise keeps the file large enough for about ten chunks. */
 export function generateVideo(): TestFile {
-    const options = '-f lavfi -i testsrc2=size=320x240:rate=30,noise=alls=40:allf=t -t 2 -c:v libx264 -preset ultrafast -qp 8 -pix_fmt yuv420p -movflags frag_keyframe+empty_moov -f mp4';
+    const options =
+        '-f lavfi -i testsrc2=size=320x240:rate=30,noise=alls=40:allf=t -t 2 -c:v libx264 -preset ultrafast -qp 8 -pix_fmt yuv420p -movflags frag_keyframe+empty_moov -f mp4';
     return {name: 'dish.mp4', mimeType: 'video/mp4', buffer: runFfmpeg(options)};
 }
 

@@ -1,11 +1,11 @@
 // The development entry point: the real server, with an SMTP catcher, sample data and the control API around it.
-import {spawnSync} from 'node:child_process';
 import {mkdtemp, rm} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
 import {z} from 'zod';
 import {createApp} from '../src/create-app.js';
 import {migrateDatabase} from '../src/database/migrate-database.js';
+import {assertVideoToolsInstalled} from '../src/media/processing/run-media-tool.js';
 import {AdjustableClock} from './adjustable-clock.js';
 import {createControlServer} from './control-server.js';
 import {createDatabaseIfMissing, createTemporaryDatabase, dropDatabase} from './database-admin.js';
@@ -52,9 +52,9 @@ function waitForTerminationSignal(): Promise<unknown> {
     return new Promise(resolve => process.on('SIGINT', resolve).on('SIGTERM', resolve));
 }
 
-if (spawnSync('ffmpeg', ['-version']).error) {
-    console.warn('ffmpeg is not on PATH. Photos work, but posting a video will fail.');
-}
+await assertVideoToolsInstalled().catch((error: Error) => {
+    console.warn(`${error.message}. Photos work, but posting a video will fail.`);
+});
 
 const clock = new AdjustableClock();
 const mailCatcher = new MailCatcher();

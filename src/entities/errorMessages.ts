@@ -1,4 +1,5 @@
 import {ApiError, type ErrorCode} from './ApiError';
+import {VIDEO_TOO_LONG_MESSAGE} from './videoDuration';
 
 const FALLBACK_MESSAGE = 'Something went wrong. Please try again.';
 
@@ -35,7 +36,7 @@ const MESSAGE_BY_ERROR_CODE: Record<ErrorCode, string> = {
     media_too_many_pixels: 'That picture is over 100 megapixels. Choose a smaller one.',
     media_unsupported: "That file type isn't supported. Use a JPEG, PNG or WebP photo, or an MP4, MOV or WebM video.",
     media_corrupt: "That file is damaged, so we couldn't open it. Choose another.",
-    video_too_long: 'Videos must be 30 seconds or shorter',
+    video_too_long: VIDEO_TOO_LONG_MESSAGE,
     video_track_missing: 'That file has sound but no picture. Choose a video.',
     range_not_satisfiable: FALLBACK_MESSAGE,
     storage_unavailable: "We can't store photos and videos right now. Please try again in a few minutes.",

@@ -39,7 +39,8 @@ function waitForStatus(status: Draft['status'] | undefined) {
 }
 
 async function interruptSecondChunk() {
-    server.onChunkStored = () => server.content.length === 2 * CHUNK_BYTES && Promise.reject(new Error('connection lost'));
+    server.onChunkStored = () =>
+        server.content.length === 2 * CHUNK_BYTES && Promise.reject(new Error('connection lost'));
     submitDraft();
     await waitForStatus('paused');
     server.onChunkStored = jest.fn();
@@ -52,7 +53,11 @@ beforeEach(async () => {
     await startAccount();
     fileName = await platform.files.importFile(platform.files.createTemporaryFile(content));
     const draft = createDraft('draft-1');
-    await account.services.drafts.addDraft({...draft, file: {fileName, mediaType: 'video'}, form: {...draft.form, title: 'Laksa'}});
+    await account.services.drafts.addDraft({
+        ...draft,
+        file: {fileName, mediaType: 'video'},
+        form: {...draft.form, title: 'Laksa'},
+    });
 });
 
 afterEach(async () => {
@@ -164,7 +169,10 @@ describe('interruptions', () => {
         submitDraft();
         await waitForStatus('editing');
 
-        expect(findDraft()).toMatchObject({errors: {media: 'Videos must be 30 seconds or shorter'}, form: {title: 'Laksa'}});
+        expect(findDraft()).toMatchObject({
+            errors: {media: 'Videos must be 30 seconds or shorter'},
+            form: {title: 'Laksa'},
+        });
     });
 });
 

@@ -22,7 +22,9 @@ export class FakeUploadServer extends FakeApi {
             this.isExpired = false;
             return Response.json({id: 'upload-1'});
         });
-        this.setHandler(`HEAD ${UPLOAD_PATH}`, () => createOffsetResponse(this.isExpired ? 404 : 200, this.content.length));
+        this.setHandler(`HEAD ${UPLOAD_PATH}`, () =>
+            createOffsetResponse(this.isExpired ? 404 : 200, this.content.length),
+        );
         this.setHandler(`PUT ${UPLOAD_PATH}`, request => this.storeChunk(request));
         this.setHandler('POST /dishes', () => Response.json(this.dish));
         this.setHandler('GET /dishes/dish-1', () => Response.json(this.dish));

@@ -9,6 +9,8 @@ import type {Dish} from '../../entities/Dish';
 import type {Media} from '../../entities/media';
 import {useIsScreenVisible} from '../../navigation/useIsScreenVisible';
 import {useNavigation} from '../../navigation/useNavigation';
+import {usePlatform} from '../../platform/PlatformContext';
+import {mediaGradientColors} from '../../styles/colors';
 import {sizes, spacing} from '../../styles/metrics';
 
 const MIN_ASPECT_RATIO = 1;
@@ -16,12 +18,13 @@ const MAX_ASPECT_RATIO = 1.5;
 
 const styles = StyleSheet.create({
     frame: {justifyContent: 'flex-end'},
-    // The top padding keeps a long title clear of the video controls.
-    caption: {gap: 2, padding: spacing.lg, paddingTop: 2 * sizes.touchTarget, pointerEvents: 'none'},
+    // The gradient starts in the top padding, so it grows with the title.
+    caption: {gap: 2, padding: spacing.lg, paddingTop: 3 * spacing.xl, pointerEvents: 'none'},
 });
 
 export function DishHero({dish}: {dish: Dish}): ReactElement {
     const navigation = useNavigation();
+    const {Gradient} = usePlatform().views;
     const isVisible = useIsScreenVisible();
     const {width} = useWindowDimensions();
     // Until a video is transcoded, only its poster exists.
@@ -31,13 +34,14 @@ export function DishHero({dish}: {dish: Dish}): ReactElement {
     const minHeight = (width - 2 * sizes.screenMargin) / aspectRatio;
 
     return (
-        <MediaView media={media} hasGradient hasSoundControl isPaused={!isVisible} style={[styles.frame, {minHeight}]}>
+        <MediaView media={media} hasSoundControl isPaused={!isVisible} style={[styles.frame, {minHeight}]}>
             <Touchable
                 aria-label="View full screen"
                 onPress={() => navigation.showModal('Dishes/DishViewer', {media})}
                 style={StyleSheet.absoluteFill}
             />
             <View style={styles.caption}>
+                <Gradient colors={mediaGradientColors} style={StyleSheet.absoluteFill} />
                 <Text role="heading" variant="title" color="onMedia">
                     {dish.title}
                 </Text>

@@ -66,7 +66,7 @@ export function MediaField({file, error, isLocked, onPress}: Props): ReactElemen
                         Add a photo or video
                     </Text>
                     <Text variant="caption" color="textMuted" align="center">
-                        {`Up to ${MAX_VIDEO_DURATION_SECONDS} seconds. Location data is removed.`}
+                        {`Videos can be up to ${MAX_VIDEO_DURATION_SECONDS} seconds.\nWe remove all location data.`}
                     </Text>
                 </Touchable>
             </Field>

@@ -23,9 +23,9 @@ export function useDishTopBar(dishId: string, dish: Dish | undefined): void {
     const shareButton = useShareButton(dish);
     const deletion = useDeleteDish(dishId);
 
-    async function deleteDish(title: string): Promise<void> {
+    async function deleteDish(): Promise<void> {
         const isConfirmed = await requestConfirmation({
-            title: `Delete “${title}”?`,
+            title: 'Delete this dish?',
             message: "Its picture, story, record and competition entries go with it. This can't be undone.",
             confirmTitle: 'Delete',
             isDestructive: true,
@@ -41,7 +41,7 @@ export function useDishTopBar(dishId: string, dish: Dish | undefined): void {
         }
     }
 
-    function listActions({owner, title, story}: Dish): Actions {
+    function listActions({owner, story}: Dish): Actions {
         if (owner.id !== userId) {
             return [];
         }
@@ -51,7 +51,7 @@ export function useDishTopBar(dishId: string, dish: Dish | undefined): void {
                 icon: 'pencil',
                 onPress: () => navigation.showModal('Dishes/EditStory', {dishId, story}),
             },
-            {title: 'Delete dish', icon: 'trash-2', isDestructive: true, onPress: () => deleteDish(title)},
+            {title: 'Delete dish', icon: 'trash-2', isDestructive: true, onPress: deleteDish},
         ];
     }
 
