@@ -10,6 +10,7 @@ import {fillParentStyle} from './fillParentStyle';
 const FRAME_WIDTH = 720;
 const FRAME_HEIGHT = 960;
 const FRAME_INTERVAL_MS = 66;
+const RECORDER_OPTIONS = {mimeType: 'video/webm', videoBitsPerSecond: 8_000_000};
 
 const canvasStyle: CSSProperties = {...fillParentStyle, objectFit: 'cover'};
 
@@ -47,7 +48,7 @@ export function BrowserCamera({ref, position, isActive, style, onReady}: CameraP
     useImperativeHandle(ref, () => ({
         takePhoto: () => encodeJpeg(canvasRef.current!, FRAME_WIDTH, FRAME_HEIGHT),
         recordVideo: maxDurationSeconds => {
-            recorderRef.current = new MediaRecorder(canvasRef.current!.captureStream(), {mimeType: 'video/webm'});
+            recorderRef.current = new MediaRecorder(canvasRef.current!.captureStream(), RECORDER_OPTIONS);
             return recordUntilStopped(recorderRef.current, maxDurationSeconds);
         },
         stopRecording: async () => recorderRef.current?.stop(),
