@@ -1,0 +1,40 @@
+import type {ReactElement} from 'react';
+import type {StyleProp, ViewStyle} from 'react-native';
+
+import {Button} from '../../components/Button';
+import {useIsOffline} from '../../platform/useIsOffline';
+import {useAccount} from '../../services/ServicesContext';
+import {useFollowAction} from './useFollowAction';
+
+interface Props {
+    user: {id: string; displayName: string};
+    /** The value from the server. */
+    isFollowing: boolean;
+    variant?: 'row' | 'prominent';
+    style?: StyleProp<ViewStyle>;
+}
+
+/** Renders nothing for the signed-in user. */
+export function FollowButton({user, isFollowing, variant = 'row', style}: Props): ReactElement | null {
+    const {userId} = useAccount();
+    const isOffline = useIsOffline();
+    const follow = useFollowAction(user.id, isFollowing);
+
+    if (user.id === userId) {
+        return null;
+    }
+    const title = follow.isFollowing ? 'Following' : 'Follow';
+    const followVariant = variant === 'row' ? 'tonal' : 'primary';
+
+    return (
+        <Button
+            title={title}
+            label={`${title} ${user.displayName}`}
+            variant={follow.isFollowing ? 'secondary' : followVariant}
+            isCompact={variant === 'row'}
+            isDisabled={isOffline}
+            onPress={follow.toggleFollow}
+            style={style}
+        />
+    );
+}

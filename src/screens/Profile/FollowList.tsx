@@ -1,0 +1,51 @@
+import type {ReactElement} from 'react';
+
+import {Avatar} from '../../components/Avatar';
+import {EmptyState} from '../../components/EmptyState';
+import {ListRow} from '../../components/ListRow';
+import {PagedList} from '../../components/PagedList';
+import {Screen} from '../../components/Screen';
+import {RowsSkeleton} from '../../components/Skeleton';
+import {createScreenOptions} from '../../navigation/options';
+import type {ScreenProps} from '../../navigation/routes';
+import {useNavigation} from '../../navigation/useNavigation';
+import {useTopBar} from '../../navigation/useTopBar';
+import {useFollowList} from '../../services/profiles/useProfile';
+import {FollowButton} from './FollowButton';
+
+const TEXTS = {
+    followers: {title: 'Followers', emptyTitle: 'No followers yet', emptyMessage: 'A good dish or two will change that.'},
+    following: {
+        title: 'Following',
+        emptyTitle: 'Not following anyone yet',
+        emptyMessage: 'The rankings are full of chefs worth following.',
+    },
+};
+
+export default function FollowList({userId, direction}: ScreenProps<'Profile/FollowList'>): ReactElement {
+    const navigation = useNavigation();
+    const query = useFollowList(userId, direction);
+    const {title, emptyTitle, emptyMessage} = TEXTS[direction];
+    useTopBar({title});
+
+    return (
+        <Screen>
+            <PagedList
+                query={query}
+                keyExtractor={({user}) => user.id}
+                renderItem={({user, isFollowing}) => (
+                    <ListRow
+                        title={user.displayName}
+                        leading={<Avatar user={user} />}
+                        action={<FollowButton user={user} isFollowing={isFollowing} />}
+                        onPress={() => navigation.push('Profile/PublicProfile', {userId: user.id})}
+                    />
+                )}
+                skeleton={<RowsSkeleton />}
+                empty={<EmptyState icon="users" title={emptyTitle} message={emptyMessage} />}
+            />
+        </Screen>
+    );
+}
+
+FollowList.options = createScreenOptions();

@@ -1,0 +1,49 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import {Avatar} from '../../components/Avatar';
+import {Icon} from '../../components/Icon';
+import {Text} from '../../components/Text';
+import type {PublicProfile} from '../../entities/PublicProfile';
+import {spacing} from '../../styles/metrics';
+import {FollowCounts} from './FollowCounts';
+
+interface Props {
+    user: Pick<PublicProfile, 'id' | 'displayName' | 'avatarUrl' | 'bio' | 'region'>;
+    /** The source of the follow counts. Undefined until it has loaded. */
+    profile: PublicProfile | undefined;
+}
+
+export const PROFILE_AVATAR_SIZE = 84;
+
+const styles = StyleSheet.create({
+    row: {flexDirection: 'row', alignItems: 'center', gap: spacing.lg},
+    texts: {flex: 1, gap: spacing.xs},
+    region: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
+    regionName: {flex: 1},
+});
+
+export function ProfileHeader({user, profile}: Props): ReactElement {
+    return (
+        <>
+            <View style={styles.row}>
+                <Avatar user={user} size={PROFILE_AVATAR_SIZE} />
+                <View style={styles.texts}>
+                    <Text role="heading" variant="title">
+                        {user.displayName}
+                    </Text>
+                    {user.region && (
+                        <View style={styles.region}>
+                            <Icon name="map-pin" size={14} color="textMuted" />
+                            <Text variant="caption" color="textMuted" style={styles.regionName}>
+                                {user.region.name}, {user.region.country}
+                            </Text>
+                        </View>
+                    )}
+                    {profile && <FollowCounts profile={profile} />}
+                </View>
+            </View>
+            {user.bio !== '' && <Text>{user.bio}</Text>}
+        </>
+    );
+}

@@ -1,0 +1,34 @@
+import type {ComponentProps} from 'react';
+
+import {barIcons} from '../../../assets/icons';
+import type {ActionSheet} from '../../components/ActionSheet';
+import type {PublicProfile} from '../../entities/PublicProfile';
+import {useOverlays} from '../../navigation/useOverlays';
+import {useTopBar} from '../../navigation/useTopBar';
+import {useIsOffline} from '../../platform/useIsOffline';
+import {useAccount} from '../../services/ServicesContext';
+import {useFollowAction} from './useFollowAction';
+
+type Actions = ComponentProps<typeof ActionSheet>['actions'];
+
+/** The menu of another member's profile. `profile` is undefined until it has loaded. */
+export function useProfileTopBar(userId: string, profile: PublicProfile | undefined): void {
+    const {showActionSheet} = useOverlays();
+    const {userId: currentUserId} = useAccount();
+    const isOffline = useIsOffline();
+    const {isFollowing, toggleFollow} = useFollowAction(userId, profile?.isFollowing ?? false);
+
+    function showMenu({displayName}: PublicProfile): void {
+        const actions: Actions = [
+            {
+                title: isFollowing ? 'Unfollow' : 'Follow',
+                icon: isFollowing ? 'user-minus' : 'user-plus',
+                onPress: toggleFollow,
+            },
+        ];
+        showActionSheet({title: displayName, actions});
+    }
+
+    const moreButton = {id: 'more', label: 'More actions', icon: barIcons.ellipsis, isDisabled: isOffline};
+    useTopBar({buttons: profile && userId !== currentUserId ? [{...moreButton, onPress: () => showMenu(profile)}] : []});
+}
