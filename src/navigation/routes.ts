@@ -4,6 +4,7 @@ import type {Options} from 'react-native-navigation';
 import type {DocumentName} from '../entities/Document';
 import type {Matchup, MatchupSide} from '../entities/Matchup';
 import type {Media} from '../entities/media';
+import type {FollowDirection} from '../entities/PublicProfile';
 import type {LocalMedia, LocalMediaType} from '../platform/LocalMedia';
 import type {City} from '../services/cities/searchCities';
 
@@ -24,7 +25,9 @@ export interface RouteParams {
     'Dishes/PostDish': {draftId?: string; competitionId?: string} | undefined;
     'Profile/CityPicker': {onSelect(city: City): void};
     'Profile/EditProfile': undefined;
+    'Profile/FollowList': {userId: string; direction: FollowDirection};
     'Profile/Profile': undefined;
+    'Profile/PublicProfile': {userId: string};
     'Settings/About': undefined;
     'Settings/Licenses': undefined;
     'Settings/Settings': undefined;

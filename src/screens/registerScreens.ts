@@ -14,7 +14,9 @@ import EditStory from './Dishes/EditStory';
 import PostDish from './Dishes/PostDish';
 import CityPicker from './Profile/CityPicker';
 import EditProfile from './Profile/EditProfile';
+import FollowList from './Profile/FollowList';
 import Profile from './Profile/Profile';
+import PublicProfile from './Profile/PublicProfile';
 import About from './Settings/About';
 import Licenses from './Settings/Licenses';
 import Settings from './Settings/Settings';
@@ -35,7 +37,9 @@ const SCREENS: {[Name in RouteName]: ScreenComponent<ScreenProps<Name>>} = {
     'Dishes/PostDish': PostDish,
     'Profile/CityPicker': CityPicker,
     'Profile/EditProfile': EditProfile,
+    'Profile/FollowList': FollowList,
     'Profile/Profile': Profile,
+    'Profile/PublicProfile': PublicProfile,
     'Settings/About': About,
     'Settings/Licenses': Licenses,
     'Settings/Settings': Settings,

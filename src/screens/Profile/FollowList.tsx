@@ -14,7 +14,11 @@ import {useFollowList} from '../../services/profiles/useProfile';
 import {FollowButton} from './FollowButton';
 
 const TEXTS = {
-    followers: {title: 'Followers', emptyTitle: 'No followers yet', emptyMessage: 'A good dish or two will change that.'},
+    followers: {
+        title: 'Followers',
+        emptyTitle: 'No followers yet',
+        emptyMessage: 'A good dish or two will change that.',
+    },
     following: {
         title: 'Following',
         emptyTitle: 'Not following anyone yet',

@@ -30,5 +30,7 @@ export function useProfileTopBar(userId: string, profile: PublicProfile | undefi
     }
 
     const moreButton = {id: 'more', label: 'More actions', icon: barIcons.ellipsis, isDisabled: isOffline};
-    useTopBar({buttons: profile && userId !== currentUserId ? [{...moreButton, onPress: () => showMenu(profile)}] : []});
+    useTopBar({
+        buttons: profile && userId !== currentUserId ? [{...moreButton, onPress: () => showMenu(profile)}] : [],
+    });
 }

@@ -27,7 +27,8 @@ export function useFollow(userId: string, isFollowingOnServer: boolean, onError:
         filters: {mutationKey: ['follow'], status: 'pending'},
         select: ({options, state}) => ({userId: options.mutationKey?.[1], shouldFollow: state.variables === true}),
     });
-    const isFollowing = pendingChanges.filter(change => change.userId === userId).at(-1)?.shouldFollow ?? isFollowingOnServer;
+    const isFollowing =
+        pendingChanges.filter(change => change.userId === userId).at(-1)?.shouldFollow ?? isFollowingOnServer;
 
     return {isFollowing, toggleFollow: () => mutate(!isFollowing)};
 }
