@@ -1,0 +1,3 @@
+import type {components} from '../definitions/api';
+
+export type NearbyMatchup = components['schemas']['NearbyMatchup'];

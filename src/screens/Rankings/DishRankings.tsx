@@ -1,0 +1,104 @@
+import {type ComponentProps, type ReactElement, useState} from 'react';
+
+import {Card} from '../../components/Card';
+import {ListRow} from '../../components/ListRow';
+import {QueryFallback} from '../../components/QueryFallback';
+import {RankMovement} from '../../components/RankMovement';
+import {RowGroup} from '../../components/RowGroup';
+import {SectionHeader} from '../../components/SectionHeader';
+import {RowsSkeleton} from '../../components/Skeleton';
+import {Text} from '../../components/Text';
+import {hasErrorCode} from '../../entities/ApiError';
+import {formatMovement, formatRank} from '../../entities/rank';
+import type {LeagueRank, LeagueType} from '../../entities/Standing';
+import {useOverlays} from '../../navigation/useOverlays';
+import {useDishRankings} from '../../services/rankings/useRankings';
+import {ProvisionalLegend} from './ProvisionalMark';
+import {RankChart} from './RankChart';
+
+const LEAGUE_ICONS: Record<LeagueType, ComponentProps<typeof ListRow>['icon']> = {
+    worldwide: 'globe',
+    regional: 'map-pin',
+    season: 'calendar',
+};
+
+function LeagueRankRow({leagueRank: {league, name, rank, movement, isFinal}}: {leagueRank: LeagueRank}): ReactElement {
+    const title = `${name} ${league === 'season' ? 'Season' : 'League'}`;
+
+    return (
+        <ListRow
+            icon={LEAGUE_ICONS[league]}
+            title={title}
+            label={`${title}: rank ${rank}, ${isFinal ? 'final' : formatMovement(movement)}`}
+            trailing={
+                <>
+                    {isFinal ? (
+                        <Text variant="caption" color="textMuted">
+                            Final
+                        </Text>
+                    ) : (
+                        <RankMovement movement={movement} />
+                    )}
+                    <Text variant="heading">{formatRank(rank)}</Text>
+                </>
+            }
+        />
+    );
+}
+
+function RankHistoryCard({leagueRanks}: {leagueRanks: LeagueRank[]}): ReactElement | null {
+    const {showActionSheet} = useOverlays();
+    const [selectedLeague, setSelectedLeague] = useState<LeagueType>('worldwide');
+    const shown = leagueRanks.find(({league}) => league === selectedLeague) ?? leagueRanks[0];
+
+    if (shown === undefined) {
+        return null;
+    }
+
+    function showLeagues(): void {
+        showActionSheet({
+            title: 'Show the chart for',
+            actions: leagueRanks.map(({league, name}) => ({
+                title: name,
+                icon: LEAGUE_ICONS[league],
+                onPress: () => setSelectedLeague(league),
+            })),
+        });
+    }
+
+    return (
+        <Card>
+            <SectionHeader
+                title="Last 8 weeks"
+                {...(leagueRanks.length > 1
+                    ? {action: {title: shown.name, label: `League of the chart: ${shown.name}`, onPress: showLeagues}}
+                    : {detail: shown.name})}
+            />
+            <RankChart history={shown.history} />
+        </Card>
+    );
+}
+
+/** Renders nothing for a dish that is not ranked, such as one whose owner is suspended. */
+export function DishRankings({dishId}: {dishId: string}): ReactElement | null {
+    const query = useDishRankings(dishId);
+
+    if (query.data === undefined) {
+        return hasErrorCode(query.error, 'not_found') ? null : (
+            <QueryFallback query={query} skeleton={<RowsSkeleton count={2} />} isCompact />
+        );
+    }
+    const {leagues, isProvisional} = query.data;
+
+    return (
+        <>
+            <RankHistoryCard leagueRanks={leagues.filter(({isFinal}) => !isFinal)} />
+            <RowGroup>
+                {leagues.map(leagueRank => (
+                    <LeagueRankRow key={leagueRank.league} leagueRank={leagueRank} />
+                ))}
+            </RowGroup>
+            {isProvisional && <ProvisionalLegend />}
+        </>
+    );
+}

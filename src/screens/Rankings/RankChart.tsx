@@ -1,0 +1,86 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import Svg, {Circle, G, Line} from 'react-native-svg';
+
+import {Text} from '../../components/Text';
+import {formatRank} from '../../entities/rank';
+import {calculateRankChartLayout, describeRankHistory, formatWeek, type RankHistory} from '../../entities/rankHistory';
+import {spacing} from '../../styles/metrics';
+import {useColors} from '../../styles/useColors';
+
+const HEIGHT = 96;
+const TICK_HEIGHT = 24;
+/** Leaves room for half of a point at each side. */
+const HORIZONTAL_INSET_PERCENT = 3;
+const MAX_LABEL_SCALE = 1.3;
+
+const styles = StyleSheet.create({
+    chart: {flexDirection: 'row', gap: spacing.xs},
+    // The labels overlap at the top of their column, which gives it their width, and `top` then moves each one down.
+    tick: {height: TICK_HEIGHT, marginBottom: -TICK_HEIGHT, justifyContent: 'center'},
+    plot: {flex: 1},
+    weeks: {flexDirection: 'row', justifyContent: 'space-between'},
+});
+
+function toLeft(x: number): string {
+    return `${HORIZONTAL_INSET_PERCENT + x * (100 - 2 * HORIZONTAL_INSET_PERCENT)}%`;
+}
+
+function toTop(y: number): number {
+    return TICK_HEIGHT / 2 + y * (HEIGHT - TICK_HEIGHT);
+}
+
+export function RankChart({history}: {history: RankHistory}): ReactElement {
+    const colors = useColors();
+    const {points, ticks} = calculateRankChartLayout(history);
+
+    if (points.length === 0) {
+        return <Text color="textMuted">Ranks are recorded every Monday. The first point is on its way.</Text>;
+    }
+    const labelProps = {variant: 'caption', color: 'textMuted', maxFontSizeMultiplier: MAX_LABEL_SCALE} as const;
+    const edgeWeeks = history.filter((_, index) => index === 0 || index === history.length - 1);
+
+    return (
+        <View accessible role="img" aria-label={`Rank by week. ${describeRankHistory(history)}`} style={styles.chart}>
+            <View>
+                {ticks.map(({rank, y}) => (
+                    <View key={rank} style={[styles.tick, {top: toTop(y) - TICK_HEIGHT / 2}]}>
+                        <Text {...labelProps}>
+                            {formatRank(rank)}
+                        </Text>
+                    </View>
+                ))}
+            </View>
+            <View style={styles.plot}>
+                <Svg width="100%" height={HEIGHT}>
+                    {ticks.map(({rank, y}) => (
+                        <Line key={rank} x1="0" x2="100%" y1={toTop(y)} y2={toTop(y)} stroke={colors.border} />
+                    ))}
+                    {points.map((point, index) => {
+                        const previous = points[index - 1] ?? point;
+                        return (
+                            <G key={point.weekOf}>
+                                <Line
+                                    x1={toLeft(previous.x)}
+                                    y1={toTop(previous.y)}
+                                    x2={toLeft(point.x)}
+                                    y2={toTop(point.y)}
+                                    stroke={colors.primary}
+                                    strokeWidth={2.5}
+                                />
+                                <Circle cx={toLeft(point.x)} cy={toTop(point.y)} r={4} fill={colors.primary} />
+                            </G>
+                        );
+                    })}
+                </Svg>
+                <View style={styles.weeks}>
+                    {edgeWeeks.map(({weekOf}) => (
+                        <Text key={weekOf} {...labelProps}>
+                            {formatWeek(weekOf)}
+                        </Text>
+                    ))}
+                </View>
+            </View>
+        </View>
+    );
+}

@@ -1,0 +1,23 @@
+import {type ReactElement, useState} from 'react';
+
+import {Screen} from '../../components/Screen';
+import {createScreenOptions} from '../../navigation/options';
+import {useTabTopBar} from '../../navigation/useTabTopBar';
+import {RankingsContent} from './RankingsContent';
+import {RankingsControls, type RankingsSelection} from './RankingsControls';
+import {formatUpdateTime} from './formatUpdateTime';
+
+export default function Rankings(): ReactElement {
+    const [selection, setSelection] = useState<RankingsSelection>({league: 'worldwide', view: 'dish'});
+    const [updatedAtMs, setUpdatedAtMs] = useState(0);
+    useTabTopBar();
+
+    return (
+        <Screen offlineDetail={updatedAtMs > 0 ? `standings from ${formatUpdateTime(updatedAtMs)}` : undefined}>
+            <RankingsControls selection={selection} onChange={setSelection} />
+            <RankingsContent selection={selection} onUpdate={setUpdatedAtMs} />
+        </Screen>
+    );
+}
+
+Rankings.options = createScreenOptions({title: 'Rankings', isTabRoot: true});

@@ -1,0 +1,83 @@
+import {makeStyles} from '@rneui/themed';
+import {type ReactElement, type ReactNode, useEffect} from 'react';
+import {View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import {EmptyState} from '../../components/EmptyState';
+import {PagedList} from '../../components/PagedList';
+import {PODIUM_SIZE} from '../../components/Podium';
+import {getStandingId} from '../../entities/Standing';
+import {useNavigation} from '../../navigation/useNavigation';
+import {useIsOffline} from '../../platform/useIsOffline';
+import {type StandingsFilter, useStandings} from '../../services/rankings/useRankings';
+import {sizes} from '../../styles/metrics';
+import {ProvisionalLegend} from './ProvisionalMark';
+import {StandingPodium} from './StandingPodium';
+import {StandingRow} from './StandingRow';
+import {StandingsSkeleton} from './StandingsSkeleton';
+
+interface Props {
+    filter: StandingsFilter;
+    /** A past season, which no new dish can join. */
+    isClosed?: boolean;
+    header?: ReactNode;
+    onUpdate: (updatedAtMs: number) => void;
+    onRefresh: () => Promise<unknown>;
+}
+
+const useStyles = makeStyles(({colors}) => ({
+    // The extra point is the border of the list's card, so that the columns line up.
+    pinnedRow: {paddingHorizontal: sizes.screenMargin + 1, backgroundColor: colors.primaryMuted},
+}));
+
+export function StandingList({filter, isClosed = false, header, onUpdate, onRefresh}: Props): ReactElement {
+    const styles = useStyles();
+    const insets = useSafeAreaInsets();
+    const navigation = useNavigation();
+    const isOffline = useIsOffline();
+    const {query, ownStanding} = useStandings(filter);
+    const standings = query.data ?? [];
+    const hasPodium = standings.length >= PODIUM_SIZE;
+
+    useEffect(() => {
+        onUpdate(query.dataUpdatedAt);
+        return () => onUpdate(0);
+    }, [onUpdate, query.dataUpdatedAt]);
+
+    const emptyState = isClosed ? (
+        <EmptyState icon="calendar" title="A quiet season" message="It ended without any standings to show." />
+    ) : (
+        <EmptyState
+            icon="crown"
+            title="First place is open"
+            message="Nothing is ranked here yet. Post a dish and take it."
+            action={{title: 'Post a dish', isDisabled: isOffline, onPress: () => navigation.showModal('Dishes/PostDish')}}
+        />
+    );
+
+    return (
+        <>
+            <PagedList
+                query={query}
+                keyExtractor={getStandingId}
+                renderItem={standing => <StandingRow standing={standing} />}
+                header={
+                    <>
+                        {header}
+                        {hasPodium && <StandingPodium standings={standings.slice(0, PODIUM_SIZE)} />}
+                        {standings.some(standing => standing.isProvisional) && <ProvisionalLegend />}
+                    </>
+                }
+                headerItemCount={hasPodium ? PODIUM_SIZE : 0}
+                skeleton={<StandingsSkeleton />}
+                empty={emptyState}
+                onRefresh={onRefresh}
+            />
+            {ownStanding && (
+                <View style={[styles.pinnedRow, {paddingBottom: insets.bottom}]}>
+                    <StandingRow standing={ownStanding} isPinned />
+                </View>
+            )}
+        </>
+    );
+}

@@ -1,0 +1,59 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import {Avatar} from '../../components/Avatar';
+import {DishThumbnail} from '../../components/DishThumbnail';
+import {ListRow} from '../../components/ListRow';
+import {RankMovement} from '../../components/RankMovement';
+import {Text} from '../../components/Text';
+import {formatRecord} from '../../entities/dishRecord';
+import {describeStanding, type Standing} from '../../entities/Standing';
+import {spacing} from '../../styles/metrics';
+import {ProvisionalMark} from './ProvisionalMark';
+import {useStandingNavigation} from './useStandingNavigation';
+
+interface Props {
+    standing: Standing;
+    /** The user's own standing, pinned below the list. */
+    isPinned?: boolean;
+}
+
+const styles = StyleSheet.create({
+    rank: {minWidth: spacing.xl, marginRight: -spacing.xs},
+    figures: {alignItems: 'flex-end'},
+    rating: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
+});
+
+export function StandingRow({standing, isPinned = false}: Props): ReactElement {
+    const openStanding = useStandingNavigation();
+    const {rank, rating, movement, isFinal, isProvisional, dish, chef} = standing;
+    const pinnedSubtitle = dish ? 'Your best dish' : 'Your chef rank';
+    const subtitle = dish ? `${chef.displayName} · ${formatRecord(dish)}` : undefined;
+
+    return (
+        <ListRow
+            title={dish?.title ?? chef.displayName}
+            subtitle={isPinned ? pinnedSubtitle : subtitle}
+            numberOfLines={1}
+            label={`${isPinned ? `${pinnedSubtitle}: ` : ''}${describeStanding(standing)}`}
+            leading={
+                <>
+                    <Text variant="heading" color={isPinned ? 'primary' : 'textMuted'} style={styles.rank}>
+                        {rank.toLocaleString('en-US')}
+                    </Text>
+                    {dish ? <DishThumbnail media={dish.media} /> : <Avatar user={chef} />}
+                </>
+            }
+            trailing={
+                <View style={styles.figures}>
+                    <View style={styles.rating}>
+                        {isProvisional && <ProvisionalMark />}
+                        <Text variant="bodyStrong">{rating}</Text>
+                    </View>
+                    {!isFinal && <RankMovement movement={movement} />}
+                </View>
+            }
+            onPress={() => openStanding(standing)}
+        />
+    );
+}
