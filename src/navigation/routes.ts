@@ -28,6 +28,8 @@ export interface RouteParams {
     'Profile/FollowList': {userId: string; direction: FollowDirection};
     'Profile/Profile': undefined;
     'Profile/PublicProfile': {userId: string};
+    'Rankings/Rankings': undefined;
+    'Rankings/VoteToReveal': {nearbyMatchupId: string};
     'Settings/About': undefined;
     'Settings/Licenses': undefined;
     'Settings/Settings': undefined;

@@ -17,6 +17,8 @@ import EditProfile from './Profile/EditProfile';
 import FollowList from './Profile/FollowList';
 import Profile from './Profile/Profile';
 import PublicProfile from './Profile/PublicProfile';
+import Rankings from './Rankings/Rankings';
+import VoteToReveal from './Rankings/VoteToReveal';
 import About from './Settings/About';
 import Licenses from './Settings/Licenses';
 import Settings from './Settings/Settings';
@@ -40,6 +42,8 @@ const SCREENS: {[Name in RouteName]: ScreenComponent<ScreenProps<Name>>} = {
     'Profile/FollowList': FollowList,
     'Profile/Profile': Profile,
     'Profile/PublicProfile': PublicProfile,
+    'Rankings/Rankings': Rankings,
+    'Rankings/VoteToReveal': VoteToReveal,
     'Settings/About': About,
     'Settings/Licenses': Licenses,
     'Settings/Settings': Settings,

@@ -46,6 +46,14 @@ test('restores a query that opted in', async () => {
     expect(queryClient.getQueryData(['rankings'])).toBe('standings');
 });
 
+test('restores the first three pages of a long list', async () => {
+    await fetchPersistedQuery('rankings', () => ({pages: ['a', 'b', 'c', 'd'], pageParams: [null, 1, 2, 3]}));
+
+    await restartClient();
+
+    expect(queryClient.getQueryData(['rankings'])).toEqual({pages: ['a', 'b', 'c'], pageParams: [null, 1, 2]});
+});
+
 test('does not store other queries', async () => {
     await queryClient.prefetchQuery({queryKey: ['matchup'], queryFn: () => 'pair'});
 

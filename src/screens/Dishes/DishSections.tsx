@@ -4,6 +4,7 @@ import {StatRow} from '../../components/StatRow';
 import {Text} from '../../components/Text';
 import type {Dish} from '../../entities/Dish';
 import {formatRecord, formatWinRate} from '../../entities/dishRecord';
+import {DishRankings} from '../Rankings/DishRankings';
 import {DishHero} from './DishHero';
 import {DishOwnerRow} from './DishOwnerRow';
 import {DishStatusNotice} from './DishStatusNotice';
@@ -22,6 +23,7 @@ export function DishSections({dish}: {dish: Dish}): ReactElement {
             <DishOwnerRow dish={dish} />
             {dish.story !== '' && <Text selectable>{dish.story}</Text>}
             <StatRow stats={stats} />
+            {dish.status === 'live' && <DishRankings dishId={dish.id} />}
         </>
     );
 }

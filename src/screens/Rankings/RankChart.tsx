@@ -45,9 +45,7 @@ export function RankChart({history}: {history: RankHistory}): ReactElement {
             <View>
                 {ticks.map(({rank, y}) => (
                     <View key={rank} style={[styles.tick, {top: toTop(y) - TICK_HEIGHT / 2}]}>
-                        <Text {...labelProps}>
-                            {formatRank(rank)}
-                        </Text>
+                        <Text {...labelProps}>{formatRank(rank)}</Text>
                     </View>
                 ))}
             </View>

@@ -28,7 +28,7 @@ export function RankingsContent({selection: {league, view}, onUpdate}: Props): R
             <NearbyMatchupList region={region} />
         ) : (
             <ScrollContent>
-                <LocationRequiredState purpose="to see your regional league and nearby matchups" />
+                <LocationRequiredState />
             </ScrollContent>
         );
     }
@@ -61,7 +61,13 @@ export function RankingsContent({selection: {league, view}, onUpdate}: Props): R
             key={`${season.id}:${view}`}
             filter={{league, subject: view, seasonId: season.id}}
             isClosed={season !== currentSeason}
-            header={<SeasonPicker season={season} seasons={[currentSeason, ...pastSeasons]} onSelect={setSelectedSeasonId} />}
+            header={
+                <SeasonPicker
+                    season={season}
+                    seasons={[currentSeason, ...pastSeasons]}
+                    onSelect={setSelectedSeasonId}
+                />
+            }
             {...listProps}
         />
     );

@@ -42,7 +42,9 @@ export function RankingsControls({selection: {league, view}, onChange}: Props): 
             <SegmentedControl
                 options={leagues}
                 value={league}
-                onChange={value => onChange({league: value, view: view === 'nearby' && value !== league ? 'dish' : view})}
+                onChange={value =>
+                    onChange({league: value, view: view === 'nearby' && value !== league ? 'dish' : view})
+                }
             />
             <ChipRow>
                 {VIEWS.map(({value, label}) => (

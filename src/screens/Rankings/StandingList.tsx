@@ -51,7 +51,11 @@ export function StandingList({filter, isClosed = false, header, onUpdate, onRefr
             icon="crown"
             title="First place is open"
             message="Nothing is ranked here yet. Post a dish and take it."
-            action={{title: 'Post a dish', isDisabled: isOffline, onPress: () => navigation.showModal('Dishes/PostDish')}}
+            action={{
+                title: 'Post a dish',
+                isDisabled: isOffline,
+                onPress: () => navigation.showModal('Dishes/PostDish'),
+            }}
         />
     );
 

@@ -39,7 +39,9 @@ export default function VoteToReveal({nearbyMatchupId}: ScreenProps<'Rankings/Vo
             return (
                 <EmptyState
                     title="You can't vote on this pair"
-                    message={isSuspended ? getErrorMessage(query.error) : 'It has left the table since the list loaded.'}
+                    message={
+                        isSuspended ? getErrorMessage(query.error) : 'It has left the table since the list loaded.'
+                    }
                     action={{title: 'Back to the list', variant: 'secondary', onPress: navigation.dismissModal}}
                 />
             );

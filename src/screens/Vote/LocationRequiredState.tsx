@@ -12,7 +12,7 @@ export function LocationRequiredState(): ReactElement {
         <EmptyState
             icon="map-pin"
             title="Where do you cook?"
-            message="Choose your city to judge dishes from your region. Other cooks never see the city itself."
+            message="Choose your city to judge and compete in your region. Other cooks never see the city itself."
             action={{title: 'Choose a city', isLoading: isSaving, isDisabled: isOffline, onPress: openLocationPicker}}
         />
     );

@@ -1,13 +1,6 @@
 import {type InfiniteData, useQuery, type UseQueryResult} from '@tanstack/react-query';
 
-import type {
-    DishRankings,
-    Leagues,
-    LeagueType,
-    RankingsPage,
-    RankingSubject,
-    Standing,
-} from '../../entities/Standing';
+import type {DishRankings, Leagues, LeagueType, RankingsPage, RankingSubject, Standing} from '../../entities/Standing';
 import {unwrapData} from '../api/apiClient';
 import {type PagedQuery, usePagedQuery} from '../query/usePagedQuery';
 import {useAccount, useApi} from '../ServicesContext';
