@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import type {Options} from 'react-native-navigation';
 
+import type {DiscoverSource} from '../entities/DiscoverResult';
 import type {DocumentName} from '../entities/Document';
 import type {Matchup, MatchupSide} from '../entities/Matchup';
 import type {Media} from '../entities/media';
@@ -15,6 +16,8 @@ export interface RouteParams {
     'Auth/Launch': undefined;
     'Auth/ProfileSetup': undefined;
     'Auth/SignIn': undefined;
+    'Discover/AllResults': {title: string; source: DiscoverSource};
+    'Discover/Discover': undefined;
     /** The first call of `onFinish` has the result, which is null if the user closed the camera. */
     'Dishes/Camera': {mediaTypes: readonly LocalMediaType[]; onFinish(media: LocalMedia | null): void};
     'Dishes/DishDetail': {dishId: string};

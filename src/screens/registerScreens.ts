@@ -6,6 +6,8 @@ import Document from './Auth/Document';
 import Launch from './Auth/Launch';
 import ProfileSetup from './Auth/ProfileSetup';
 import SignIn from './Auth/SignIn';
+import AllResults from './Discover/AllResults';
+import Discover from './Discover/Discover';
 import Camera from './Dishes/Camera';
 import DishDetail from './Dishes/DishDetail';
 import DishViewer from './Dishes/DishViewer';
@@ -31,6 +33,8 @@ const SCREENS: {[Name in RouteName]: ScreenComponent<ScreenProps<Name>>} = {
     'Auth/Launch': Launch,
     'Auth/ProfileSetup': ProfileSetup,
     'Auth/SignIn': SignIn,
+    'Discover/AllResults': AllResults,
+    'Discover/Discover': Discover,
     'Dishes/Camera': Camera,
     'Dishes/DishDetail': DishDetail,
     'Dishes/DishViewer': DishViewer,

@@ -1,0 +1,57 @@
+import type {ReactElement} from 'react';
+
+import {Card} from '../../components/Card';
+import {Grid} from '../../components/Grid';
+import {QueryView} from '../../components/QueryView';
+import {RowGroup} from '../../components/RowGroup';
+import {SectionHeader} from '../../components/SectionHeader';
+import {GridSkeleton, RowsSkeleton} from '../../components/Skeleton';
+import {type DiscoverSource, getDiscoverResultId} from '../../entities/DiscoverResult';
+import {useNavigation} from '../../navigation/useNavigation';
+import {useDiscoverResults} from '../../services/discover/useDiscoverResults';
+import {DiscoverResultView} from './DiscoverResultView';
+import {NoResultsState} from './NoResultsState';
+
+interface Props {
+    title: string;
+    source: DiscoverSource;
+}
+
+const PRESENTATIONS = {
+    chef: {Container: RowGroup, Skeleton: RowsSkeleton, visibleCount: 3},
+    dish: {Container: Grid, Skeleton: GridSkeleton, visibleCount: 4},
+};
+
+/** The first few results of `source`, with a link to the rest. */
+export function DiscoverSection({title, source}: Props): ReactElement {
+    const navigation = useNavigation();
+    const query = useDiscoverResults(source);
+    const {Container, Skeleton, visibleCount} = PRESENTATIONS[source.subject];
+    const hasMore = (query.data?.length ?? 0) > visibleCount;
+    const seeAllAction = {
+        title: 'See all',
+        label: `See all: ${title}`,
+        onPress: () => navigation.push('Discover/AllResults', {title, source}),
+    };
+
+    return (
+        <>
+            <SectionHeader title={title} action={hasMore ? seeAllAction : undefined} />
+            <QueryView query={query} skeleton={<Skeleton count={visibleCount} />} isCompact>
+                {results =>
+                    results.length === 0 ? (
+                        <Card>
+                            <NoResultsState source={source} isCompact />
+                        </Card>
+                    ) : (
+                        <Container>
+                            {results.slice(0, visibleCount).map(result => (
+                                <DiscoverResultView key={getDiscoverResultId(result)} result={result} />
+                            ))}
+                        </Container>
+                    )
+                }
+            </QueryView>
+        </>
+    );
+}
