@@ -1,15 +1,18 @@
 import {type DynamicModule, Module} from '@nestjs/common';
 import {AppReleaseModule} from './app-release/app-release.module.js';
 import {AuthModule} from './auth/auth.module.js';
+import {BookmarksModule} from './bookmarks/bookmarks.module.js';
 import {CompetitionsModule} from './competitions/competitions.module.js';
 import {type AppDependencies, CoreModule} from './core.module.js';
 import {DiscoverModule} from './discover/discover.module.js';
 import {DishesModule} from './dishes/dishes.module.js';
 import {DocumentsModule} from './documents/documents.module.js';
+import {HistoryModule} from './history/history.module.js';
 import {NearbyMatchupsModule} from './nearby-matchups/nearby-matchups.module.js';
 import {OidcModule} from './oidc/oidc.module.js';
 import {ProfilesModule} from './profiles/profiles.module.js';
 import {RankingsModule} from './rankings/rankings.module.js';
+import {ReactionsModule} from './reactions/reactions.module.js';
 import {SeasonsModule} from './seasons/seasons.module.js';
 import {SharingModule} from './sharing/sharing.module.js';
 import {SocketsModule} from './sockets/sockets.module.js';
@@ -20,14 +23,17 @@ import {VotesModule} from './votes/votes.module.js';
     imports: [
         AppReleaseModule,
         AuthModule,
+        BookmarksModule,
         CompetitionsModule,
         DiscoverModule,
         DishesModule,
         DocumentsModule,
+        HistoryModule,
         NearbyMatchupsModule,
         OidcModule,
         ProfilesModule,
         RankingsModule,
+        ReactionsModule,
         SeasonsModule,
         SharingModule,
         SocketsModule,

@@ -43,6 +43,7 @@ const MESSAGE_BY_ERROR_CODE: Record<ErrorCode, string> = {
     video_unavailable: "We can't process videos right now. Please try again later.",
 
     matchup_unavailable: 'That pair is no longer available.',
+    bookmark_limit_reached: 'Want to cook holds 200 dishes. Remove one to save another.',
 
     competition_unavailable: 'That competition was canceled.',
     competition_not_open: "This competition hasn't opened yet.",

@@ -35,6 +35,7 @@ export const STATUS_BY_ERROR_CODE = {
     video_unavailable: 503,
 
     matchup_unavailable: 409,
+    bookmark_limit_reached: 409,
 
     competition_unavailable: 404,
     competition_not_open: 409,

@@ -3,6 +3,7 @@ import sql, {empty} from 'sql-template-tag';
 import type {ErrorCode} from '../common/error-codes.js';
 import {isDishListed, isDishVisible, isUserVisible} from '../common/visibility.js';
 import {Database} from '../database/database.js';
+import {selectRecipe} from '../recipes/recipes.sql.js';
 import {selectDishSummary, type StoredDishSummary} from '../summaries/summaries.sql.js';
 import type {Dish} from './dish.entity.js';
 import type {DishPageQuery, DishResponse} from './dishes.schemas.js';
@@ -14,7 +15,7 @@ export interface DishListRow {
 }
 
 export type DishRow = DishListRow &
-    Pick<DishResponse, 'story' | 'tags' | 'regionName' | 'isUnderReview' | 'failureCode'>;
+    Pick<DishResponse, 'story' | 'tags' | 'recipe' | 'regionName' | 'isUnderReview' | 'failureCode'>;
 
 export type ProcessingDish = Pick<Dish, 'id' | 'ownerId' | 'createdAt'> & {mediaKey: string};
 
@@ -24,6 +25,10 @@ type InsertedDish = Pick<
 >;
 
 const LIST_COLUMNS = sql`${selectDishSummary('dish')} AS summary, ${isDishListed('dish')} AS is_listed, dish.created_at`;
+
+/** The columns of a `DishRow`, for a query in which `dish` is the alias of `dishes`. */
+export const DISH_COLUMNS = sql`${LIST_COLUMNS}, dish.story, dish.tags, dish.is_under_review, dish.failure_code,
+    ${selectRecipe('dish.id')} AS recipe, (SELECT name FROM regions WHERE regions.id = dish.region_id) AS region_name`;
 
 @Injectable()
 export class DishesRepository {
@@ -48,10 +53,9 @@ export class DishesRepository {
 
     findDish(dishId: string, viewerId: string, isModerator: boolean): Promise<DishRow | undefined> {
         return this.database.queryOptionalRow(sql`
-            SELECT ${LIST_COLUMNS}, dish.story, dish.tags, dish.is_under_review, dish.failure_code, regions.name AS region_name
+            SELECT ${DISH_COLUMNS}
             FROM dishes dish
             JOIN users owner ON owner.id = dish.owner_id
-            LEFT JOIN regions ON regions.id = dish.region_id
             WHERE dish.id = ${dishId} AND dish.status <> 'deleted' AND owner.status <> 'deleted' AND (
                 ${isDishVisible('dish', viewerId)}
                 OR dish.owner_id = ${viewerId}

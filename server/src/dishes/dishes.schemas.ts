@@ -3,6 +3,7 @@ import {z} from 'zod';
 import {errorCodeSchema} from '../common/api-error.js';
 import {createPageQuerySchema, createPageSchema} from '../common/pagination.js';
 import {createTextSchema, idSchema, instantInputSchema, instantOutputSchema} from '../common/schemas.js';
+import {recipeSchema, recipeTextSchema} from '../recipes/recipes.schemas.js';
 import {dishSummarySchema} from '../summaries/summaries.schemas.js';
 import {cuisineTagSchema} from './cuisine-tags.js';
 
@@ -21,18 +22,22 @@ export const newDishSchema = z
         title: createTextSchema({minLength: 1, maxLength: 60}),
         story: storySchema.default(''),
         tags: z.array(tagInputSchema).overwrite(uniq).max(MAX_TAG_COUNT).default([]),
+        recipe: recipeTextSchema.optional(),
         competitionIds: z.array(idSchema).overwrite(uniq).max(MAX_COMPETITION_COUNT).default([]),
     })
     .meta({id: 'NewDish'});
 export type NewDish = z.output<typeof newDishSchema>;
 
-export const dishChangesSchema = z.object({story: storySchema});
+export const dishChangesSchema = z
+    .object({story: storySchema.optional(), recipe: recipeTextSchema.optional()})
+    .refine(({story, recipe}) => story !== undefined || recipe !== undefined, 'story or recipe is required');
 export type DishChanges = z.output<typeof dishChangesSchema>;
 
 export const dishSchema = dishSummarySchema
     .extend({
         story: z.string(),
         tags: z.array(cuisineTagSchema),
+        recipe: recipeSchema.nullable(),
         regionName: z.string().nullable(),
         isUnderReview: z.boolean().describe('Hidden by reports until a moderator decides'),
         failureCode: errorCodeSchema.nullable().describe('Why the video could not be processed'),

@@ -7,6 +7,7 @@ import {createPage, type Page} from '../common/pagination.js';
 import {MediaCleanupService} from '../media/media-cleanup.service.js';
 import {MediaService} from '../media/media.service.js';
 import {RatingsService} from '../ratings/ratings.service.js';
+import {RecipesService} from '../recipes/recipes.service.js';
 import {SeasonsRepository} from '../seasons/seasons.repository.js';
 import type {DishSummary} from '../summaries/summaries.schemas.js';
 import {SummaryPresenter} from '../summaries/summary-presenter.js';
@@ -27,6 +28,7 @@ export class DishesService {
         private readonly mediaService: MediaService,
         private readonly mediaCleanupService: MediaCleanupService,
         private readonly ratingsService: RatingsService,
+        private readonly recipesService: RecipesService,
         private readonly seasonsRepository: SeasonsRepository,
     ) {}
 
@@ -56,10 +58,15 @@ export class DishesService {
         );
     }
 
-    updateDish(owner: Viewer, dishId: string, {story}: DishChanges): Promise<DishResponse> {
+    updateDish(owner: Viewer, dishId: string, {story, recipe}: DishChanges): Promise<DishResponse> {
         return this.ratingsService.changeListing(owner.id, async () => {
             await this.getOwnDish(owner, dishId);
-            await this.dishesRepository.updateStory(dishId, story);
+            if (story !== undefined) {
+                await this.dishesRepository.updateStory(dishId, story);
+            }
+            if (recipe) {
+                await this.recipesService.saveRecipe(dishId, recipe);
+            }
             await this.events.emit('dishEdited', {dishId, ownerId: owner.id});
             return this.getDish(owner, dishId);
         });
@@ -76,7 +83,7 @@ export class DishesService {
 
     private async insertDish(
         ownerId: string,
-        {uploadId: dishId, title, story, tags, competitionIds}: NewDish,
+        {uploadId: dishId, title, story, tags, recipe, competitionIds}: NewDish,
     ): Promise<void> {
         const createdAt = this.clock.getNow();
         const media = await this.mediaService.importUpload(ownerId, dishId, 'dish');
@@ -97,6 +104,9 @@ export class DishesService {
             if (!isInserted) {
                 return;
             }
+            if (recipe) {
+                await this.recipesService.saveRecipe(dishId, recipe);
+            }
             await this.events.emit('dishPosted', {dishId, ownerId, competitionIds});
             if (status === 'processing') {
                 await this.dishVideosService.scheduleTranscoding(dishId);
@@ -106,7 +116,7 @@ export class DishesService {
         });
     }
 
-    private async getVisibleDish(viewer: Viewer, dishId: string): Promise<DishRow> {
+    async getVisibleDish(viewer: Viewer, dishId: string): Promise<DishRow> {
         const row = await this.dishesRepository.findDish(dishId, viewer.id, hasRole(viewer, 'moderator'));
         if (!row) {
             throw new ApiException('not_found', `dish ${dishId} does not exist`);
@@ -114,7 +124,7 @@ export class DishesService {
         return row;
     }
 
-    private async getOwnDish(owner: Viewer, dishId: string): Promise<DishRow> {
+    async getOwnDish(owner: Viewer, dishId: string): Promise<DishRow> {
         const row = await this.getVisibleDish(owner, dishId);
         if (row.summary.owner.id !== owner.id) {
             throw new ApiException('forbidden', `dish ${dishId} belongs to another user`);

@@ -10,6 +10,7 @@ export interface DishRecord {
 /** The outcome of a decided matchup. A skipped matchup is `answered` and has no vote. */
 @Entity('votes')
 @Index('votes_voter_idx', ['voterId', 'createdAt', 'matchupId'])
+@Index('votes_voter_winner_idx', ['voterId', 'winnerDishId'])
 @Index('votes_winner_idx', ['winnerDishId', 'createdAt', 'matchupId'])
 @Index('votes_loser_idx', ['loserDishId', 'createdAt', 'matchupId'])
 @Index('votes_region_idx', ['regionId', 'createdAt'], {where: 'region_id IS NOT NULL'})
