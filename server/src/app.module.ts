@@ -1,13 +1,16 @@
 import {type DynamicModule, Module} from '@nestjs/common';
+import {AccountDeletionModule} from './account-deletion/account-deletion.module.js';
 import {AppReleaseModule} from './app-release/app-release.module.js';
 import {AuthModule} from './auth/auth.module.js';
 import {BookmarksModule} from './bookmarks/bookmarks.module.js';
+import {BlocksModule} from './blocks/blocks.module.js';
 import {CompetitionsModule} from './competitions/competitions.module.js';
 import {type AppDependencies, CoreModule} from './core.module.js';
 import {DiscoverModule} from './discover/discover.module.js';
 import {DishesModule} from './dishes/dishes.module.js';
 import {DocumentsModule} from './documents/documents.module.js';
 import {HistoryModule} from './history/history.module.js';
+import {ModerationModule} from './moderation/moderation.module.js';
 import {NearbyMatchupsModule} from './nearby-matchups/nearby-matchups.module.js';
 import {OidcModule} from './oidc/oidc.module.js';
 import {ProfilesModule} from './profiles/profiles.module.js';
@@ -21,14 +24,17 @@ import {VotesModule} from './votes/votes.module.js';
 
 @Module({
     imports: [
+        AccountDeletionModule,
         AppReleaseModule,
         AuthModule,
         BookmarksModule,
+        BlocksModule,
         CompetitionsModule,
         DiscoverModule,
         DishesModule,
         DocumentsModule,
         HistoryModule,
+        ModerationModule,
         NearbyMatchupsModule,
         OidcModule,
         ProfilesModule,

@@ -42,6 +42,7 @@ const MESSAGE_BY_ERROR_CODE: Record<ErrorCode, string> = {
     storage_unavailable: "We can't store photos and videos right now. Please try again in a few minutes.",
     video_unavailable: "We can't process videos right now. Please try again later.",
 
+    case_already_resolved: 'These reports are already resolved.',
     matchup_unavailable: 'That pair is no longer available.',
     bookmark_limit_reached: 'Want to cook holds 200 dishes. Remove one to save another.',
 

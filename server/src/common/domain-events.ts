@@ -4,7 +4,8 @@ interface DomainEventPayloads {
     userCreated: {userId: string; email: string};
     profileUpdated: {userId: string};
     sessionEnded: {userId: string; sessionId: string};
-    userSuspended: {userId: string};
+    /** A moderator suspended the user or hid their content, or undid either. */
+    userModerated: {userId: string};
     userDeleted: {userId: string};
     userFollowed: {followerId: string; followeeId: string};
     blockChanged: {blockerId: string; blockedId: string};

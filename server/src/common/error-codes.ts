@@ -36,6 +36,7 @@ export const STATUS_BY_ERROR_CODE = {
 
     matchup_unavailable: 409,
     bookmark_limit_reached: 409,
+    case_already_resolved: 409,
 
     competition_unavailable: 404,
     competition_not_open: 409,

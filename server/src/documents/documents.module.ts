@@ -1,5 +1,6 @@
 import {Module} from '@nestjs/common';
+import {DocumentPagesController} from './document-pages.controller.js';
 import {DocumentsController} from './documents.controller.js';
 
-@Module({controllers: [DocumentsController]})
+@Module({controllers: [DocumentPagesController, DocumentsController]})
 export class DocumentsModule {}

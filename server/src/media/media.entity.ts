@@ -7,6 +7,7 @@ export type MediaType = (typeof MEDIA_TYPES)[number];
 /** A processed photo or video, whose renditions are in the media store under `key`. */
 @Entity('media')
 @Index('media_owner_idx', ['ownerId'])
+@Index('media_hash_segments_idx', {synchronize: false})
 export class Media {
     /** Random, and unrelated to the ids of the dish and its owner. */
     @PrimaryColumn('text')

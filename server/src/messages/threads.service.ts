@@ -20,7 +20,7 @@ export class ThreadsService implements OnModuleInit {
     ) {}
 
     onModuleInit(): void {
-        for (const name of ['userSuspended', 'userDeleted'] as const) {
+        for (const name of ['userModerated', 'userDeleted'] as const) {
             this.events.addListener(name, ({userId}) => this.threadsRepository.publishSyncToPeers(userId));
         }
     }

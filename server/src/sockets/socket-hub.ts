@@ -26,7 +26,7 @@ export class SocketHub implements OnModuleInit, OnApplicationBootstrap, OnModule
 
     onModuleInit(): void {
         // Delivering any event checks the socket's token, so `sync` also closes the sockets of a revoked session.
-        for (const name of ['sessionEnded', 'userSuspended', 'userDeleted'] as const) {
+        for (const name of ['sessionEnded', 'userModerated', 'userDeleted'] as const) {
             this.events.addListener(name, ({userId}) => this.publishSync([userId]));
         }
         this.events.addListener('blockChanged', ({blockerId, blockedId}) => this.publishSync([blockerId, blockedId]));

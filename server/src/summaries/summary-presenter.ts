@@ -31,8 +31,14 @@ export class SummaryPresenter {
         return toMediaResponse(media, name => this.mediaUrls.getSignedUrl(media.key, name));
     }
 
-    toAvatarUrl(avatarKey: string | null): string | null {
-        return avatarKey && this.mediaUrls.getUrl(avatarKey, 'thumbnail.jpg');
+    /** The avatar of a hidden profile needs a signed URL, which only its owner and moderators receive. */
+    toAvatarUrl(avatarKey: string | null, isSigned = false): string | null {
+        if (avatarKey === null) {
+            return null;
+        }
+        return isSigned
+            ? this.mediaUrls.getSignedUrl(avatarKey, 'thumbnail.jpg')
+            : this.mediaUrls.getUrl(avatarKey, 'thumbnail.jpg');
     }
 
     toUserSummary({id, displayName, avatarKey, isProfileHidden}: StoredUserSummary): UserSummary {

@@ -35,7 +35,7 @@ export class UsersService {
 
     async getMe(userId: string): Promise<Me> {
         const {avatarKey, ...me} = await this.usersRepository.getMe(userId);
-        return {...me, avatarUrl: this.presenter.toAvatarUrl(avatarKey)};
+        return {...me, avatarUrl: this.presenter.toAvatarUrl(avatarKey, me.isProfileHidden)};
     }
 
     async updateProfile(userId: string, {displayName, bio, cityId, avatarUploadId}: ProfileChanges): Promise<Me> {

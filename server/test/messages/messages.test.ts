@@ -248,7 +248,7 @@ describe('a thread', () => {
     it("is reloaded on the peer's devices when a member is suspended", async () => {
         const {socket, recipient} = await createThread();
 
-        await server.app.get(DomainEvents).emit('userSuspended', {userId: recipient.id});
+        await server.app.get(DomainEvents).emit('userModerated', {userId: recipient.id});
 
         expect(await socket.waitForFrames('sync', 2)).toHaveLength(2);
     });

@@ -1,0 +1,58 @@
+import {Body, Controller, Delete, Get, Ip, Post, Res} from '@nestjs/common';
+import {ApiConsumes} from '@nestjs/swagger';
+import type {FastifyReply} from 'fastify';
+import {CurrentUser, Public} from '../auth/access.decorators.js';
+import type {AuthenticatedUser} from '../auth/authenticated-user.js';
+import {RespondEmpty} from '../common/http.decorators.js';
+import {RespondWithPage} from '../pages/page-layout.js';
+import {type DeletionForm, deletionFormSchema} from './account-deletion.schemas.js';
+import {AccountDeletionService} from './account-deletion.service.js';
+import {DeletionPageService} from './deletion-page.service.js';
+
+const FORM_CONTENT_TYPE = 'application/x-www-form-urlencoded';
+
+@Controller()
+export class AccountDeletionController {
+    constructor(
+        private readonly accountDeletionService: AccountDeletionService,
+        private readonly deletionPageService: DeletionPageService,
+    ) {}
+
+    @Delete('me')
+    @RespondEmpty()
+    deleteAccount(@CurrentUser() user: AuthenticatedUser): Promise<void> {
+        return this.accountDeletionService.deleteAccount(user.id);
+    }
+
+    @Get('delete-account')
+    @Public()
+    @RespondWithPage()
+    getStartPage(): string {
+        return this.deletionPageService.renderStartPage();
+    }
+
+    @Post('delete-account/code')
+    @Public()
+    @ApiConsumes(FORM_CONTENT_TYPE)
+    @RespondWithPage()
+    async sendCode(
+        @Body({schema: deletionFormSchema}) form: DeletionForm,
+        @Ip() ipAddress: string,
+        @Res() reply: FastifyReply,
+    ): Promise<void> {
+        const {status, html} = await this.deletionPageService.sendCode(form, ipAddress);
+        await reply.status(status).send(html);
+    }
+
+    @Post('delete-account')
+    @Public()
+    @ApiConsumes(FORM_CONTENT_TYPE)
+    @RespondWithPage()
+    async confirmDeletion(
+        @Body({schema: deletionFormSchema}) form: DeletionForm,
+        @Res() reply: FastifyReply,
+    ): Promise<void> {
+        const {status, html} = await this.deletionPageService.confirmDeletion(form);
+        await reply.status(status).send(html);
+    }
+}

@@ -1,0 +1,26 @@
+import {Injectable} from '@nestjs/common';
+import {ApiException} from '../../common/api-error.js';
+import {CasesService} from '../cases.service.js';
+import {ReportTargetsRepository} from './report-targets.repository.js';
+import type {NewReport} from './reports.schemas.js';
+
+@Injectable()
+export class ReportsService {
+    constructor(
+        private readonly casesService: CasesService,
+        private readonly reportTargetsRepository: ReportTargetsRepository,
+    ) {}
+
+    /** A repeated report succeeds like the first: a refusal would identify a blind dish as one reported by id. */
+    async createReport(reporterId: string, report: NewReport): Promise<void> {
+        const {targetType, targetId, reason, note} = report;
+        const target = await this.reportTargetsRepository.findTarget(reporterId, report);
+        if (!target) {
+            throw new ApiException('not_found', `${targetType} ${targetId} does not exist`);
+        }
+        if (target.ownerId === reporterId) {
+            throw new ApiException('invalid_request', `${targetType} ${targetId} belongs to the reporter`);
+        }
+        await this.casesService.addReport(target, {reporterId, reason, note});
+    }
+}
