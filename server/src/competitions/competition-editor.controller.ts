@@ -1,4 +1,4 @@
-import {Body, Controller, Delete, Post, Put} from '@nestjs/common';
+import {Body, Controller, Delete, Get, Post, Put} from '@nestjs/common';
 import {CurrentUser, RequireRole} from '../auth/access.decorators.js';
 import type {AuthenticatedUser} from '../auth/authenticated-user.js';
 import {IdParam, RespondEmpty, RespondWith} from '../common/http.decorators.js';
@@ -8,14 +8,21 @@ import {
     competitionDetailSchema,
     type CompetitionInput,
     competitionInputSchema,
+ type RegionList, regionListSchema,
 } from './competitions.schemas.js';
 
-@Controller('admin/competitions')
+@Controller('admin')
 @RequireRole('admin')
 export class CompetitionEditorController {
     constructor(private readonly editorService: CompetitionEditorService) {}
 
-    @Post()
+    @Get('regions')
+    @RespondWith(regionListSchema)
+    listRegions(): Promise<RegionList> {
+        return this.editorService.listRegions();
+    }
+
+    @Post('competitions')
     @RespondWith(competitionDetailSchema, 201)
     createCompetition(
         @CurrentUser() admin: AuthenticatedUser,
@@ -24,7 +31,7 @@ export class CompetitionEditorController {
         return this.editorService.createCompetition(admin.id, input);
     }
 
-    @Put(':id')
+    @Put('competitions/:id')
     @RespondWith(competitionDetailSchema)
     updateCompetition(
         @CurrentUser() admin: AuthenticatedUser,
@@ -34,7 +41,7 @@ export class CompetitionEditorController {
         return this.editorService.updateCompetition(admin.id, id, input);
     }
 
-    @Delete(':id')
+    @Delete('competitions/:id')
     @RespondEmpty()
     cancelCompetition(@IdParam() id: string): Promise<void> {
         return this.editorService.cancelCompetition(id);

@@ -2,7 +2,7 @@ import {Injectable} from '@nestjs/common';
 import sql from 'sql-template-tag';
 import {Database} from '../database/database.js';
 import {type CompetitionSchedule, getEntriesCloseAt} from './competition-state.js';
-import type {CompetitionInput} from './competitions.schemas.js';
+import type {CompetitionInput, RegionList} from './competitions.schemas.js';
 
 interface EntryConflicts {
     hasEarlierDish: boolean;
@@ -13,6 +13,10 @@ interface EntryConflicts {
 @Injectable()
 export class CompetitionEditorRepository {
     constructor(private readonly database: Database) {}
+
+    findRegions(): Promise<RegionList['regions']> {
+        return this.database.queryRows(sql`SELECT id, name, country FROM regions ORDER BY name, country`);
+    }
 
     countRegions(regionIds: string[]): Promise<number> {
         return this.database.execute(sql`SELECT FROM regions WHERE id = ANY (${regionIds})`);

@@ -5,7 +5,7 @@ import {Database} from '../database/database.js';
 import {SeasonsRepository} from '../seasons/seasons.repository.js';
 import {CompetitionEditorRepository} from './competition-editor.repository.js';
 import {type CompetitionState, getCompetitionState, getEntriesCloseAt} from './competition-state.js';
-import type {CompetitionDetail, CompetitionInput} from './competitions.schemas.js';
+import type {CompetitionDetail, CompetitionInput, RegionList} from './competitions.schemas.js';
 import {CompetitionsService} from './competitions.service.js';
 
 @Injectable()
@@ -17,6 +17,10 @@ export class CompetitionEditorService {
         private readonly editorRepository: CompetitionEditorRepository,
         private readonly seasonsRepository: SeasonsRepository,
     ) {}
+
+    async listRegions(): Promise<RegionList> {
+        return {regions: await this.editorRepository.findRegions()};
+    }
 
     async createCompetition(adminId: string, input: CompetitionInput): Promise<CompetitionDetail> {
         await this.validateInput(input);

@@ -33,6 +33,9 @@ export const competitionInputSchema = z
     .meta({id: 'CompetitionInput'});
 export type CompetitionInput = z.output<typeof competitionInputSchema>;
 
+export const regionListSchema = z.object({regions: z.array(regionSchema)});
+export type RegionList = z.input<typeof regionListSchema>;
+
 const competitionSchema = z
     .object({
         id: z.string(),

@@ -18,6 +18,7 @@ const getTimeIn = (durationMs: number) => new Date(server.clock.getNow().getTime
 
 describe.each(['member', 'moderator'])('a %s', role => {
     test.each([
+        ['GET', '/admin/regions'],
         ['POST', '/admin/competitions'],
         ['PUT', '/admin/competitions/:id'],
         ['DELETE', '/admin/competitions/:id'],

@@ -1,0 +1,65 @@
+import {makeStyles} from '@rneui/themed';
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+
+import {Badge} from '../../components/Badge';
+import {DishImage} from '../../components/DishImage';
+import {Logo} from '../../components/Logo';
+import {Text} from '../../components/Text';
+import {Touchable} from '../../components/Touchable';
+import {type Competition, formatEntryCount, formatScope} from '../../entities/Competition';
+import {useNavigation} from '../../navigation/useNavigation';
+import {radii, spacing} from '../../styles/metrics';
+import {useCountdown} from './useCountdown';
+
+const useStyles = makeStyles(({colors}) => ({
+    cover: {minHeight: 216, justifyContent: 'space-between', gap: spacing.md, padding: spacing.md + 2},
+    artworkCover: {borderRadius: radii.card, backgroundColor: colors.primaryMuted},
+    artwork: {alignItems: 'center'},
+    badge: {alignSelf: 'flex-start'},
+    texts: {gap: 2},
+}));
+
+export function CompetitionCard({competition}: {competition: Competition}): ReactElement {
+    const styles = useStyles();
+    const navigation = useNavigation();
+    const countdown = useCountdown(competition);
+    const {id, title, state, cover, entryCount, prizeText} = competition;
+    const isRunning = state === 'open' || state === 'voting';
+    const summary = [formatScope(competition), state !== 'upcoming' && formatEntryCount(entryCount), `Prize: ${prizeText}`]
+        .filter(Boolean)
+        .join(' · ');
+
+    const badge = <Badge label={countdown.label} icon={state === 'closed' ? 'trophy' : 'clock'} tone={isRunning ? 'accent' : 'overlay'} style={styles.badge} />;
+    const texts = (
+        <View style={styles.texts}>
+            <Text variant="title" color={cover ? 'onMedia' : 'text'} numberOfLines={2}>
+                {title}
+            </Text>
+            <Text variant="caption" color={cover ? 'onMedia' : 'textMuted'} numberOfLines={2}>
+                {summary}
+            </Text>
+        </View>
+    );
+
+    return (
+        <Touchable
+            aria-label={`${title}, ${countdown.label}, ${summary}`}
+            onPress={() => navigation.push('Competitions/CompetitionDetail', {competitionId: id})}>
+            {cover ? (
+                <DishImage media={cover} hasGradient style={styles.cover}>
+                    {badge}
+                    {texts}
+                </DishImage>
+            ) : (
+                <View style={[styles.cover, styles.artworkCover]}>
+                    {badge}
+                    <View style={styles.artwork}>
+                        <Logo size={88} />
+                    </View>
+                    {texts}
+                </View>
+            )}
+        </Touchable>
+    );
+}

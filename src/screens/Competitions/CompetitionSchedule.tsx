@@ -1,0 +1,54 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import {ProgressBar} from '../../components/ProgressBar';
+import {Text} from '../../components/Text';
+import {calculateProgress, type Competition} from '../../entities/Competition';
+import {spacing} from '../../styles/metrics';
+import {formatTime, formatWeekdayDate} from '../../utils/dates';
+import {useCountdown} from './useCountdown';
+
+const styles = StyleSheet.create({
+    schedule: {gap: spacing.sm, padding: spacing.md + 2},
+    dates: {flexDirection: 'row', gap: spacing.xs},
+    date: {flex: 1},
+});
+
+export function CompetitionSchedule({competition}: {competition: Competition}): ReactElement {
+    const {label: countdown, now} = useCountdown(competition);
+    const {state, opensAt, entriesCloseAt, votingEndsAt} = competition;
+    const hasEntryDeadlinePassed = state === 'voting' || state === 'closed';
+    const dates = [
+        {label: state === 'upcoming' ? 'Opens' : 'Opened', instant: opensAt, align: 'left'},
+        {label: hasEntryDeadlinePassed ? 'Entries closed' : 'Entries close', instant: entriesCloseAt, align: 'center'},
+        {label: state === 'closed' ? 'Voting ended' : 'Voting ends', instant: votingEndsAt, align: 'right'},
+    ] as const;
+
+    return (
+        <View style={styles.schedule}>
+            <View style={styles.dates}>
+                {dates.map(({label, instant, align}) => (
+                    <View key={align} accessible role="group" style={styles.date}>
+                        <Text variant="caption" color="textMuted" align={align}>
+                            {label}
+                        </Text>
+                        <Text variant="captionStrong" align={align}>
+                            {formatWeekdayDate(instant, now)}
+                        </Text>
+                        <Text variant="caption" color="textMuted" align={align}>
+                            {formatTime(instant)}
+                        </Text>
+                    </View>
+                ))}
+            </View>
+            {state !== 'closed' && (
+                <>
+                    <ProgressBar progress={calculateProgress(competition, now)} label="Time elapsed" />
+                    <Text variant="captionStrong" color="primary">
+                        {countdown}
+                    </Text>
+                </>
+            )}
+        </View>
+    );
+}
