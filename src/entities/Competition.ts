@@ -49,7 +49,9 @@ export function getNextDeadline({state, opensAt, entriesCloseAt, votingEndsAt}: 
 
 /** Examples: "Entries close in 2 days", "Ended Jan 8". */
 export function formatCountdown(competition: Competition, now: DateTime): string {
-    const prefix = {upcoming: 'Opens', open: 'Entries close', voting: 'Voting ends', closed: 'Ended'}[competition.state];
+    const prefix = {upcoming: 'Opens', open: 'Entries close', voting: 'Voting ends', closed: 'Ended'}[
+        competition.state
+    ];
     const deadline = getNextDeadline(competition);
     return `${prefix} ${deadline === null ? formatDate(competition.votingEndsAt, now) : formatTimeUntil(deadline, now)}`;
 }

@@ -1,5 +1,6 @@
 import type {components} from '../definitions/api';
 import {formatRecord} from './dishRecord';
+import {formatRank} from './rank';
 
 type Schemas = components['schemas'];
 
@@ -23,14 +24,14 @@ export function getEntryTitle({dish, isUnderReview, status}: Entry): string {
 }
 
 /** Examples: "#7 of 42 · 9-4", "Disqualified". */
-export function describeStanding(entry: Entry, entryCount: number): string {
+export function describeEntryRank(entry: Entry, entryCount: number): string {
     if (entry.status === 'disqualified') {
         return 'Disqualified';
     }
     if (entry.rank === null) {
         return 'Joins when your video is live';
     }
-    const rank = `#${entry.rank} of ${entryCount}`;
+    const rank = `${formatRank(entry.rank)} of ${entryCount.toLocaleString('en-US')}`;
     return `${rank} · ${entry.isUnderReview ? 'Under review' : formatRecord(entry)}`;
 }
 
@@ -40,6 +41,7 @@ export function describeDisqualification({disqualificationReason}: Entry): strin
 
 /** Examples: "Won Rice Week", "3rd, Daily Bread". */
 export function describeAward({awardRank, competition, isUnderReview}: EntryWithCompetition): string {
-    const title = awardRank === 1 ? `Won ${competition.title}` : `${awardRank === 2 ? '2nd' : '3rd'}, ${competition.title}`;
+    const title =
+        awardRank === 1 ? `Won ${competition.title}` : `${awardRank === 2 ? '2nd' : '3rd'}, ${competition.title}`;
     return isUnderReview ? `${title} · Under review` : title;
 }

@@ -27,12 +27,24 @@ const FIELD_BY_ERROR_CODE = [
 
 export function createDefaultValues(now: DateTime): CompetitionValues {
     const opensAt = now.plus({days: 1}).set({hour: DEFAULT_START_HOUR}).startOf('hour');
-    return {title: '', theme: '', rules: '', prizeText: '', scope: 'worldwide', regions: [], opensAt, votingEndsAt: opensAt.plus({weeks: 1})};
+    return {
+        title: '',
+        theme: '',
+        rules: '',
+        prizeText: '',
+        scope: 'worldwide',
+        regions: [],
+        opensAt,
+        votingEndsAt: opensAt.plus({weeks: 1}),
+    };
 }
 
 export function getSavedValues(competition: Competition): CompetitionValues {
     const {title, theme, rules, prizeText, scope, regions} = competition;
-    const dates = {opensAt: DateTime.fromISO(competition.opensAt), votingEndsAt: DateTime.fromISO(competition.votingEndsAt)};
+    const dates = {
+        opensAt: DateTime.fromISO(competition.opensAt),
+        votingEndsAt: DateTime.fromISO(competition.votingEndsAt),
+    };
     return {title, theme, rules, prizeText, scope, regions, ...dates};
 }
 
@@ -54,7 +66,11 @@ export function validateCompetition(values: CompetitionValues): CompetitionError
         title: validateRequiredText(values.title, MAX_TEXT_LENGTHS.title, 'Give the competition a title.'),
         theme: validateRequiredText(values.theme, MAX_TEXT_LENGTHS.theme, 'Say what to cook.'),
         rules: validateLength(values.rules, MAX_TEXT_LENGTHS.rules),
-        prizeText: validateRequiredText(values.prizeText, MAX_TEXT_LENGTHS.prizeText, 'Name a prize. Bragging rights count.'),
+        prizeText: validateRequiredText(
+            values.prizeText,
+            MAX_TEXT_LENGTHS.prizeText,
+            'Name a prize. Bragging rights count.',
+        ),
         regions: isRegionMissing ? 'Choose at least one region.' : undefined,
         votingEndsAt: isTooShort ? getErrorCodeMessage('competition_too_short') : undefined,
     };

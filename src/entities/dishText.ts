@@ -1,16 +1,12 @@
 import {foldSearchText} from '../utils/foldSearchText';
-import {countCharacters} from '../utils/graphemes';
+import {validateLength, validateRequiredText} from './textValidation';
 
 export const MAX_TITLE_LENGTH = 60;
 export const MAX_STORY_LENGTH = 500;
 
-function validateLength(text: string, maxLength: number): string | undefined {
-    return countCharacters(text) > maxLength ? `Keep it to ${maxLength} characters or fewer.` : undefined;
-}
-
 /** Returns the message for the user, or undefined when the title is valid. */
 export function validateTitle(title: string): string | undefined {
-    return countCharacters(title) === 0 ? 'Give your dish a title.' : validateLength(title, MAX_TITLE_LENGTH);
+    return validateRequiredText(title, MAX_TITLE_LENGTH, 'Give your dish a title.');
 }
 
 export function validateStory(story: string): string | undefined {

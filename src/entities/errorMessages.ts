@@ -76,12 +76,15 @@ function describeDetails({code, details}: ApiError): string | undefined {
     return undefined;
 }
 
+export function getErrorCodeMessage(code: ErrorCode): string {
+    // A newer server can send a code that this version of the app does not know.
+    return MESSAGE_BY_ERROR_CODE[code] ?? FALLBACK_MESSAGE;
+}
+
 /** The text that the user sees for any error. */
 export function getErrorMessage(error: unknown): string {
     if (!(error instanceof ApiError)) {
         return FALLBACK_MESSAGE;
     }
-    // A newer server can send a code that this version of the app does not know.
-    const message = MESSAGE_BY_ERROR_CODE[error.code] ?? FALLBACK_MESSAGE;
-    return [message, describeDetails(error)].filter(Boolean).join(' ');
+    return [getErrorCodeMessage(error.code), describeDetails(error)].filter(Boolean).join(' ');
 }

@@ -8,6 +8,8 @@ import type {Media} from '../entities/media';
 import type {FollowDirection} from '../entities/PublicProfile';
 import type {LocalMedia, LocalMediaType} from '../platform/LocalMedia';
 import type {City} from '../services/cities/searchCities';
+import type {Competition, Region} from '../entities/Competition';
+import type {Entry} from '../entities/Entry';
 
 /** The parameters of each screen, by its path under `src/screens`. */
 export interface RouteParams {
@@ -16,6 +18,15 @@ export interface RouteParams {
     'Auth/Launch': undefined;
     'Auth/ProfileSetup': undefined;
     'Auth/SignIn': undefined;
+    'Competitions/CompetitionDetail': {competitionId: string};
+    /** Without parameters, the form is empty. */
+    'Competitions/CompetitionEditor': {mode?: 'edit' | 'repeat'; competition?: Competition} | undefined;
+    'Competitions/Competitions': undefined;
+    'Competitions/DisqualifyEntry': {entry: Entry};
+    'Competitions/EnterCompetition': {competitionId: string};
+    'Competitions/ManageCompetitions': undefined;
+    'Competitions/ManageEntries': {competitionId: string};
+    'Competitions/RegionPicker': {initialRegions: Region[]; onChange(regions: Region[]): void};
     'Discover/AllResults': {title: string; source: DiscoverSource};
     'Discover/Discover': undefined;
     /** The first call of `onFinish` has the result, which is null if the user closed the camera. */

@@ -4,6 +4,7 @@ import {barIcons} from '../../assets/icons';
 export const TABS = [
     {name: 'Vote', routeName: 'Vote/Vote', icon: barIcons.swords},
     {name: 'Rankings', routeName: 'Rankings/Rankings', icon: barIcons.chartNoAxesColumn},
+    {name: 'Competitions', routeName: 'Competitions/Competitions', icon: barIcons.trophy},
     {name: 'Discover', routeName: 'Discover/Discover', icon: barIcons.compass},
     {name: 'Profile', routeName: 'Profile/Profile', icon: barIcons.chefHat},
 ] as const;

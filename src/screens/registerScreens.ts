@@ -6,6 +6,14 @@ import Document from './Auth/Document';
 import Launch from './Auth/Launch';
 import ProfileSetup from './Auth/ProfileSetup';
 import SignIn from './Auth/SignIn';
+import CompetitionDetail from './Competitions/CompetitionDetail';
+import CompetitionEditor from './Competitions/CompetitionEditor';
+import Competitions from './Competitions/Competitions';
+import DisqualifyEntry from './Competitions/DisqualifyEntry';
+import EnterCompetition from './Competitions/EnterCompetition';
+import ManageCompetitions from './Competitions/ManageCompetitions';
+import ManageEntries from './Competitions/ManageEntries';
+import RegionPicker from './Competitions/RegionPicker';
 import AllResults from './Discover/AllResults';
 import Discover from './Discover/Discover';
 import Camera from './Dishes/Camera';
@@ -33,6 +41,14 @@ const SCREENS: {[Name in RouteName]: ScreenComponent<ScreenProps<Name>>} = {
     'Auth/Launch': Launch,
     'Auth/ProfileSetup': ProfileSetup,
     'Auth/SignIn': SignIn,
+    'Competitions/CompetitionDetail': CompetitionDetail,
+    'Competitions/CompetitionEditor': CompetitionEditor,
+    'Competitions/Competitions': Competitions,
+    'Competitions/DisqualifyEntry': DisqualifyEntry,
+    'Competitions/EnterCompetition': EnterCompetition,
+    'Competitions/ManageCompetitions': ManageCompetitions,
+    'Competitions/ManageEntries': ManageEntries,
+    'Competitions/RegionPicker': RegionPicker,
     'Discover/AllResults': AllResults,
     'Discover/Discover': Discover,
     'Dishes/Camera': Camera,

@@ -32,3 +32,21 @@ export function formatRelativeTime(isoInstant: string, now: DateTime = DateTime.
     }
     return elapsed.as('days') < 7 ? `${Math.floor(elapsed.as('days'))} d ago` : formatDate(isoInstant, now);
 }
+
+/** Examples: "Fri, Jan 8", and "Jan 8, 2025" outside the current year. */
+export function formatWeekdayDate(isoInstant: string, now: DateTime = DateTime.now()): string {
+    const instant = parseInstant(isoInstant);
+    return instant.hasSame(now, 'year') ? instant.toFormat('ccc, LLL d') : formatDate(isoInstant, now);
+}
+
+/** Examples: "in 2 days", "in 30 hours", "in 1 minute". Rounds down, so that it never promises more time than is left. */
+export function formatTimeUntil(isoInstant: string, now: DateTime): string {
+    const remaining = parseInstant(isoInstant).diff(now);
+    if (remaining.as('minutes') < 1) {
+        return 'in a moment';
+    }
+    const shortUnit = remaining.as('hours') < 1 ? 'minute' : 'hour';
+    const unit = remaining.as('days') < 2 ? shortUnit : 'day';
+    const count = Math.floor(remaining.as(unit));
+    return `in ${count} ${unit}${count === 1 ? '' : 's'}`;
+}

@@ -8,7 +8,8 @@ import {
     competitionDetailSchema,
     type CompetitionInput,
     competitionInputSchema,
- type RegionList, regionListSchema,
+    type RegionList,
+    regionListSchema,
 } from './competitions.schemas.js';
 
 @Controller('admin')

@@ -65,12 +65,9 @@ export type CompetitionDetail = z.input<typeof competitionDetailSchema>;
 export const competitionPageQuerySchema = createPageQuerySchema(
     z.tuple([z.boolean(), instantInputSchema, idSchema]),
 ).extend({
-    filter: z
-        .enum(['all', 'open', 'voting', 'running', 'closed'])
-        .default('all')
-        .meta({
-            id: 'CompetitionFilter',
-            description: '`open` lists upcoming competitions last. `running` is open or voting.',
-        }),
+    filter: z.enum(['all', 'open', 'voting', 'running', 'closed']).default('all').meta({
+        id: 'CompetitionFilter',
+        description: '`open` lists upcoming competitions last. `running` is open or voting.',
+    }),
 });
 export type CompetitionPageQuery = z.output<typeof competitionPageQuerySchema>;

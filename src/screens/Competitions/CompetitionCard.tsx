@@ -26,11 +26,22 @@ export function CompetitionCard({competition}: {competition: Competition}): Reac
     const countdown = useCountdown(competition);
     const {id, title, state, cover, entryCount, prizeText} = competition;
     const isRunning = state === 'open' || state === 'voting';
-    const summary = [formatScope(competition), state !== 'upcoming' && formatEntryCount(entryCount), `Prize: ${prizeText}`]
+    const summary = [
+        formatScope(competition),
+        state !== 'upcoming' && formatEntryCount(entryCount),
+        `Prize: ${prizeText}`,
+    ]
         .filter(Boolean)
         .join(' · ');
 
-    const badge = <Badge label={countdown.label} icon={state === 'closed' ? 'trophy' : 'clock'} tone={isRunning ? 'accent' : 'overlay'} style={styles.badge} />;
+    const badge = (
+        <Badge
+            label={countdown.label}
+            icon={state === 'closed' ? 'trophy' : 'clock'}
+            tone={isRunning ? 'accent' : 'overlay'}
+            style={styles.badge}
+        />
+    );
     const texts = (
         <View style={styles.texts}>
             <Text variant="title" color={cover ? 'onMedia' : 'text'} numberOfLines={2}>

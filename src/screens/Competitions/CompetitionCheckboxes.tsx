@@ -17,7 +17,12 @@ interface Props {
 export function CompetitionCheckboxes({selectedIds, onChange}: Props): ReactElement | null {
     const query = useRunningCompetitions();
     if (!query.data) {
-        return query.isError ? <Notice message="We couldn't load the open competitions." action={{title: 'Retry', onPress: query.refetch}} /> : null;
+        return query.isError ? (
+            <Notice
+                message="We couldn't load the open competitions."
+                action={{title: 'Retry', onPress: query.refetch}}
+            />
+        ) : null;
     }
     const competitions = query.data.filter(({id, refusalCode}) => refusalCode === null || selectedIds.includes(id));
 
@@ -28,7 +33,11 @@ export function CompetitionCheckboxes({selectedIds, onChange}: Props): ReactElem
             <CheckboxRow
                 key={id}
                 title={`Enter ${title}`}
-                subtitle={refusalCode ? getErrorCodeMessage(refusalCode) : formatCountdown(competition, DateTime.fromMillis(query.dataUpdatedAt))}
+                subtitle={
+                    refusalCode
+                        ? getErrorCodeMessage(refusalCode)
+                        : formatCountdown(competition, DateTime.fromMillis(query.dataUpdatedAt))
+                }
                 isChecked={selectedIds.includes(id)}
                 onChange={isChecked => onChange(isChecked ? [...otherIds, id] : otherIds)}
             />

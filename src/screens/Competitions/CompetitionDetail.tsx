@@ -37,7 +37,9 @@ const EMPTY_MESSAGES: Record<Competition['state'], string> = {
     closed: 'This one ended with an empty table.',
 };
 
-export default function CompetitionDetail({competitionId}: ScreenProps<'Competitions/CompetitionDetail'>): ReactElement {
+export default function CompetitionDetail({
+    competitionId,
+}: ScreenProps<'Competitions/CompetitionDetail'>): ReactElement {
     const navigation = useNavigation();
     const {role} = useCurrentUser();
     const showAdminActions = useAdminActions();
@@ -48,7 +50,14 @@ export default function CompetitionDetail({competitionId}: ScreenProps<'Competit
     useTopBar({
         buttons:
             competition && role === 'admin'
-                ? [{id: 'manage', label: 'Manage competition', icon: barIcons.ellipsis, onPress: () => showAdminActions(competition)}]
+                ? [
+                      {
+                          id: 'manage',
+                          label: 'Manage competition',
+                          icon: barIcons.ellipsis,
+                          onPress: () => showAdminActions(competition),
+                      },
+                  ]
                 : [],
     });
 

@@ -39,8 +39,15 @@ export default function CompetitionEditor(source: ScreenProps<'Competitions/Comp
     const entriesCloseAt = getEntriesCloseAt(values).toJSDate().toISOString();
     const footer = (
         <>
-            {Object.keys(errors).length > 0 && <Notice tone="error" message={errors.form ?? 'Check the marked fields.'} />}
-            <Button title={isEditing ? 'Save' : 'Create competition'} isLoading={isSaving} isDisabled={isOffline} onPress={submitForm} />
+            {Object.keys(errors).length > 0 && (
+                <Notice tone="error" message={errors.form ?? 'Check the marked fields.'} />
+            )}
+            <Button
+                title={isEditing ? 'Save' : 'Create competition'}
+                isLoading={isSaving}
+                isDisabled={isOffline}
+                onPress={submitForm}
+            />
         </>
     );
 
@@ -57,7 +64,13 @@ export default function CompetitionEditor(source: ScreenProps<'Competitions/Comp
                 />
             ))}
             <ScopeField scope={values.scope} regions={values.regions} error={errors.regions} onChange={changeValues} />
-            <DateField label="Start" value={values.opensAt} hint="In your time zone." error={errors.opensAt} onChange={opensAt => changeValues({opensAt})} />
+            <DateField
+                label="Start"
+                value={values.opensAt}
+                hint="In your time zone."
+                error={errors.opensAt}
+                onChange={opensAt => changeValues({opensAt})}
+            />
             <DateField
                 label="End"
                 value={values.votingEndsAt}

@@ -32,7 +32,12 @@ export function CompetitionOverview({competition}: {competition: CompetitionDeta
             {podium.length > 0 && <CompetitionPodium entries={podium} />}
             <Text color="textMuted">{theme}</Text>
             <RowGroup>
-                <ListRow leading={<Icon name="gift" color="primary" />} title="Prize" subtitle={prizeText} numberOfLines={0} />
+                <ListRow
+                    leading={<Icon name="gift" color="primary" />}
+                    title="Prize"
+                    subtitle={prizeText}
+                    numberOfLines={0}
+                />
                 <CompetitionSchedule competition={competition} />
                 <CompetitionRules competition={competition} />
             </RowGroup>

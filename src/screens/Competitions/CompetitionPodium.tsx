@@ -27,5 +27,9 @@ export function CompetitionPodium({entries}: {entries: Entry[]}): ReactElement {
         };
     }
 
-    return <Podium entries={entries.flatMap(entry => (entry.awardRank === null ? [] : toPodiumEntry(entry, entry.awardRank)))} />;
+    return (
+        <Podium
+            entries={entries.flatMap(entry => (entry.awardRank === null ? [] : toPodiumEntry(entry, entry.awardRank)))}
+        />
+    );
 }

@@ -13,7 +13,8 @@ const styles = StyleSheet.create({
 
 export function CompetitionRules({competition: {rules, regions}}: {competition: Competition}): ReactElement {
     const [isExpanded, setIsExpanded] = useState(false);
-    const regionRules = regions.length > 0 ? [`Open to cooks in ${regions.map(({name}) => name).join(', ')}. Anyone can judge.`] : [];
+    const regionRules =
+        regions.length > 0 ? [`Open to cooks in ${regions.map(({name}) => name).join(', ')}. Anyone can judge.`] : [];
 
     return (
         <View>

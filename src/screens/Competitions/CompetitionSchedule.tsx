@@ -19,7 +19,7 @@ export function CompetitionSchedule({competition}: {competition: Competition}): 
     const {state, opensAt, entriesCloseAt, votingEndsAt} = competition;
     const hasEntryDeadlinePassed = state === 'voting' || state === 'closed';
     const dates = [
-        {label: state === 'upcoming' ? 'Opens' : 'Opened', instant: opensAt, align: 'left'},
+        {label: state === 'upcoming' ? 'Opens' : 'Opened', instant: opensAt, align: undefined},
         {label: hasEntryDeadlinePassed ? 'Entries closed' : 'Entries close', instant: entriesCloseAt, align: 'center'},
         {label: state === 'closed' ? 'Voting ended' : 'Voting ends', instant: votingEndsAt, align: 'right'},
     ] as const;
@@ -28,7 +28,7 @@ export function CompetitionSchedule({competition}: {competition: Competition}): 
         <View style={styles.schedule}>
             <View style={styles.dates}>
                 {dates.map(({label, instant, align}) => (
-                    <View key={align} accessible role="group" style={styles.date}>
+                    <View key={label} accessible role="group" style={styles.date}>
                         <Text variant="caption" color="textMuted" align={align}>
                             {label}
                         </Text>

@@ -22,8 +22,14 @@ const SEGMENTS = [
 type Segment = (typeof SEGMENTS)[number]['value'];
 
 const EMPTY_STATES: Record<Segment, EmptyStateProps> = {
-    open: {title: 'No open competition', message: 'The next theme will appear here. Until then, there are dishes to judge.'},
-    voting: {title: 'No final round yet', message: 'A competition moves here for its last 48 hours, when entries have closed.'},
+    open: {
+        title: 'No open competition',
+        message: 'The next theme will appear here. Until then, there are dishes to judge.',
+    },
+    voting: {
+        title: 'No final round yet',
+        message: 'A competition moves here for its last 48 hours, when entries have closed.',
+    },
     closed: {title: 'No winners yet', message: 'Finished competitions and their podiums are kept here.'},
 };
 

@@ -18,7 +18,14 @@ interface Props {
 }
 
 const styles = StyleSheet.create({
-    box: {minHeight: sizes.button, flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: 0, borderRadius: radii.field},
+    box: {
+        minHeight: sizes.button,
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: spacing.md,
+        paddingVertical: 0,
+        borderRadius: radii.field,
+    },
 });
 
 export function DateField({label, value, hint, error, onChange}: Props): ReactElement {

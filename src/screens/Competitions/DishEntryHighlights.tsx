@@ -23,10 +23,19 @@ export function DishEntryHighlights({dishId}: {dishId: string}): ReactElement {
                 </ChipRow>
             )}
             {refusals.map(({competitionId, competitionTitle, code}) => (
-                <Notice key={competitionId} title={`Posted, but not entered in ${competitionTitle ?? 'a competition'}`} message={getErrorCodeMessage(code)} />
+                <Notice
+                    key={competitionId}
+                    title={`Posted, but not entered in ${competitionTitle ?? 'a competition'}`}
+                    message={getErrorCodeMessage(code)}
+                />
             ))}
             {disqualifiedEntries.map(entry => (
-                <Notice key={entry.id} tone="warning" title={`Disqualified from ${entry.competition.title}`} message={describeDisqualification(entry)} />
+                <Notice
+                    key={entry.id}
+                    tone="warning"
+                    title={`Disqualified from ${entry.competition.title}`}
+                    message={describeDisqualification(entry)}
+                />
             ))}
         </>
     );

@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 import {ListRow} from '../../components/ListRow';
 import {Notice} from '../../components/Notice';
 import {RowGroup} from '../../components/RowGroup';
-import {describeStanding, type EntryWithCompetition} from '../../entities/Entry';
+import {describeEntryRank, type EntryWithCompetition} from '../../entities/Entry';
 import {useNavigation} from '../../navigation/useNavigation';
 import {useDishEntries} from '../../services/competitions/useEntries';
 import {useAccount} from '../../services/ServicesContext';
@@ -14,7 +14,12 @@ export function DishEntryList({dishId}: {dishId: string}): ReactElement | null {
     const {userId} = useAccount();
     const query = useDishEntries(dishId);
     if (!query.data) {
-        return query.isError ? <Notice message="We couldn't load this dish's competitions." action={{title: 'Retry', onPress: query.refetch}} /> : null;
+        return query.isError ? (
+            <Notice
+                message="We couldn't load this dish's competitions."
+                action={{title: 'Retry', onPress: query.refetch}}
+            />
+        ) : null;
     }
 
     function renderEntry(entry: EntryWithCompetition): ReactElement {
@@ -25,7 +30,7 @@ export function DishEntryList({dishId}: {dishId: string}): ReactElement | null {
                 key={entry.id}
                 icon="trophy"
                 title={title}
-                subtitle={describeStanding(entry, entryCount)}
+                subtitle={describeEntryRank(entry, entryCount)}
                 hasChevron={!canWithdraw}
                 action={canWithdraw && <WithdrawButton entry={entry} />}
                 onPress={() => navigation.push('Competitions/CompetitionDetail', {competitionId})}

@@ -36,14 +36,24 @@ export default function DisqualifyEntry({entry}: ScreenProps<'Competitions/Disqu
     const footer = (
         <>
             {disqualification.isError && <Notice tone="error" message={getErrorMessage(disqualification.error)} />}
-            <Button title="Disqualify" variant="destructive" isLoading={disqualification.isPending} isDisabled={isOffline} onPress={submitReason} />
+            <Button
+                title="Disqualify"
+                variant="destructive"
+                isLoading={disqualification.isPending}
+                isDisabled={isOffline}
+                onPress={submitReason}
+            />
         </>
     );
 
     return (
         <FormScreen offlineDetail="reconnect to save" footer={footer}>
             <RowGroup>
-                <ListRow leading={<EntryThumbnail entry={entry} />} title={getEntryTitle(entry)} subtitle={entry.owner.displayName} />
+                <ListRow
+                    leading={<EntryThumbnail entry={entry} />}
+                    title={getEntryTitle(entry)}
+                    subtitle={entry.owner.displayName}
+                />
             </RowGroup>
             <TextField
                 label="Reason"

@@ -12,7 +12,12 @@ interface Props {
 }
 
 const useStyles = makeStyles(({colors}) => ({
-    frame: {alignItems: 'center', justifyContent: 'center', borderRadius: radii.thumbnail, backgroundColor: colors.surfaceMuted},
+    frame: {
+        alignItems: 'center',
+        justifyContent: 'center',
+        borderRadius: radii.thumbnail,
+        backgroundColor: colors.surfaceMuted,
+    },
 }));
 
 /** Takes the place of the picture of an entry whose dish cannot be shown. */

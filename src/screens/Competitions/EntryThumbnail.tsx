@@ -11,5 +11,9 @@ const styles = StyleSheet.create({
 });
 
 export function EntryThumbnail({entry}: {entry: Entry}): ReactElement {
-    return entry.dish ? <DishThumbnail media={entry.dish.media} /> : <EntryPlaceholder entry={entry} style={styles.placeholder} />;
+    return entry.dish ? (
+        <DishThumbnail media={entry.dish.media} />
+    ) : (
+        <EntryPlaceholder entry={entry} style={styles.placeholder} />
+    );
 }

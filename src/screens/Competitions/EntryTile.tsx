@@ -6,6 +6,7 @@ import {DishTile, TILE_ASPECT_RATIO} from '../../components/DishTile';
 import {Text} from '../../components/Text';
 import {formatRecord} from '../../entities/dishRecord';
 import {type Entry, getEntryTitle} from '../../entities/Entry';
+import {formatRank} from '../../entities/rank';
 import {useNavigation} from '../../navigation/useNavigation';
 import {radii, spacing} from '../../styles/metrics';
 import {EntryPlaceholder} from './EntryPlaceholder';
@@ -19,7 +20,9 @@ function getRankBadge({rank, awardRank}: Entry): BadgeProps | undefined {
     if (rank === null) {
         return undefined;
     }
-    return awardRank === null ? {label: `#${rank}`, tone: 'overlay'} : {label: `#${rank}`, tone: 'accent', icon: 'trophy'};
+    return awardRank === null
+        ? {label: formatRank(rank), tone: 'overlay'}
+        : {label: formatRank(rank), tone: 'accent', icon: 'trophy'};
 }
 
 export function EntryTile({entry}: {entry: Entry}): ReactElement {
@@ -29,7 +32,14 @@ export function EntryTile({entry}: {entry: Entry}): ReactElement {
     const subtitle = `${entry.owner.displayName} · ${formatRecord(entry)}`;
 
     if (dish) {
-        return <DishTile dish={dish} badge={badge} subtitle={subtitle} onPress={() => navigation.push('Dishes/DishDetail', {dishId: dish.id})} />;
+        return (
+            <DishTile
+                dish={dish}
+                badge={badge}
+                subtitle={subtitle}
+                onPress={() => navigation.push('Dishes/DishDetail', {dishId: dish.id})}
+            />
+        );
     }
     return (
         <View accessible role="group">

@@ -25,7 +25,12 @@ export default function ManageCompetitions(): ReactElement {
             <ListRow
                 title={title}
                 subtitle={`${formatDate(opensAt)} to ${formatDate(votingEndsAt)} · ${formatScope(competition)}`}
-                trailing={<Badge label={STATE_LABELS[state]} tone={state === 'open' || state === 'voting' ? 'accent' : 'neutral'} />}
+                trailing={
+                    <Badge
+                        label={STATE_LABELS[state]}
+                        tone={state === 'open' || state === 'voting' ? 'accent' : 'neutral'}
+                    />
+                }
                 onPress={() => showAdminActions(competition)}
             />
         );
@@ -37,9 +42,21 @@ export default function ManageCompetitions(): ReactElement {
                 query={query}
                 keyExtractor={competition => competition.id}
                 renderItem={renderCompetition}
-                header={<Button title="New competition" icon="plus" onPress={() => navigation.showModal('Competitions/CompetitionEditor')} />}
+                header={
+                    <Button
+                        title="New competition"
+                        icon="plus"
+                        onPress={() => navigation.showModal('Competitions/CompetitionEditor')}
+                    />
+                }
                 skeleton={<RowsSkeleton />}
-                empty={<EmptyState icon="trophy" title="No competitions yet" message="Pick a theme and a week, and create the first one." />}
+                empty={
+                    <EmptyState
+                        icon="trophy"
+                        title="No competitions yet"
+                        message="Pick a theme and a week, and create the first one."
+                    />
+                }
             />
         </Screen>
     );

@@ -10,12 +10,17 @@ import {SegmentedControl} from '../../components/SegmentedControl';
 import {RowsSkeleton} from '../../components/Skeleton';
 import {describeDisqualification, type Entry, getEntryTitle} from '../../entities/Entry';
 import {getErrorMessage} from '../../entities/errorMessages';
+import {formatRank} from '../../entities/rank';
 import {createScreenOptions} from '../../navigation/options';
 import type {ScreenProps} from '../../navigation/routes';
 import {useNavigation} from '../../navigation/useNavigation';
 import {useOverlays} from '../../navigation/useOverlays';
 import {useIsOffline} from '../../platform/useIsOffline';
-import {type ManagedStatus, useManagedEntries, useReinstateEntry} from '../../services/competitions/useCompetitionAdmin';
+import {
+    type ManagedStatus,
+    useManagedEntries,
+    useReinstateEntry,
+} from '../../services/competitions/useCompetitionAdmin';
 import {EntryThumbnail} from './EntryThumbnail';
 
 const SEGMENTS = [
@@ -39,7 +44,14 @@ export default function ManageEntries({competitionId}: ScreenProps<'Competitions
     function renderAction(entry: Entry): ReactElement | null {
         const description = `${getEntryTitle(entry)} by ${entry.owner.displayName}`;
         if (entry.status === 'active') {
-            return <IconButton icon="ban" color="negative" label={`Disqualify ${description}`} onPress={() => navigation.showModal('Competitions/DisqualifyEntry', {entry})} />;
+            return (
+                <IconButton
+                    icon="ban"
+                    color="negative"
+                    label={`Disqualify ${description}`}
+                    onPress={() => navigation.showModal('Competitions/DisqualifyEntry', {entry})}
+                />
+            );
         }
         // A moderator's action is undone in the moderation queue.
         return entry.disqualificationReason === null ? null : (
@@ -61,7 +73,7 @@ export default function ManageEntries({competitionId}: ScreenProps<'Competitions
             <ListRow
                 leading={<EntryThumbnail entry={entry} />}
                 title={getEntryTitle(entry)}
-                subtitle={`${owner.displayName} · ${rank === null ? describeDisqualification(entry) : `#${rank}`}`}
+                subtitle={`${owner.displayName} · ${rank === null ? describeDisqualification(entry) : formatRank(rank)}`}
                 action={renderAction(entry)}
                 onPress={dish ? () => navigation.push('Dishes/DishDetail', {dishId: dish.id}) : undefined}
             />

@@ -7,7 +7,7 @@ import {Icon} from '../../components/Icon';
 import {SectionHeader} from '../../components/SectionHeader';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
-import {describeStanding, type EntryWithCompetition} from '../../entities/Entry';
+import {describeEntryRank, type EntryWithCompetition} from '../../entities/Entry';
 import {useNavigation} from '../../navigation/useNavigation';
 import type {PagedQuery} from '../../services/query/usePagedQuery';
 import {spacing} from '../../styles/metrics';
@@ -28,7 +28,7 @@ export function OwnEntries({query}: {query: PagedQuery<EntryWithCompetition>}): 
 
     function renderEntry(entry: EntryWithCompetition): ReactElement {
         const {id: competitionId, title, entryCount} = entry.competition;
-        const standing = describeStanding(entry, entryCount);
+        const standing = describeEntryRank(entry, entryCount);
         return (
             <Touchable
                 key={entry.id}
@@ -40,7 +40,10 @@ export function OwnEntries({query}: {query: PagedQuery<EntryWithCompetition>}): 
                         <Text variant="captionStrong" numberOfLines={1}>
                             {title}
                         </Text>
-                        <Text variant="caption" color={entry.status === 'disqualified' ? 'negative' : 'textMuted'} numberOfLines={1}>
+                        <Text
+                            variant="caption"
+                            color={entry.status === 'disqualified' ? 'negative' : 'textMuted'}
+                            numberOfLines={1}>
                             {standing}
                         </Text>
                     </View>

@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 import {ListRow} from '../../components/ListRow';
 import {Notice} from '../../components/Notice';
 import {RowGroup} from '../../components/RowGroup';
-import {describeDisqualification, describeStanding, type Entry, getEntryTitle} from '../../entities/Entry';
+import {describeDisqualification, describeEntryRank, type Entry, getEntryTitle} from '../../entities/Entry';
 import {useNavigation} from '../../navigation/useNavigation';
 import {EntryThumbnail} from './EntryThumbnail';
 
@@ -19,7 +19,7 @@ export function OwnEntryRow({entry, entryCount}: {entry: Entry; entryCount: numb
                 isHighlighted
                 leading={<EntryThumbnail entry={entry} />}
                 title={getEntryTitle(entry)}
-                subtitle={`Your entry · ${describeStanding(entry, entryCount)}`}
+                subtitle={`Your entry · ${describeEntryRank(entry, entryCount)}`}
                 hasChevron={dish !== null}
                 onPress={dish ? () => navigation.push('Dishes/DishDetail', {dishId: dish.id}) : undefined}
             />

@@ -16,7 +16,10 @@ import {useNavigation} from '../../navigation/useNavigation';
 import {createRegionSearch} from '../../services/competitions/createRegionSearch';
 import {useRegions} from '../../services/competitions/useCompetitionAdmin';
 
-export default function RegionPicker({initialRegions, onChange}: ScreenProps<'Competitions/RegionPicker'>): ReactElement {
+export default function RegionPicker({
+    initialRegions,
+    onChange,
+}: ScreenProps<'Competitions/RegionPicker'>): ReactElement {
     const navigation = useNavigation();
     const query = useRegions();
     const [selectedRegions, setSelectedRegions] = useState(initialRegions);
@@ -54,9 +57,19 @@ export default function RegionPicker({initialRegions, onChange}: ScreenProps<'Co
             return <RowGroup>{regions.map(renderRegion)}</RowGroup>;
         }
         return deferredText === '' ? (
-            <EmptyState isCompact icon="map-pin" title="Who can enter?" message={`Choose up to ${MAX_REGION_COUNT} states or provinces.`} />
+            <EmptyState
+                isCompact
+                icon="map-pin"
+                title="Who can enter?"
+                message={`Choose up to ${MAX_REGION_COUNT} states or provinces.`}
+            />
         ) : (
-            <EmptyState isCompact icon="search-x" title="No region found" message="Check the spelling, or search for the country." />
+            <EmptyState
+                isCompact
+                icon="search-x"
+                title="No region found"
+                message="Check the spelling, or search for the country."
+            />
         );
     }
 

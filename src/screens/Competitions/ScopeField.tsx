@@ -32,7 +32,13 @@ export function ScopeField({scope, regions, error, onChange}: Props): ReactEleme
             <SegmentedControl options={SCOPE_OPTIONS} value={scope} onChange={value => onChange({scope: value})} />
             {scope === 'regional' && (
                 <RowGroup>
-                    <ListRow icon="map-pin" title={regions.map(({name}) => name).join(', ') || 'Choose regions'} numberOfLines={3} hasChevron onPress={openRegionPicker} />
+                    <ListRow
+                        icon="map-pin"
+                        title={regions.map(({name}) => name).join(', ') || 'Choose regions'}
+                        numberOfLines={3}
+                        hasChevron
+                        onPress={openRegionPicker}
+                    />
                 </RowGroup>
             )}
         </Field>

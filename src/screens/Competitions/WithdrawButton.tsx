@@ -38,6 +38,14 @@ export function WithdrawButton({entry}: {entry: EntryWithCompetition}): ReactEle
     }
 
     return (
-        <Button title="Withdraw" label={`Withdraw from ${title}`} variant="destructive" isCompact isLoading={withdrawal.isPending} isDisabled={isOffline} onPress={withdrawEntry} />
+        <Button
+            title="Withdraw"
+            label={`Withdraw from ${title}`}
+            variant="destructive"
+            isCompact
+            isLoading={withdrawal.isPending}
+            isDisabled={isOffline}
+            onPress={withdrawEntry}
+        />
     );
 }

@@ -28,10 +28,27 @@ export function useAdminActions(): (competition: Competition) => void {
 
     return competition => {
         const {id: competitionId, title, state} = competition;
-        const editAction = {title: 'Edit', icon: 'pencil', onPress: () => navigation.showModal('Competitions/CompetitionEditor', {mode: 'edit', competition})} as const;
-        const repeatAction = {title: 'Repeat next week', icon: 'repeat', onPress: () => navigation.showModal('Competitions/CompetitionEditor', {mode: 'repeat', competition})} as const;
-        const entriesAction = {title: 'Manage entries', icon: 'list-checks', onPress: () => navigation.push('Competitions/ManageEntries', {competitionId})} as const;
-        const cancelAction = {title: 'Cancel competition', icon: 'calendar-x', isDestructive: true, onPress: () => cancelCompetition(competition)} as const;
+        const editAction = {
+            title: 'Edit',
+            icon: 'pencil',
+            onPress: () => navigation.showModal('Competitions/CompetitionEditor', {mode: 'edit', competition}),
+        } as const;
+        const repeatAction = {
+            title: 'Repeat next week',
+            icon: 'repeat',
+            onPress: () => navigation.showModal('Competitions/CompetitionEditor', {mode: 'repeat', competition}),
+        } as const;
+        const entriesAction = {
+            title: 'Manage entries',
+            icon: 'list-checks',
+            onPress: () => navigation.push('Competitions/ManageEntries', {competitionId}),
+        } as const;
+        const cancelAction = {
+            title: 'Cancel competition',
+            icon: 'calendar-x',
+            isDestructive: true,
+            onPress: () => cancelCompetition(competition),
+        } as const;
         const actionsByState = {
             upcoming: [editAction, repeatAction, cancelAction],
             open: [editAction, repeatAction, entriesAction],

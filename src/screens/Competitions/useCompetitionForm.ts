@@ -1,7 +1,16 @@
 import {DateTime} from 'luxon';
 import {useState} from 'react';
 
-import {type CompetitionErrors, type CompetitionValues, createDefaultValues, createRepeatedValues, getCompetitionErrors, getSavedValues, toCompetitionInput, validateCompetition} from '../../entities/competitionForm';
+import {
+    type CompetitionErrors,
+    type CompetitionValues,
+    createDefaultValues,
+    createRepeatedValues,
+    getCompetitionErrors,
+    getSavedValues,
+    toCompetitionInput,
+    validateCompetition,
+} from '../../entities/competitionForm';
 import type {ScreenProps} from '../../navigation/routes';
 import {useSaveCompetition} from '../../services/competitions/useCompetitionAdmin';
 

@@ -8,6 +8,8 @@ import {DishRankings} from '../Rankings/DishRankings';
 import {DishHero} from './DishHero';
 import {DishOwnerRow} from './DishOwnerRow';
 import {DishStatusNotice} from './DishStatusNotice';
+import {DishEntryHighlights} from '../Competitions/DishEntryHighlights';
+import {DishEntryList} from '../Competitions/DishEntryList';
 
 export function DishSections({dish}: {dish: Dish}): ReactElement {
     const stats = [
@@ -20,10 +22,12 @@ export function DishSections({dish}: {dish: Dish}): ReactElement {
         <>
             <DishHero dish={dish} />
             <DishStatusNotice dish={dish} />
+            <DishEntryHighlights dishId={dish.id} />
             <DishOwnerRow dish={dish} />
             {dish.story !== '' && <Text selectable>{dish.story}</Text>}
             <StatRow stats={stats} />
             {dish.status === 'live' && <DishRankings dishId={dish.id} />}
+            <DishEntryList dishId={dish.id} />
         </>
     );
 }

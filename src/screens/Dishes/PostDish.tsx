@@ -13,6 +13,7 @@ import {MediaField} from './MediaField';
 import {PostFooter} from './PostFooter';
 import {StoryField} from './StoryField';
 import {useDraftForm} from './useDraftForm';
+import {CompetitionCheckboxes} from '../Competitions/CompetitionCheckboxes';
 
 const styles = StyleSheet.create({
     fields: {gap: spacing.lg},
@@ -42,6 +43,10 @@ export default function PostDish({draftId, competitionId}: ScreenProps<'Dishes/P
                 <StoryField value={form.story} error={errors.story} onChange={story => changeForm({story})} />
                 <DisplayNameWarning text={`${form.title}\n${form.story}`} />
                 <CuisineField tags={form.tags} onChange={tags => changeForm({tags})} />
+                <CompetitionCheckboxes
+                    selectedIds={form.competitionIds}
+                    onChange={competitionIds => changeForm({competitionIds})}
+                />
             </View>
         </FormScreen>
     );

@@ -15,6 +15,7 @@ import {DraftsSection} from '../Dishes/DraftsSection';
 import {ChefStatsSection} from './ChefStatsSection';
 import {ProfileDishGrid} from './ProfileDishGrid';
 import {ProfileHeader} from './ProfileHeader';
+import {AwardList} from '../Competitions/AwardList';
 
 export default function Profile(): ReactElement {
     const navigation = useNavigation();
@@ -39,8 +40,17 @@ export default function Profile(): ReactElement {
                     onPress={() => navigation.showModal('Profile/EditProfile')}
                 />
                 <ChefStatsSection query={profileQuery} />
+                <AwardList userId={user.id} />
                 <DraftsSection />
                 <RowGroup>
+                    {user.role === 'admin' && (
+                        <ListRow
+                            icon="trophy"
+                            title="Competition editor"
+                            hasChevron
+                            onPress={() => navigation.push('Competitions/ManageCompetitions')}
+                        />
+                    )}
                     <ListRow
                         icon="settings"
                         title="Settings"

@@ -18,6 +18,7 @@ import {ProfileDishGrid} from './ProfileDishGrid';
 import {ProfileHeader} from './ProfileHeader';
 import {ProfileSkeleton} from './ProfileSkeleton';
 import {useProfileTopBar} from './useProfileTopBar';
+import {AwardList} from '../Competitions/AwardList';
 
 const styles = StyleSheet.create({
     buttons: {flexDirection: 'row', gap: spacing.md},
@@ -65,6 +66,7 @@ export default function PublicProfile({userId}: ScreenProps<'Profile/PublicProfi
                     </View>
                 )}
                 <ChefStats profile={profile} />
+                <AwardList userId={userId} />
             </ProfileDishGrid>
         </Screen>
     );

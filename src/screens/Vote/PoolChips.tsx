@@ -6,6 +6,7 @@ import {ChipRow} from '../../components/ChipRow';
 import {useVotePool} from '../../services/votes/useVotePool';
 import {REGIONAL_POOL, WORLDWIDE_POOL} from '../../services/votes/VotePoolSelection';
 import {spacing} from '../../styles/metrics';
+import {CompetitionPoolChip} from '../Competitions/CompetitionPoolChip';
 
 const styles = StyleSheet.create({
     // The chips' touch areas already provide space, and the photos need the height.
@@ -26,6 +27,7 @@ export function PoolChips(): ReactElement {
                         onPress={() => selectPool(pool)}
                     />
                 ))}
+                <CompetitionPoolChip />
             </ChipRow>
         </View>
     );

@@ -23,14 +23,17 @@ export function useManagedEntries(id: string, status: ManagedStatus): PagedQuery
     const api = useApi();
     return usePagedQuery({
         queryKey: [COMPETITIONS_KEY, 'managedEntries', id, status],
-        fetchPage: cursor => unwrapData(api.GET('/admin/competitions/{id}/entries', {params: {path: {id}, query: {status, cursor}}})),
+        fetchPage: cursor =>
+            unwrapData(api.GET('/admin/competitions/{id}/entries', {params: {path: {id}, query: {status, cursor}}})),
     });
 }
 
 /** Creates a competition when `id` is undefined. */
 export function useSaveCompetition(id: string | undefined): CompetitionMutation<CompetitionInput> {
     return useCompetitionMutation((api, body: CompetitionInput) =>
-        id === undefined ? api.POST('/admin/competitions', {body}) : api.PUT('/admin/competitions/{id}', {params: {path: {id}}, body}),
+        id === undefined
+            ? api.POST('/admin/competitions', {body})
+            : api.PUT('/admin/competitions/{id}', {params: {path: {id}}, body}),
     );
 }
 
@@ -45,5 +48,7 @@ export function useDisqualifyEntry(id: string): CompetitionMutation<string> {
 }
 
 export function useReinstateEntry(): CompetitionMutation<string> {
-    return useCompetitionMutation((api, id: string) => api.DELETE('/admin/entries/{id}/disqualification', {params: {path: {id}}}));
+    return useCompetitionMutation((api, id: string) =>
+        api.DELETE('/admin/entries/{id}/disqualification', {params: {path: {id}}}),
+    );
 }

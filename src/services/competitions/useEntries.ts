@@ -11,7 +11,8 @@ export function useEntries(id: string, sort: EntrySort): PagedQuery<Entry> {
     const api = useApi();
     return usePagedQuery({
         queryKey: [COMPETITIONS_KEY, 'entries', id, sort],
-        fetchPage: cursor => unwrapData(api.GET('/competitions/{id}/entries', {params: {path: {id}, query: {sort, cursor}}})),
+        fetchPage: cursor =>
+            unwrapData(api.GET('/competitions/{id}/entries', {params: {path: {id}, query: {sort, cursor}}})),
         meta: {persist: true},
     });
 }
@@ -47,7 +48,8 @@ export function useEntryCandidates(id: string): PagedQuery<EntryCandidate> {
     const api = useApi();
     return usePagedQuery({
         queryKey: [COMPETITIONS_KEY, 'candidates', id],
-        fetchPage: cursor => unwrapData(api.GET('/competitions/{id}/candidates', {params: {path: {id}, query: {cursor}}})),
+        fetchPage: cursor =>
+            unwrapData(api.GET('/competitions/{id}/candidates', {params: {path: {id}, query: {cursor}}})),
     });
 }
 
