@@ -1,0 +1,61 @@
+import {selectLeague, selectView} from '../support/rankings';
+import {test} from '../support/screenshots';
+
+const BURLINGTON_CITY_ID = 5234372;
+const EMPTY_PAGE = {items: [], nextCursor: null};
+
+test.describe('as the test cook', () => {
+    test.beforeEach(async ({app, server}) => {
+        await app.signInAs(await server.createSession('cook@cloche.test'));
+    });
+
+    test('rankings', async ({app, screenshots}) => {
+        await screenshots.captureStates('rankings', {
+            openScreen: () => app.selectTab('Rankings'),
+            requestPath: '/rankings',
+            emptyResponse: {...EMPTY_PAGE, ownStanding: null},
+        });
+    });
+
+    test('leagues', async ({app, screenshots}) => {
+        await app.selectTab('Rankings');
+        await selectLeague(app, 'Season');
+        await screenshots.captureScreen('rankings-season');
+        await selectLeague(app, 'Oregon');
+        await selectView(app, 'Chefs');
+        await screenshots.captureScreen('rankings-chefs');
+        await selectView(app, 'Nearby matchups');
+        await screenshots.captureScreen('rankings-nearby');
+        await app.getButton(/^Vote to reveal/).first().click();
+        await screenshots.captureScreen('rankings-vote-to-reveal');
+    });
+
+    test('rank chart', async ({app, screenshots}) => {
+        await app.selectTab('Rankings');
+        await app.getButton(/^Rank \d/).first().click();
+        await app.screen.getByLabel(/^Worldwide League/).evaluate(row => row.scrollIntoView({block: 'center'}));
+        await screenshots.captureScreen('rankings-chart');
+    });
+
+    test('profiles', async ({app, screenshots}) => {
+        await app.selectTab('Profile');
+        await screenshots.captureScreen('profile-tab');
+        await app.getButton(/followers?$/).click();
+        await screenshots.captureScreen('profile-followers');
+        await app.launch();
+        await app.selectTab('Rankings');
+        await selectView(app, 'Chefs');
+        await app.getButton(/^Rank \d/).first().click();
+        await screenshots.captureScreen('profile-public');
+    });
+});
+
+test('new member of a small region', async ({app, server, screenshots}) => {
+    const bio = 'Maple on everything, from the sugarhouse down the road. '.repeat(3).slice(0, 160);
+    await app.signInAs(await server.createUser({displayName: 'W'.repeat(24), bio, cityId: BURLINGTON_CITY_ID}));
+    await app.selectTab('Rankings');
+    await selectLeague(app, 'Vermont');
+    await screenshots.captureScreen('rankings-league-progress');
+    await app.selectTab('Profile');
+    await screenshots.captureScreen('profile-unranked');
+});
