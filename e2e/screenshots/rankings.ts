@@ -26,13 +26,19 @@ test.describe('as the test cook', () => {
         await screenshots.captureScreen('rankings-chefs');
         await selectView(app, 'Nearby matchups');
         await screenshots.captureScreen('rankings-nearby');
-        await app.getButton(/^Vote to reveal/).first().click();
+        await app
+            .getButton(/^Vote to reveal/)
+            .first()
+            .click();
         await screenshots.captureScreen('rankings-vote-to-reveal');
     });
 
     test('rank chart', async ({app, screenshots}) => {
         await app.selectTab('Rankings');
-        await app.getButton(/^Rank \d/).first().click();
+        await app
+            .getButton(/^Rank \d/)
+            .first()
+            .click();
         await app.screen.getByLabel(/^Worldwide League/).evaluate(row => row.scrollIntoView({block: 'center'}));
         await screenshots.captureScreen('rankings-chart');
     });
@@ -45,7 +51,10 @@ test.describe('as the test cook', () => {
         await app.launch();
         await app.selectTab('Rankings');
         await selectView(app, 'Chefs');
-        await app.getButton(/^Rank \d/).first().click();
+        await app
+            .getButton(/^Rank \d/)
+            .first()
+            .click();
         await screenshots.captureScreen('profile-public');
     });
 });

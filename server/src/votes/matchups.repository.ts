@@ -108,6 +108,11 @@ export class MatchupsRepository {
             WHERE id = ${matchupId} AND status = 'pending'`);
     }
 
+    async removeMatchupFromPool(matchupId: string): Promise<void> {
+        await this.database.execute(sql`
+            UPDATE matchups SET pool_key = NULL, competition_id = NULL WHERE id = ${matchupId} AND status = 'pending'`);
+    }
+
     async voidMatchup(matchupId: string): Promise<void> {
         await this.database.execute(sql`
             UPDATE matchups SET status = 'voided' WHERE id = ${matchupId} AND status = 'pending'`);

@@ -55,6 +55,7 @@ export class MatchupsService {
             }
             const pending = activity.pendingMatchups.find(matchup => matchup.dishIds.every(id => dishIds.includes(id)));
             if (pending) {
+                await this.matchupsRepository.removeMatchupFromPool(pending.id);
                 return this.matchupsRepository.getBlindMatchup(pending.id);
             }
             return hasReachedLimit(activity) ? undefined : this.insertChosenMatchup(voter.id, dishIds);

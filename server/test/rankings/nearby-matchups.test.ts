@@ -144,6 +144,16 @@ describe('voting to reveal', () => {
         expect([result[result.winner].dishId, result[result.viewerChoice].dishId]).toEqual([soup.id, stew.id]);
     });
 
+    it('does not move up a pair that was already pending in a pool', async () => {
+        const {api} = await createDecidedPair();
+        const [{id}] = await getNearby(api);
+        await getMatchup(api);
+
+        await castVote(api, (await serveNearby(api)).body.matchup);
+
+        expect(await getNearby(api)).toMatchObject([{id}]);
+    });
+
     it('counts toward the daily limit', async () => {
         const {api} = await createDecidedPair();
 
