@@ -14,13 +14,31 @@ test.beforeEach(async ({app, server}) => app.signInAs(await server.createUser())
 
 test.afterEach(({page}) => page.unrouteAll({behavior: 'wait'}));
 
-test('keeps the dish on screen while offline', async ({app}) => {
-    await postDish(app);
+test('shows a dish from the cache after an offline restart', async ({app, server}) => {
+    const dish = await server.createDish(await server.createUser(), {title: 'Laksa', story: 'Extra sambal.'});
+    const link = `cloche://dishes/${dish.id}`;
+    await app.launch({link});
+    await app.waitUntilStored('Extra sambal.');
 
     await app.setOffline(true);
+    await app.launch({link});
+    await app.expectScreen('Dishes/DishDetail');
 
-    await expect(app.screen.getByText('Offline')).toBeVisible();
+    await expect(app.screen.getByText(/^Offline/)).toBeVisible();
     await expect(app.screen.getByRole('heading', {name: 'Laksa'})).toBeVisible();
+});
+
+test('says that a deleted dish is unavailable, although it was cached', async ({app, server}) => {
+    const owner = await server.createUser();
+    const dish = await server.createDish(owner, {story: 'Extra sambal.'});
+    const link = `cloche://dishes/${dish.id}`;
+    await app.launch({link});
+    await app.waitUntilStored('Extra sambal.');
+
+    await owner.api.DELETE('/dishes/{id}', {params: {path: {id: dish.id}}});
+    await app.launch({link});
+
+    await expect(app.screen.getByText("This dish isn't available")).toBeVisible();
 });
 
 test('tells the owner that a video is processing', async ({app}) => {

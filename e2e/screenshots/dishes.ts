@@ -5,12 +5,15 @@ import type {TestServer} from '../support/TestServer';
 
 const LONGEST_TITLE = 'Slow-Roasted Pomegranate Lamb Shoulder with Saffron Couscous';
 
-/** The photo of one of the seeded cook's dishes. */
-async function downloadSeededPhoto(server: TestServer) {
+async function findSeededDish(server: TestServer) {
     const {api} = await server.createSession('cook@cloche.test');
     const {data: me} = await api.GET('/me');
     const {data: page} = await api.GET('/users/{id}/dishes', {params: {path: {id: me!.id}}});
-    const response = await fetch(page!.items.find(dish => dish.media.type === 'photo')!.media.url);
+    return page!.items.findLast(dish => dish.media.type === 'photo')!;
+}
+
+async function downloadSeededPhoto(server: TestServer) {
+    const response = await fetch((await findSeededDish(server)).media.url);
     return {name: 'dish.jpg', mimeType: 'image/jpeg', buffer: Buffer.from(await response.arrayBuffer())};
 }
 
@@ -48,6 +51,14 @@ test('post dish', async ({app, server, screenshots}) => {
     await app.getButton('Close').click();
     await expect(app.screen.getByText('Under review')).toBeVisible();
     await screenshots.captureScreen('dish-detail-under-review');
+});
+
+test('dish detail', async ({app, server, screenshots}) => {
+    const {id} = await findSeededDish(server);
+    await screenshots.captureStates('dish-detail', {
+        openScreen: () => app.launch({link: `cloche://dishes/${id}`}),
+        requestPath: `/dishes/${id}`,
+    });
 });
 
 test('drafts', async ({app, server, screenshots}) => {

@@ -1,5 +1,7 @@
 import {DateTime} from 'luxon';
 import {Clock} from '../../../src/common/clock.js';
+import type {MediaType} from '../../../src/media/media.entity.js';
+import {assertVideoToolsInstalled} from '../../../src/media/processing/run-media-tool.js';
 import {postDish} from '../../post-dish.js';
 import {TIMELINE_DAY_COUNT} from '../schedules.js';
 import {getSeededUser, type SeedContext, type SeededDish, type SeededUser, TEST_COOK_EMAIL} from '../seed-context.js';
@@ -19,6 +21,17 @@ function selectOwner(context: SeedContext, catalogIndex: number): SeededUser {
     return otherUsers[(catalogIndex * 7) % otherUsers.length]!;
 }
 
+/** The first dish is a video, unless ffmpeg is missing. */
+async function selectMediaType(catalogIndex: number): Promise<MediaType> {
+    if (catalogIndex > 0) {
+        return 'photo';
+    }
+    return assertVideoToolsInstalled().then(
+        () => 'video',
+        () => 'photo',
+    );
+}
+
 export async function postDueDishes(context: SeedContext): Promise<void> {
     const {app, catalog, dishes, endsAt, random} = context;
     const postedAt = app.get(Clock).getNow();
@@ -29,7 +42,7 @@ export async function postDueDishes(context: SeedContext): Promise<void> {
         catalog.slice(dishes.length, dueCount).map(async (dish, index): Promise<SeededDish> => {
             const owner = selectOwner(context, dishes.length + index);
             const quality = random.nextNumber(owner.email === TEST_COOK_EMAIL ? 1500 : 1200, 1800);
-            const {id} = await postDish(app, owner, dish);
+            const {id} = await postDish(app, owner, dish, await selectMediaType(dishes.length + index));
             return {id, owner, title: dish.title, tags: dish.tags, postedAt, quality};
         }),
     );
