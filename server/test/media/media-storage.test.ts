@@ -11,7 +11,7 @@ import {S3MediaStorage} from '../../src/media/storage/s3-media-storage.js';
 
 async function openDirectoryStorage() {
     const directory = await mkdtemp(join(tmpdir(), 'cloche-storage-'));
-    return {storage: new DirectoryMediaStorage(directory), close: () => rm(directory, {recursive: true})};
+    return {storage: new DirectoryMediaStorage(directory), closeStorage: () => rm(directory, {recursive: true})};
 }
 
 /** `TEST_S3_URL` has the form `http://<access key id>:<secret access key>@<host>:<port>`. */
@@ -26,11 +26,11 @@ async function openS3Storage() {
     const client = new S3Client({...options, forcePathStyle: true});
     await client.send(new CreateBucketCommand({Bucket: bucket}));
     const storage = new S3MediaStorage({...options, bucket});
-    const close = async () => {
+    const closeStorage = async () => {
         await storage.deletePrefix('test');
         await client.send(new DeleteBucketCommand({Bucket: bucket}));
     };
-    return {storage, close};
+    return {storage, closeStorage};
 }
 
 const adapters = [
@@ -40,18 +40,18 @@ const adapters = [
 
 describe.each(adapters)('$name storage', ({openStorage}) => {
     let storage: MediaStorage;
-    let close: () => Promise<void>;
+    let closeStorage: () => Promise<void>;
     let prefix: string;
     let key: string;
 
     beforeAll(async () => {
-        ({storage, close} = await openStorage());
+        ({storage, closeStorage} = await openStorage());
     });
     beforeEach(() => {
         prefix = `test/${randomUUID()}`;
         key = `${prefix}/object`;
     });
-    afterAll(() => close());
+    afterAll(() => closeStorage());
 
     it('reads the bytes that were written', async () => {
         const content = Buffer.from(Array.from({length: 256}, (_, index) => index));
