@@ -6,7 +6,7 @@ import {Icon, type IconName} from './Icon';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 
-export interface ListRowProps extends Pick<AccessibilityProps, 'role' | 'aria-checked'> {
+export interface ListRowProps extends Pick<AccessibilityProps, 'role' | 'aria-checked' | 'aria-expanded'> {
     title: string;
     subtitle?: string;
     /** Maximum line count of `title` and of `subtitle`; 0 is unlimited. */

@@ -1,5 +1,5 @@
 import {FlashList, type FlashListRef} from '@shopify/flash-list';
-import type {UseInfiniteQueryResult} from '@tanstack/react-query';
+import type {UseInfiniteQueryResult, UseQueryResult} from '@tanstack/react-query';
 import {useEffect, useMemo, useState, type ReactElement, type ReactNode, type Ref} from 'react';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -11,8 +11,13 @@ import {QueryFallback} from './QueryFallback';
 import {RowGroupItem} from './RowGroupItem';
 import {useRefreshControl} from './useRefreshControl';
 
+type PagingState = Pick<UseInfiniteQueryResult, 'hasNextPage' | 'isFetchingNextPage' | 'isFetchNextPageError'> & {
+    fetchNextPage(): Promise<unknown>;
+};
+
 interface Props<Item> {
-    query: UseInfiniteQueryResult<Item[], unknown>;
+    /** An ordinary query is a list with one page. */
+    query: (UseQueryResult<Item[], unknown> | UseInfiniteQueryResult<Item[], unknown>) & Partial<PagingState>;
     keyExtractor: (item: Item) => string;
     renderItem: (item: Item, index: number) => ReactElement;
     /** `grouped`: divided rows in one card. `grid`: two columns. `cards`: one spaced column. */
@@ -68,7 +73,7 @@ export function PagedList<Item>({
     const isNextPageDue = itemCountAtEnd === items.length && hasNextPage && !isFetching && !isFetchNextPageError;
     useEffect(() => {
         if (isNextPageDue) {
-            void fetchNextPage();
+            void fetchNextPage?.();
         }
     }, [isNextPageDue, fetchNextPage, query.dataUpdatedAt]);
 
@@ -95,7 +100,7 @@ export function PagedList<Item>({
                 <Notice
                     tone="error"
                     message={getErrorMessage(query.error)}
-                    action={{title: 'Retry', onPress: () => fetchNextPage()}}
+                    action={{title: 'Retry', onPress: () => fetchNextPage?.()}}
                 />
             );
         }

@@ -3,6 +3,7 @@ import type {CuisineTag} from './cuisineTags';
 import type {NewDish} from './Dish';
 import {validateStory, validateTitle} from './dishText';
 import {getErrorMessage} from './errorMessages';
+import {isRecipeTooLong} from './Recipe';
 import type {StoredFile} from './StoredFile';
 
 /** Sent as it is, with the upload id, to `POST /dishes`. */
@@ -16,6 +17,7 @@ export interface DraftErrors {
     media?: string;
     title?: string;
     story?: string;
+    recipe?: string;
     /** An error that belongs to no field. */
     form?: string;
 }
@@ -63,17 +65,19 @@ export function validateDraft({file, form}: Draft): DraftErrors {
         media: file === null ? 'Add a photo or video of your dish.' : undefined,
         title: validateTitle(form.title),
         story: validateStory(form.story),
+        recipe: form.recipe && isRecipeTooLong(form.recipe) ? 'The recipe is too long. Shorten it to post.' : undefined,
     };
 }
 
 /** Assigns a refusal to the field that must change. Returns null when the same draft can succeed later. */
 export function getRefusalErrors(error: unknown): DraftErrors | null {
     if (hasErrorCode(error, 'invalid_request')) {
-        const {title, story, byteLength} = error.details?.fields ?? {};
+        const {title, story, recipe, byteLength} = error.details?.fields ?? {};
         const errors = {
             media: byteLength && 'That file is empty. Choose another.',
             title: title && INVALID_TEXT_MESSAGE,
             story: story && INVALID_TEXT_MESSAGE,
+            recipe: recipe && INVALID_TEXT_MESSAGE,
         };
         return hasErrors(errors) ? errors : {form: getErrorMessage(error)};
     }

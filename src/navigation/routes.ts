@@ -6,6 +6,7 @@ import type {DocumentName} from '../entities/Document';
 import type {Matchup, MatchupSide} from '../entities/Matchup';
 import type {Media} from '../entities/media';
 import type {FollowDirection} from '../entities/PublicProfile';
+import type {Recipe} from '../entities/Recipe';
 import type {LocalMedia, LocalMediaType} from '../platform/LocalMedia';
 import type {City} from '../services/cities/searchCities';
 import type {Competition, Region} from '../entities/Competition';
@@ -34,14 +35,18 @@ export interface RouteParams {
     'Dishes/DishDetail': {dishId: string};
     'Dishes/DishViewer': {media: Media};
     'Dishes/Drafts': undefined;
+    'Dishes/EditRecipe': {dishId: string; recipe: Recipe | null};
     'Dishes/EditStory': {dishId: string; story: string};
+    'Dishes/MatchupHistory': {dishId: string};
     /** `competitionId` is preselected in a new draft. */
     'Dishes/PostDish': {draftId?: string; competitionId?: string} | undefined;
+    'Profile/Bookmarks': undefined;
     'Profile/CityPicker': {onSelect(city: City): void};
     'Profile/EditProfile': undefined;
     'Profile/FollowList': {userId: string; direction: FollowDirection};
     'Profile/Profile': undefined;
     'Profile/PublicProfile': {userId: string};
+    'Profile/VoteHistory': undefined;
     'Rankings/Rankings': undefined;
     'Rankings/VoteToReveal': {nearbyMatchupId: string};
     'Settings/About': undefined;

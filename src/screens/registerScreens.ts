@@ -20,13 +20,17 @@ import Camera from './Dishes/Camera';
 import DishDetail from './Dishes/DishDetail';
 import DishViewer from './Dishes/DishViewer';
 import Drafts from './Dishes/Drafts';
+import EditRecipe from './Dishes/EditRecipe';
 import EditStory from './Dishes/EditStory';
+import MatchupHistory from './Dishes/MatchupHistory';
 import PostDish from './Dishes/PostDish';
+import Bookmarks from './Profile/Bookmarks';
 import CityPicker from './Profile/CityPicker';
 import EditProfile from './Profile/EditProfile';
 import FollowList from './Profile/FollowList';
 import Profile from './Profile/Profile';
 import PublicProfile from './Profile/PublicProfile';
+import VoteHistory from './Profile/VoteHistory';
 import Rankings from './Rankings/Rankings';
 import VoteToReveal from './Rankings/VoteToReveal';
 import About from './Settings/About';
@@ -55,13 +59,17 @@ const SCREENS: {[Name in RouteName]: ScreenComponent<ScreenProps<Name>>} = {
     'Dishes/DishDetail': DishDetail,
     'Dishes/DishViewer': DishViewer,
     'Dishes/Drafts': Drafts,
+    'Dishes/EditRecipe': EditRecipe,
     'Dishes/EditStory': EditStory,
+    'Dishes/MatchupHistory': MatchupHistory,
     'Dishes/PostDish': PostDish,
+    'Profile/Bookmarks': Bookmarks,
     'Profile/CityPicker': CityPicker,
     'Profile/EditProfile': EditProfile,
     'Profile/FollowList': FollowList,
     'Profile/Profile': Profile,
     'Profile/PublicProfile': PublicProfile,
+    'Profile/VoteHistory': VoteHistory,
     'Rankings/Rankings': Rankings,
     'Rankings/VoteToReveal': VoteToReveal,
     'Settings/About': About,

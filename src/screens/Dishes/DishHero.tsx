@@ -12,6 +12,7 @@ import {useNavigation} from '../../navigation/useNavigation';
 import {usePlatform} from '../../platform/PlatformContext';
 import {mediaGradientColors} from '../../styles/colors';
 import {sizes, spacing} from '../../styles/metrics';
+import {BookmarkButton} from './BookmarkButton';
 
 const MIN_ASPECT_RATIO = 1;
 const MAX_ASPECT_RATIO = 1.5;
@@ -19,7 +20,14 @@ const MAX_ASPECT_RATIO = 1.5;
 const styles = StyleSheet.create({
     frame: {justifyContent: 'flex-end'},
     // The gradient starts in the top padding, so it grows with the title.
-    caption: {gap: 2, padding: spacing.lg, paddingTop: 3 * spacing.xl, pointerEvents: 'none'},
+    caption: {
+        gap: 2,
+        padding: spacing.lg,
+        paddingTop: 3 * spacing.xl,
+        paddingRight: sizes.touchTarget + spacing.md,
+        pointerEvents: 'none',
+    },
+    bookmarkButton: {position: 'absolute', bottom: spacing.sm, right: spacing.sm},
 });
 
 export function DishHero({dish}: {dish: Dish}): ReactElement {
@@ -51,6 +59,14 @@ export function DishHero({dish}: {dish: Dish}): ReactElement {
                     </Text>
                 )}
             </View>
+            {dish.status === 'live' && (
+                <BookmarkButton
+                    dishId={dish.id}
+                    title={dish.title}
+                    hasConfirmationToast
+                    style={styles.bookmarkButton}
+                />
+            )}
         </MediaView>
     );
 }

@@ -9,14 +9,14 @@ import type {ScreenProps} from '../../navigation/routes';
 import {useDiscardConfirmation} from '../../navigation/useDiscardConfirmation';
 import {useNavigation} from '../../navigation/useNavigation';
 import {useIsOffline} from '../../platform/useIsOffline';
-import {useUpdateStory} from '../../services/dishes/useDish';
+import {useUpdateDish} from '../../services/dishes/useDish';
 import {DisplayNameWarning} from './DisplayNameWarning';
 import {StoryField} from './StoryField';
 
 export default function EditStory({dishId, story: savedStory}: ScreenProps<'Dishes/EditStory'>): ReactElement {
     const navigation = useNavigation();
     const isOffline = useIsOffline();
-    const update = useUpdateStory(dishId);
+    const update = useUpdateDish(dishId);
     const [story, setStory] = useState(savedStory);
     const lengthError = validateStory(story);
     useDiscardConfirmation(story !== savedStory);
@@ -26,7 +26,7 @@ export default function EditStory({dishId, story: savedStory}: ScreenProps<'Dish
             title="Save"
             isLoading={update.isPending}
             isDisabled={isOffline || lengthError !== undefined}
-            onPress={() => update.mutate(story, {onSuccess: navigation.dismissModal})}
+            onPress={() => update.mutate({story}, {onSuccess: navigation.dismissModal})}
         />
     );
 

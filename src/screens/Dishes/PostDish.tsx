@@ -7,6 +7,7 @@ import {MAX_TITLE_LENGTH} from '../../entities/dishText';
 import {createScreenOptions} from '../../navigation/options';
 import type {ScreenProps} from '../../navigation/routes';
 import {opacities, spacing} from '../../styles/metrics';
+import {CollapsibleRecipeFields} from './CollapsibleRecipeFields';
 import {CuisineField} from './CuisineField';
 import {DisplayNameWarning} from './DisplayNameWarning';
 import {MediaField} from './MediaField';
@@ -46,6 +47,11 @@ export default function PostDish({draftId, competitionId}: ScreenProps<'Dishes/P
                 <CompetitionCheckboxes
                     selectedIds={form.competitionIds}
                     onChange={competitionIds => changeForm({competitionIds})}
+                />
+                <CollapsibleRecipeFields
+                    text={form.recipe}
+                    error={errors.recipe}
+                    onChange={recipe => changeForm({recipe})}
                 />
             </View>
         </FormScreen>

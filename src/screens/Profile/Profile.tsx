@@ -43,6 +43,18 @@ export default function Profile(): ReactElement {
                 <AwardList userId={user.id} />
                 <DraftsSection />
                 <RowGroup>
+                    <ListRow
+                        icon="bookmark"
+                        title="Want to cook"
+                        hasChevron
+                        onPress={() => navigation.push('Profile/Bookmarks')}
+                    />
+                    <ListRow
+                        icon="history"
+                        title="Judging history"
+                        hasChevron
+                        onPress={() => navigation.push('Profile/VoteHistory')}
+                    />
                     {user.role === 'admin' && (
                         <ListRow
                             icon="trophy"

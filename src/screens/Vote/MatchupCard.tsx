@@ -8,6 +8,7 @@ import {MediaView} from '../../components/MediaView';
 import {useEntranceProgress} from '../../components/useEntranceProgress';
 import {type BlindDish, describeRevealedDish, type RevealedDish} from '../../entities/Matchup';
 import {opacities, radii, spacing} from '../../styles/metrics';
+import {BookmarkButton} from '../Dishes/BookmarkButton';
 import {CardText} from './CardText';
 import {OwnerPlaceholder} from './OwnerPlaceholder';
 import {ResultOverlay} from './ResultOverlay';
@@ -94,7 +95,7 @@ export function MatchupCard({
                 </Card>
                 {(isSelected || (isPressed && isBlind)) && <View style={styles.outline} />}
             </Pressable>
-            {isBlind && (
+            {isBlind ? (
                 <IconButton
                     variant="overlay"
                     icon="maximize-2"
@@ -102,6 +103,8 @@ export function MatchupCard({
                     onPress={onExpand}
                     style={styles.cornerButton}
                 />
+            ) : (
+                <BookmarkButton dishId={revealedDish.dishId} title={dish.title} style={styles.cornerButton} />
             )}
         </View>
     );

@@ -1,3 +1,4 @@
+import {BookmarkCache} from '../bookmarks/BookmarkCache';
 import {DraftStore} from '../drafts/DraftStore';
 import {DraftUploader} from '../drafts/DraftUploader';
 import {ProcessingWatcher} from '../drafts/ProcessingWatcher';
@@ -7,6 +8,7 @@ import type {AccountContext} from './AccountContext';
 
 export interface AccountServices {
     currentUser: CurrentUserCache;
+    bookmarks: BookmarkCache;
     drafts: DraftStore;
     processingWatcher: ProcessingWatcher;
     draftUploader: DraftUploader;
@@ -21,6 +23,7 @@ export function createAccountServices(context: AccountContext): AccountServices 
 
     return {
         currentUser,
+        bookmarks: new BookmarkCache(context),
         drafts,
         processingWatcher,
         draftUploader: new DraftUploader(context, drafts, processingWatcher),

@@ -5,7 +5,7 @@ import {type ApiClient, unwrapData} from '../api/apiClient';
 
 export const PROCESSING_POLL_INTERVAL_MS = 2000;
 
-function getDishQueryKey(dishId: string): string[] {
+export function getDishQueryKey(dishId: string): string[] {
     return ['dishes', dishId];
 }
 

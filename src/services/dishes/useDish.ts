@@ -1,7 +1,7 @@
 import {useMutation, type UseMutationResult, useQuery, type UseQueryResult} from '@tanstack/react-query';
 
 import {hasErrorCode} from '../../entities/ApiError';
-import type {Dish} from '../../entities/Dish';
+import type {Dish, NewDish} from '../../entities/Dish';
 import {unwrapData} from '../api/apiClient';
 import {useAccount, useApi} from '../ServicesContext';
 import {createDishQuery, storeChangedDish} from './dishQuery';
@@ -10,11 +10,13 @@ export function useDish(dishId: string): UseQueryResult<Dish> {
     return useQuery(createDishQuery(useApi(), dishId));
 }
 
-export function useUpdateStory(dishId: string): UseMutationResult<Dish, Error, string> {
+export function useUpdateDish(
+    dishId: string,
+): UseMutationResult<Dish, Error, Partial<Pick<NewDish, 'story' | 'recipe'>>> {
     const {api, queryClient} = useAccount();
 
     return useMutation({
-        mutationFn: story => unwrapData(api.PATCH('/dishes/{id}', {params: {path: {id: dishId}}, body: {story}})),
+        mutationFn: body => unwrapData(api.PATCH('/dishes/{id}', {params: {path: {id: dishId}}, body})),
         onSuccess: dish => storeChangedDish(queryClient, dish),
     });
 }

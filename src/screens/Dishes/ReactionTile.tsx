@@ -1,0 +1,77 @@
+import {makeStyles} from '@rneui/themed';
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+
+import {Icon} from '../../components/Icon';
+import {Text} from '../../components/Text';
+import {Touchable} from '../../components/Touchable';
+import {REACTION_PRESETS, type ReactionType} from '../../entities/Reaction';
+import {useIsOffline} from '../../platform/useIsOffline';
+import {radii, spacing} from '../../styles/metrics';
+
+interface Props {
+    type: ReactionType;
+    count: number;
+    isSelected: boolean;
+    /** Omitted for a viewer who cannot react. */
+    onPress?: () => void;
+}
+
+const useStyles = makeStyles(({colors}) => ({
+    tile: {
+        flexGrow: 1,
+        flexBasis: '40%',
+        gap: 2,
+        padding: spacing.sm + 2,
+        borderWidth: 1,
+        borderColor: colors.background,
+        borderRadius: radii.field,
+        backgroundColor: colors.background,
+    },
+    pressableTile: {borderColor: colors.border},
+    selectedTile: {borderColor: colors.primary, backgroundColor: colors.primaryMuted},
+    countRow: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
+    count: {flex: 1},
+}));
+
+export function ReactionTile({type, count, isSelected, onPress}: Props): ReactElement {
+    const styles = useStyles();
+    const isOffline = useIsOffline();
+    const {title, icon} = REACTION_PRESETS[type];
+    const label = `${title}: ${count}`;
+
+    const content = (
+        <>
+            <View style={styles.countRow}>
+                <Icon name={icon} size={18} color={count > 0 ? 'primary' : 'textMuted'} />
+                <Text variant="heading" color={count > 0 ? 'text' : 'textMuted'} style={styles.count}>
+                    {count}
+                </Text>
+                {onPress && (
+                    <Icon
+                        name={isSelected ? 'circle-check' : 'plus'}
+                        size={18}
+                        color={isSelected ? 'primary' : 'textMuted'}
+                    />
+                )}
+            </View>
+            <Text variant="caption">{title}</Text>
+        </>
+    );
+
+    return onPress ? (
+        <Touchable
+            role="checkbox"
+            aria-label={label}
+            aria-checked={isSelected}
+            isDisabled={isOffline}
+            onPress={onPress}
+            style={[styles.tile, styles.pressableTile, isSelected && styles.selectedTile]}>
+            {content}
+        </Touchable>
+    ) : (
+        <View accessible role="group" aria-label={label} style={styles.tile}>
+            {content}
+        </View>
+    );
+}

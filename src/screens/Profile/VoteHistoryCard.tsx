@@ -1,0 +1,114 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import {Badge} from '../../components/Badge';
+import {Button} from '../../components/Button';
+import {Card} from '../../components/Card';
+import {DishImage} from '../../components/DishImage';
+import {Text} from '../../components/Text';
+import {Touchable} from '../../components/Touchable';
+import type {DishSummary} from '../../entities/Dish';
+import {getErrorMessage} from '../../entities/errorMessages';
+import type {VoteHistoryItem} from '../../entities/history';
+import {REACTION_PRESETS, REACTION_TYPES} from '../../entities/Reaction';
+import {useNavigation} from '../../navigation/useNavigation';
+import {useOverlays} from '../../navigation/useOverlays';
+import {useIsOffline} from '../../platform/useIsOffline';
+import {useSetReaction} from '../../services/reactions/useReactions';
+import {spacing} from '../../styles/metrics';
+import {formatRelativeTime} from '../../utils/dates';
+
+interface Props {
+    item: VoteHistoryItem;
+}
+
+const styles = StyleSheet.create({
+    dishes: {flexDirection: 'row', gap: 2},
+    dish: {flex: 1},
+    picture: {alignItems: 'flex-start', padding: spacing.sm, borderRadius: 0},
+    texts: {paddingHorizontal: spacing.md, paddingTop: spacing.sm + 2},
+    footer: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'center',
+        justifyContent: 'space-between',
+        columnGap: spacing.md,
+        paddingHorizontal: spacing.md,
+        paddingVertical: spacing.sm,
+    },
+});
+
+function VotedDish({dish, isWinner = false}: {dish: DishSummary; isWinner?: boolean}): ReactElement {
+    const navigation = useNavigation();
+
+    return (
+        <Touchable
+            aria-label={`${dish.title} by ${dish.owner.displayName}${isWinner ? ', your pick' : ''}`}
+            onPress={() => navigation.push('Dishes/DishDetail', {dishId: dish.id})}
+            style={styles.dish}>
+            <DishImage media={dish.media} aspectRatio={1.55} style={styles.picture}>
+                {isWinner && <Badge label="Your pick" icon="crown" tone="accent" />}
+            </DishImage>
+            <View style={styles.texts}>
+                <Text variant="bodyStrong" numberOfLines={2}>
+                    {dish.title}
+                </Text>
+                <Text variant="caption" color="textMuted" numberOfLines={1}>
+                    {dish.owner.displayName}
+                </Text>
+            </View>
+        </Touchable>
+    );
+}
+
+function ReactionButton({item: {winner, ownReaction}}: Props): ReactElement {
+    const {showActionSheet, showToast} = useOverlays();
+    const isOffline = useIsOffline();
+    const mutation = useSetReaction(winner.id, error => showToast(getErrorMessage(error)));
+    const preset = ownReaction && REACTION_PRESETS[ownReaction];
+
+    function showPresets(): void {
+        const presetActions = REACTION_TYPES.map(type => ({
+            ...REACTION_PRESETS[type],
+            onPress: () => mutation.mutate(type),
+        }));
+        const removeAction = {title: 'Take it back', icon: 'undo-2', onPress: () => mutation.mutate(null)} as const;
+        showActionSheet({
+            title: `An anonymous compliment for ${winner.title}`,
+            actions: preset ? [...presetActions, removeAction] : presetActions,
+        });
+    }
+
+    return (
+        <Button
+            title={preset?.title ?? 'Give a compliment'}
+            label={
+                preset ? `Your compliment for ${winner.title}: ${preset.title}` : `Give a compliment to ${winner.title}`
+            }
+            icon={preset?.icon ?? 'heart'}
+            variant={preset ? 'tonal' : 'secondary'}
+            isCompact
+            isLoading={mutation.isPending}
+            isDisabled={isOffline}
+            onPress={showPresets}
+        />
+    );
+}
+
+export function VoteHistoryCard({item}: Props): ReactElement {
+    return (
+        <Card isPadded={false}>
+            <View style={styles.dishes}>
+                <VotedDish dish={item.winner} isWinner />
+                <VotedDish dish={item.loser} />
+            </View>
+            <View style={styles.footer}>
+                {/* The key stops a recycled list cell from showing another item's pending request. */}
+                <ReactionButton key={item.matchupId} item={item} />
+                <Text variant="caption" color="textMuted">
+                    {formatRelativeTime(item.votedAt)}
+                </Text>
+            </View>
+        </Card>
+    );
+}
