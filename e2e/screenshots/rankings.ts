@@ -35,10 +35,7 @@ test.describe('as the test cook', () => {
 
     test('rank chart', async ({app, screenshots}) => {
         await app.selectTab('Rankings');
-        await app
-            .getButton(/^Rank \d/)
-            .first()
-            .click();
+        await app.getButton(/^Your best dish/).click();
         await app.screen.getByLabel(/^Worldwide League/).evaluate(row => row.scrollIntoView({block: 'center'}));
         await screenshots.captureScreen('rankings-chart');
     });

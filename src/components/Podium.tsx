@@ -45,7 +45,14 @@ const useStyles = makeStyles(({colors}) => ({
         backgroundColor: colors.surfaceMuted,
     },
     badge: {position: 'absolute', top: spacing.sm, left: spacing.sm},
-    detail: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'center', gap: spacing.xs},
+    detail: {
+        marginTop: 'auto',
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'center',
+        justifyContent: 'center',
+        gap: spacing.xs,
+    },
 }));
 
 function PodiumStep({entry, isLeader}: {entry: PodiumEntry; isLeader: boolean}): ReactElement {
@@ -74,7 +81,7 @@ function PodiumStep({entry, isLeader}: {entry: PodiumEntry; isLeader: boolean}):
                     </View>
                 )}
             </View>
-            <Text variant="captionStrong" align="center" numberOfLines={2}>
+            <Text variant="captionStrong" align="center" numberOfLines={'media' in entry ? 2 : 1}>
                 {entry.title}
             </Text>
             <View style={styles.detail}>{entry.detail}</View>

@@ -1,7 +1,8 @@
-import {Injectable} from '@nestjs/common';
+import {Injectable, type OnModuleInit} from '@nestjs/common';
 import type {AuthenticatedUser} from '../auth/authenticated-user.js';
 import {ApiException} from '../common/api-error.js';
 import {Clock} from '../common/clock.js';
+import {DomainEvents} from '../common/domain-events.js';
 import {createPage} from '../common/pagination.js';
 import {SummaryPresenter} from '../summaries/summary-presenter.js';
 import {type League, WORLDWIDE_LEAGUE} from './league.js';
@@ -22,14 +23,19 @@ function toRank(league: League, {rank, previousRank}: StoredStanding): Pick<Stan
 }
 
 @Injectable()
-export class RankingsService {
+export class RankingsService implements OnModuleInit {
     constructor(
         private readonly clock: Clock,
+        private readonly events: DomainEvents,
         private readonly presenter: SummaryPresenter,
         private readonly leaguesService: LeaguesService,
         private readonly leaguesRepository: LeaguesRepository,
         private readonly standingsRepository: StandingsRepository,
     ) {}
+
+    onModuleInit(): void {
+        this.events.addListener('userDeleted', ({userId}) => this.standingsRepository.deleteStoredStandings(userId));
+    }
 
     async listStandings(viewer: AuthenticatedUser, query: RankingsQuery): Promise<RankingsPage> {
         const league = await this.findLeague(viewer, query);

@@ -120,6 +120,18 @@ export class StandingsRepository {
             ORDER BY week`);
     }
 
+    /** Stored standings have their own ranks, so this renumbers nobody. */
+    async deleteStoredStandings(userId: string): Promise<void> {
+        const subjectIds = sql`array(SELECT id FROM dishes WHERE owner_id = ${userId}) || ${userId}::uuid`;
+        await this.database.execute(sql`
+            WITH deleted AS (
+                DELETE FROM weekly_standings
+                WHERE week_of = ANY (array(SELECT week_of FROM snapshots)) AND subject_id = ANY (${subjectIds})
+            )
+            DELETE FROM season_standings
+            WHERE season_id = ANY (array(SELECT id FROM seasons)) AND subject_id = ANY (${subjectIds})`);
+    }
+
     private queryStandings(league: League, subjectType: SubjectType, subjects: Sql): Promise<StoredStanding[]> {
         const standings = league.finalSeasonId
             ? selectFinalRanks(league.finalSeasonId, subjects)

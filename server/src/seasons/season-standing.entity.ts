@@ -1,7 +1,7 @@
 import {Column, Entity, Index, PrimaryColumn} from 'typeorm';
 import type {SubjectType} from '../rankings/ranks.sql.js';
 
-/** The final standing of a dish or chef. It outlives its subject, so that a deletion renumbers nobody. */
+/** The final standing of a dish or chef. A foreign key would make freezing a season lock its dishes. */
 @Entity('season_standings')
 @Index('season_standings_rating_idx', ['seasonId', 'subjectType', 'rating', 'subjectId'])
 export class SeasonStanding {

@@ -1,5 +1,6 @@
 import sql from 'sql-template-tag';
 import {describe, expect, it} from 'vitest';
+import {TAKE_SNAPSHOT_JOB} from '../../src/rankings/snapshots.service.js';
 import {FINALIZE_SEASONS_JOB} from '../../src/seasons/seasons.service.js';
 import {setUpTestServer} from '../support/test-server.js';
 import {voteOnNextMatchup} from '../support/voting.js';
@@ -10,14 +11,15 @@ const server = setUpTestServer();
 /** Q4 2030 ends with Soup ahead of Stew, and the clock is at the start of Q1 2031. */
 async function endSeason() {
     server.clock.freezeTime('2030-12-31T23:59:59.999Z');
-    const soup = await server.factories.createDish({title: 'Soup', rating: 1510, wins: 1});
+    const soupOwner = await server.factories.createUser();
+    const soup = await server.factories.createDish({ownerId: soupOwner.id, title: 'Soup', rating: 1510, wins: 1});
     const stew = await server.factories.createDish({title: 'Stew', rating: 1500});
     server.clock.freezeTime('2031-01-01T00:00:00Z');
     await server.runJob(FINALIZE_SEASONS_JOB);
     const viewer = await server.factories.createUser();
     const api = server.getClient(viewer);
     const {pastSeasons} = (await api.get('/leagues')).body;
-    return {soup, stew, viewer, api, query: `league=season&seasonId=${pastSeasons[0].id}`};
+    return {soup, soupOwner, stew, viewer, api, query: `league=season&seasonId=${pastSeasons[0].id}`};
 }
 
 describe('a season', () => {
@@ -89,12 +91,10 @@ describe('final standings', () => {
             expect(await getStandings(api, `${query}&subject=${subject}`)).toMatchObject([{rank: 2}]);
         });
 
-        it('hide a purged member without renumbering', async () => {
-            const {soup, api, query} = await endSeason();
+        it('hide a deleted account without renumbering', async () => {
+            const {soupOwner, api, query} = await endSeason();
 
-            await server.database.execute(sql`DELETE FROM dishes WHERE id = ${soup.id}`);
-            await server.database.execute(sql`DELETE FROM media WHERE owner_id = ${soup.ownerId}`);
-            await server.database.execute(sql`DELETE FROM users WHERE id = ${soup.ownerId}`);
+            await server.getClient(soupOwner).delete('/me');
 
             expect(await getStandings(api, `${query}&subject=${subject}`)).toMatchObject([{rank: 2}]);
         });
@@ -106,5 +106,18 @@ describe('final standings', () => {
         const {body} = await api.get(`/dishes/${stew.id}/rankings`);
 
         expect(body.leagues.at(-1)).toMatchObject({name: 'Q4 2030', rank: 2, isFinal: true});
+    });
+});
+
+describe('deleting an account', () => {
+    it('removes the stored standings of the user and their dishes', async () => {
+        const {soupOwner, stew} = await endSeason();
+        await server.runJob(TAKE_SNAPSHOT_JOB);
+
+        await server.getClient(soupOwner).delete('/me');
+
+        const rows = await server.database.queryRows<{subjectId: string}>(sql`
+            SELECT subject_id FROM weekly_standings UNION SELECT subject_id FROM season_standings`);
+        expect(new Set(rows.map(row => row.subjectId))).toEqual(new Set([stew.id, stew.ownerId]));
     });
 });

@@ -33,7 +33,7 @@ export function DishOwnerRow({dish}: {dish: Dish}): ReactElement {
                     <Text variant="bodyStrong" numberOfLines={1}>
                         {owner.displayName}
                     </Text>
-                    <Text variant="caption" color="textMuted">
+                    <Text variant="caption" color="textMuted" numberOfLines={1}>
                         {[dish.regionName, chefRank, formatDate(dish.createdAt)].filter(Boolean).join(' · ')}
                     </Text>
                 </View>

@@ -40,6 +40,7 @@ export default function FollowList({userId, direction}: ScreenProps<'Profile/Fol
                 renderItem={({user, isFollowing}) => (
                     <ListRow
                         title={user.displayName}
+                        numberOfLines={1}
                         leading={<Avatar user={user} />}
                         action={<FollowButton user={user} isFollowing={isFollowing} />}
                         onPress={() => navigation.push('Profile/PublicProfile', {userId: user.id})}
