@@ -1,0 +1,9 @@
+import type {Clipboard} from '../../src/platform/Clipboard';
+
+export class FakeClipboard implements Clipboard {
+    text = '';
+
+    setText(text: string): void {
+        this.text = text;
+    }
+}

@@ -1,0 +1,20 @@
+import {expect, type Locator} from '@playwright/test';
+
+import type {TestApp} from './TestApp';
+
+export async function openThread(app: TestApp, peerName: string): Promise<void> {
+    await app.getButton(/^Messages/).click();
+    await app.getButton(new RegExp(`^${peerName},`)).click();
+    await app.expectScreen('Messages/Thread');
+}
+
+export async function sendMessage(app: TestApp, body: string): Promise<void> {
+    await app.getField('Message').fill(body);
+    await app.getButton('Send').click();
+    await expect(app.getField('Message')).toHaveValue('');
+}
+
+/** Newest first, because the list is inverted. */
+export function getMessageBodies(app: TestApp): Locator {
+    return app.screen.getByTestId('message-body');
+}

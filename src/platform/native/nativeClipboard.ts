@@ -1,0 +1,7 @@
+import SystemClipboard from '@react-native-clipboard/clipboard';
+
+import type {Clipboard} from '../Clipboard';
+
+export const nativeClipboard: Clipboard = {
+    setText: text => SystemClipboard.setString(text),
+};

@@ -1,0 +1,90 @@
+import {type ReactElement, type ReactNode, useEffect, useMemo, useRef} from 'react';
+import {type FlatList, StyleSheet} from 'react-native';
+import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import {EmptyState} from '../../components/EmptyState';
+import {QueryFallback} from '../../components/QueryFallback';
+import {Screen} from '../../components/Screen';
+import {hasErrorCode} from '../../entities/ApiError';
+import {createTimeline, type TimelineEntry} from '../../entities/threadTimeline';
+import {createScreenOptions} from '../../navigation/options';
+import type {ScreenProps} from '../../navigation/routes';
+import {useIsScreenVisible} from '../../navigation/useIsScreenVisible';
+import {useNavigation} from '../../navigation/useNavigation';
+import {useTopBar} from '../../navigation/useTopBar';
+import {useIsOffline} from '../../platform/useIsOffline';
+import {useConversation, useMarkConversationRead} from '../../services/messages/useConversation';
+import {useOutboxMessages} from '../../services/messages/useOutboxMessages';
+import {useAccount} from '../../services/ServicesContext';
+import {Composer} from './Composer';
+import {MessageList} from './MessageList';
+import {ThreadIntroduction} from './ThreadIntroduction';
+import {ThreadSkeleton} from './ThreadSkeleton';
+import {useThreadMenu} from './useThreadMenu';
+
+const styles = StyleSheet.create({
+    content: {flex: 1},
+});
+
+export default function Thread({peer: initialPeer}: ScreenProps<'Messages/Thread'>): ReactElement {
+    const {userId, services} = useAccount();
+    const navigation = useNavigation();
+    const insets = useSafeAreaInsets();
+    const isVisible = useIsScreenVisible();
+    const isOffline = useIsOffline();
+    const listRef = useRef<FlatList<TimelineEntry>>(null);
+
+    const query = useConversation(initialPeer.id);
+    const peer = query.data?.peer ?? initialPeer;
+    const messages = query.data?.messages;
+    const outboxMessages = useOutboxMessages(peer.id);
+    const entries = useMemo(
+        () => createTimeline(userId, messages ?? [], outboxMessages),
+        [userId, messages, outboxMessages],
+    );
+    const isUnavailable = hasErrorCode(query.error, 'not_found');
+
+    const menuButton = useThreadMenu(peer);
+    useTopBar(isUnavailable ? {title: 'Messages', buttons: []} : {title: peer.displayName, buttons: [menuButton]});
+    useMarkConversationRead(query.data, isVisible && !isOffline);
+    useEffect(
+        () => (isVisible ? services.push.suppressMessageAlerts(peer.id) : undefined),
+        [isVisible, services, peer.id],
+    );
+
+    function renderThreadStart(): ReactNode {
+        if (isUnavailable) {
+            return (
+                <EmptyState
+                    icon="message-circle-off"
+                    title="Conversation unavailable"
+                    message="You can't message this member."
+                    action={{title: 'Go back', variant: 'secondary', onPress: navigation.pop}}
+                />
+            );
+        }
+        if (messages === undefined) {
+            return <QueryFallback query={query} skeleton={<ThreadSkeleton />} isCompact />;
+        }
+        return <ThreadIntroduction peer={peer} isEmpty={entries.length === 0} />;
+    }
+
+    return (
+        <Screen offlineDetail="messages will send later">
+            {/* The keyboard covers the bottom inset, which the composer already includes. */}
+            <KeyboardAvoidingView
+                behavior="padding"
+                automaticOffset
+                keyboardVerticalOffset={-insets.bottom}
+                style={styles.content}>
+                <MessageList ref={listRef} peer={peer} entries={entries} threadStart={renderThreadStart()} />
+                {!isUnavailable && (
+                    <Composer peerId={peer.id} onSend={() => listRef.current?.scrollToOffset({offset: 0})} />
+                )}
+            </KeyboardAvoidingView>
+        </Screen>
+    );
+}
+
+Thread.options = createScreenOptions();

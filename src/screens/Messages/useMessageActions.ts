@@ -1,0 +1,60 @@
+import type {ComponentProps} from 'react';
+
+import type {ActionSheet} from '../../components/ActionSheet';
+import {ApiError, type ApiErrorBody} from '../../entities/ApiError';
+import {getErrorMessage} from '../../entities/errorMessages';
+import type {TimelineEntry} from '../../entities/threadTimeline';
+import {useOverlays} from '../../navigation/useOverlays';
+import {usePlatform} from '../../platform/PlatformContext';
+import {useAccount} from '../../services/ServicesContext';
+
+type Actions = ComponentProps<typeof ActionSheet>['actions'];
+
+function describeRefusal({code, message, details}: ApiErrorBody): string {
+    return code === 'not_found'
+        ? "You can't message this member."
+        : getErrorMessage(new ApiError(code, message, {details}));
+}
+
+/** Returns a function that shows the actions on a message. */
+export function useMessageActions(): (entry: TimelineEntry) => void {
+    const {clipboard} = usePlatform();
+    const {outbox} = useAccount().services;
+    const {showActionSheet} = useOverlays();
+
+    function listStatusActions({status, message}: TimelineEntry): Actions {
+        switch (status) {
+            case 'failed':
+                return [
+                    {
+                        title: 'Try again',
+                        subtitle: message.error ? describeRefusal(message.error) : undefined,
+                        icon: 'rotate-cw',
+                        onPress: () => outbox.retryMessage(message),
+                    },
+                    {
+                        title: 'Delete message',
+                        icon: 'trash-2',
+                        isDestructive: true,
+                        onPress: () => outbox.removeMessage(message.clientId),
+                    },
+                ];
+            case 'received':
+            case 'sent':
+            case 'waiting':
+                return [];
+        }
+    }
+
+    return entry => {
+        const {body} = entry.message;
+        if (body !== null) {
+            showActionSheet({
+                actions: [
+                    {title: 'Copy text', icon: 'copy', onPress: () => clipboard.setText(body)},
+                    ...listStatusActions(entry),
+                ],
+            });
+        }
+    };
+}

@@ -1,0 +1,26 @@
+import {barIcons} from '../../../assets/icons';
+import type {Peer} from '../../entities/Message';
+import {useNavigation} from '../../navigation/useNavigation';
+import {useOverlays} from '../../navigation/useOverlays';
+import type {TopBarButton} from '../../navigation/useTopBar';
+
+/** The top bar button that opens the actions on the thread's other member. */
+export function useThreadMenu(peer: Peer): TopBarButton {
+    const navigation = useNavigation();
+    const {showActionSheet} = useOverlays();
+
+    function showMenu(): void {
+        showActionSheet({
+            title: peer.displayName,
+            actions: [
+                {
+                    title: 'View profile',
+                    icon: 'chef-hat',
+                    onPress: () => navigation.push('Profile/PublicProfile', {userId: peer.id}),
+                },
+            ],
+        });
+    }
+
+    return {id: 'threadMenu', label: 'More', icon: barIcons.ellipsis, onPress: showMenu};
+}

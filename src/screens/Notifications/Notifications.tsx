@@ -1,0 +1,66 @@
+import {type ReactElement, useEffect, useState} from 'react';
+
+import {EmptyState} from '../../components/EmptyState';
+import {NotificationRow} from '../../components/NotificationRow';
+import {PagedList} from '../../components/PagedList';
+import {Screen} from '../../components/Screen';
+import {RowsSkeleton} from '../../components/Skeleton';
+import {createScreenOptions} from '../../navigation/options';
+import {useIsScreenVisible} from '../../navigation/useIsScreenVisible';
+import {useNavigation} from '../../navigation/useNavigation';
+import {useOpenNotification} from '../../navigation/useOpenNotification';
+import {useIsOffline} from '../../platform/useIsOffline';
+import {useMarkNotificationsRead, useNotifications} from '../../services/notifications/useNotifications';
+
+export default function Notifications(): ReactElement {
+    const navigation = useNavigation();
+    const query = useNotifications();
+    const openNotification = useOpenNotification();
+    const {mutate: markRead} = useMarkNotificationsRead();
+    const isVisible = useIsScreenVisible();
+    const isOffline = useIsOffline();
+
+    // Showing the list marks it read, but an item keeps its dot until the member opens it or leaves the screen.
+    const [isNewById, setIsNewById] = useState<Record<string, boolean | undefined>>({});
+    const unseenItems = query.data?.filter(({id, isRead}) => !isRead && isNewById[id] === undefined) ?? [];
+    if (query.isFetchedAfterMount && unseenItems.length > 0) {
+        setIsNewById({...isNewById, ...Object.fromEntries(unseenItems.map(({id}) => [id, true]))});
+    }
+
+    const until = query.isFetchedAfterMount ? query.data?.[0]?.createdAt : undefined;
+    useEffect(() => {
+        if (isVisible && !isOffline && until !== undefined) {
+            markRead({until});
+        }
+    }, [isVisible, isOffline, markRead, until]);
+
+    return (
+        <Screen>
+            <PagedList
+                query={query}
+                keyExtractor={notification => notification.id}
+                renderItem={notification => (
+                    <NotificationRow
+                        notification={notification}
+                        isUnread={isNewById[notification.id] ?? !notification.isRead}
+                        onPress={() => {
+                            setIsNewById({...isNewById, [notification.id]: false});
+                            openNotification(notification);
+                        }}
+                    />
+                )}
+                skeleton={<RowsSkeleton />}
+                empty={
+                    <EmptyState
+                        icon="bell"
+                        title="Nothing new yet"
+                        message="First votes, new followers and competition news will show up here."
+                        action={{title: 'Post a dish', onPress: () => navigation.showModal('Dishes/PostDish')}}
+                    />
+                }
+            />
+        </Screen>
+    );
+}
+
+Notifications.options = createScreenOptions({title: 'Notifications'});

@@ -1,0 +1,13 @@
+import {useStore} from 'zustand';
+import {useShallow} from 'zustand/react/shallow';
+
+import type {OutboxMessage} from '../../entities/Message';
+import {useAccount} from '../ServicesContext';
+
+/** The waiting and failed messages to one member, oldest first. */
+export function useOutboxMessages(peerId: string): OutboxMessage[] {
+    return useStore(
+        useAccount().services.outbox.store,
+        useShallow(({messages}) => messages.filter(({recipientId}) => recipientId === peerId)),
+    );
+}

@@ -1,0 +1,41 @@
+import {useMutation, type UseMutationResult, useQuery} from '@tanstack/react-query';
+
+import type {Notification} from '../../entities/Notification';
+import {unwrapData} from '../api/apiClient';
+import {type PagedQuery, usePagedQuery} from '../query/usePagedQuery';
+import {useAccount, useApi} from '../ServicesContext';
+
+export const notificationsQueryKey = ['notifications'];
+
+/** One notification, or all up to an instant. */
+type ReadSelection = {id: string} | {until: string};
+
+export function useNotifications(): PagedQuery<Notification> {
+    const api = useApi();
+    return usePagedQuery({
+        queryKey: [...notificationsQueryKey, 'list'],
+        fetchPage: cursor => unwrapData(api.GET('/notifications', {params: {query: {cursor}}})),
+        meta: {persist: true},
+    });
+}
+
+export function useHasUnreadNotifications(): boolean {
+    const api = useApi();
+    const {data} = useQuery({
+        queryKey: [...notificationsQueryKey, 'unreadCount'],
+        queryFn: () => unwrapData(api.GET('/notifications/unread-count')),
+        meta: {persist: true},
+    });
+    return Boolean(data?.unreadCount);
+}
+
+export function useMarkNotificationsRead(): UseMutationResult<unknown, Error, ReadSelection> {
+    const {api, queryClient} = useAccount();
+    return useMutation({
+        mutationFn: (selection: ReadSelection) =>
+            'id' in selection
+                ? api.PUT('/notifications/{id}/read', {params: {path: selection}})
+                : api.PUT('/notifications/read', {body: selection}),
+        onSuccess: () => queryClient.invalidateQueries({queryKey: notificationsQueryKey}),
+    });
+}

@@ -1,0 +1,62 @@
+import type {QueryKey} from '@tanstack/react-query';
+
+import {findLastContiguousSequence, type Message} from '../../entities/Message';
+import type {AccountContext, AccountService} from '../account/AccountContext';
+import {addCachedMessages, conversationsQueryKey, getConversationQueryKey} from '../messages/conversationQuery';
+import {threadsQueryKey} from '../messages/useThreads';
+import {notificationsQueryKey} from '../notifications/useNotifications';
+import {currentUserQueryKey} from '../users/currentUserQuery';
+import type {ServerFrame, SocketClient} from './SocketClient';
+
+/** Keeps the cached messages, threads and notifications in step with the socket's frames. */
+export class SocketCacheUpdater implements AccountService {
+    private unsubscribe?: () => void;
+
+    constructor(
+        private readonly context: AccountContext,
+        private readonly socket: SocketClient,
+    ) {}
+
+    start(): void {
+        this.unsubscribe = this.socket.frames.subscribe(frame => this.applyFrame(frame));
+    }
+
+    stop(): void {
+        this.unsubscribe?.();
+    }
+
+    private applyFrame(frame: ServerFrame): void {
+        switch (frame.type) {
+            case 'ack':
+                this.addMessage(frame.message);
+                break;
+            case 'message.new':
+                this.addMessage(frame.message);
+                this.reloadQueries(threadsQueryKey);
+                break;
+            case 'notification.new':
+                this.reloadQueries(notificationsQueryKey);
+                break;
+            case 'sync':
+                this.reloadQueries(conversationsQueryKey, threadsQueryKey, notificationsQueryKey, currentUserQueryKey);
+                break;
+        }
+    }
+
+    private addMessage(message: Message): void {
+        const {queryClient, userId} = this.context;
+        const peerId = message.senderId === userId ? message.recipientId : message.senderId;
+        const conversation = addCachedMessages(queryClient, peerId, [message]);
+        if (conversation === undefined || findLastContiguousSequence(conversation.messages) < message.sequence) {
+            this.reloadQueries(getConversationQueryKey(peerId));
+        }
+    }
+
+    /** Invalidation alone would keep a first request in flight, whose response may predate the frame. */
+    private reloadQueries(...queryKeys: QueryKey[]): void {
+        const {queryClient} = this.context;
+        for (const queryKey of queryKeys) {
+            void queryClient.cancelQueries({queryKey}).then(() => queryClient.invalidateQueries({queryKey}));
+        }
+    }
+}
