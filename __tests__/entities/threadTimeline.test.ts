@@ -15,7 +15,11 @@ describe('createTimeline', () => {
             createTestMessage(3 - index, {createdAt: midnight.plus({minutes}).toISO()}),
         );
 
-        expect(createTimeline('user-1', messages, []).map(entry => entry.dayLabel)).toEqual([null, 'Today', 'Yesterday']);
+        expect(createTimeline('user-1', messages, []).map(entry => entry.dayLabel)).toEqual([
+            null,
+            'Today',
+            'Yesterday',
+        ]);
     });
 
     it('shows a stored message once while it is still in the outbox', () => {

@@ -1,5 +1,6 @@
 import type {KeyValueStorage} from '../../src/platform/KeyValueStorage';
 import type {Platform} from '../../src/platform/Platform';
+import {FakeClipboard} from './FakeClipboard';
 import {FakeCrashReporter} from './FakeCrashReporter';
 import {FakeLinks} from './FakeLinks';
 import {FakeNetworkStatus} from './FakeNetworkStatus';
@@ -14,6 +15,7 @@ export interface SharedFakes extends Pick<
     network: FakeNetworkStatus;
     permissions: FakePermissions;
     sharing: FakeSharing;
+    clipboard: FakeClipboard;
     links: FakeLinks;
     crashReporter: FakeCrashReporter;
     push: ScriptedPush;
@@ -34,6 +36,7 @@ export function createSharedFakes(keyValueStorage: KeyValueStorage, secretStorag
         network: new FakeNetworkStatus(),
         permissions,
         sharing: new FakeSharing(),
+        clipboard: new FakeClipboard(),
         links: new FakeLinks(),
         crashReporter: new FakeCrashReporter(),
         push,

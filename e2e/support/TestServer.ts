@@ -33,6 +33,10 @@ export class TestServer {
         return this.sendRequest('/dishes', {ownerId: owner.id, ...overrides});
     }
 
+    async sendMessages(sender: {token: string}, recipient: {id: string}, bodies: string[]): Promise<void> {
+        await this.sendRequest('/messages', {senderToken: sender.token, recipientId: recipient.id, bodies});
+    }
+
     /** Starts another session of an existing user, such as a seeded one. */
     async createSession(email: string): Promise<Pick<TestUser, 'token' | 'api'>> {
         const {token} = await this.sendRequest<{token: string}>('/sessions', {email});

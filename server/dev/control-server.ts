@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import type {INestApplicationContext} from '@nestjs/common';
 import {FastifyAdapter} from '@nestjs/platform-fastify';
 import type {FastifyInstance} from 'fastify';
@@ -5,6 +6,7 @@ import {z} from 'zod';
 import {SessionsService} from '../src/auth/sessions.service.js';
 import {Database} from '../src/database/database.js';
 import {Jobs} from '../src/jobs/jobs.js';
+import {MessagesService} from '../src/messages/messages.service.js';
 import {USER_ROLES, USER_STATUSES} from '../src/users/user.entity.js';
 import {UsersService} from '../src/users/users.service.js';
 import type {AdjustableClock} from './adjustable-clock.js';
@@ -41,6 +43,7 @@ const dishSchema = z.object({
     story: z.string().optional(),
     tags: z.array(z.string()).optional(),
 });
+const messagesSchema = z.object({senderToken: z.string(), recipientId: z.uuid(), bodies: z.array(z.string())});
 
 function registerStateRoutes(server: FastifyInstance, {app, clock, mailCatcher}: ControlTargets): void {
     server.get('/health', () => ({status: 'ok'}));
@@ -80,6 +83,15 @@ function registerFactoryRoutes(server: FastifyInstance, {app}: ControlTargets): 
     });
 
     server.post('/users', request => factories.createUser(userSchema.parse(request.body ?? {})));
+
+    server.post('/messages', async request => {
+        const {senderToken, recipientId, bodies} = messagesSchema.parse(request.body);
+        const sender = await app.get(SessionsService).authenticateToken(senderToken);
+        for (const body of bodies) {
+            await app.get(MessagesService).sendMessage(sender, {clientId: randomUUID(), recipientId, body});
+        }
+        return {};
+    });
 
     server.post('/dishes', async request => {
         const {ownerId, ...overrides} = dishSchema.parse(request.body);

@@ -5,6 +5,7 @@ import type {DiscoverSource} from '../entities/DiscoverResult';
 import type {DocumentName} from '../entities/Document';
 import type {Matchup, MatchupSide} from '../entities/Matchup';
 import type {Media} from '../entities/media';
+import type {Peer} from '../entities/Message';
 import type {FollowDirection} from '../entities/PublicProfile';
 import type {Recipe} from '../entities/Recipe';
 import type {LocalMedia, LocalMediaType} from '../platform/LocalMedia';
@@ -41,6 +42,9 @@ export interface RouteParams {
     /** `competitionId` is preselected in a new draft. */
     'Dishes/PostDish': {draftId?: string; competitionId?: string} | undefined;
     'Profile/Bookmarks': undefined;
+    'Messages/Messages': undefined;
+    'Messages/Thread': {peer: Peer};
+    'Notifications/Notifications': undefined;
     'Profile/CityPicker': {onSelect(city: City): void};
     'Profile/EditProfile': undefined;
     'Profile/FollowList': {userId: string; direction: FollowDirection};

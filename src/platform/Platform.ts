@@ -1,3 +1,4 @@
+import type {Clipboard} from './Clipboard';
 import type {Configuration} from './Configuration';
 import type {CrashReporter} from './CrashReporter';
 import type {DeviceInformation} from './DeviceInformation';
@@ -28,6 +29,7 @@ export interface Platform {
     mediaPicker: MediaPicker;
     imageResizer: ImageResizer;
     sharing: Sharing;
+    clipboard: Clipboard;
     links: Links;
     oidc: OidcClient;
     crashReporter: CrashReporter;

@@ -25,6 +25,9 @@ import EditStory from './Dishes/EditStory';
 import MatchupHistory from './Dishes/MatchupHistory';
 import PostDish from './Dishes/PostDish';
 import Bookmarks from './Profile/Bookmarks';
+import Messages from './Messages/Messages';
+import Thread from './Messages/Thread';
+import Notifications from './Notifications/Notifications';
 import CityPicker from './Profile/CityPicker';
 import EditProfile from './Profile/EditProfile';
 import FollowList from './Profile/FollowList';
@@ -64,6 +67,9 @@ const SCREENS: {[Name in RouteName]: ScreenComponent<ScreenProps<Name>>} = {
     'Dishes/MatchupHistory': MatchupHistory,
     'Dishes/PostDish': PostDish,
     'Profile/Bookmarks': Bookmarks,
+    'Messages/Messages': Messages,
+    'Messages/Thread': Thread,
+    'Notifications/Notifications': Notifications,
     'Profile/CityPicker': CityPicker,
     'Profile/EditProfile': EditProfile,
     'Profile/FollowList': FollowList,

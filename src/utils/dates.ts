@@ -50,3 +50,12 @@ export function formatTimeUntil(isoInstant: string, now: DateTime): string {
     const count = Math.floor(remaining.as(unit));
     return `in ${count} ${unit}${count === 1 ? '' : 's'}`;
 }
+
+/** Examples: "Today", "Yesterday" and "Jan 8", in the device's time zone. */
+export function formatDay(isoInstant: string, now: DateTime = DateTime.now()): string {
+    const instant = parseInstant(isoInstant);
+    if (instant.hasSame(now, 'day')) {
+        return 'Today';
+    }
+    return instant.hasSame(now.minus({days: 1}), 'day') ? 'Yesterday' : formatDate(isoInstant, now);
+}

@@ -13,7 +13,10 @@ function createMessages(...sequences: number[]) {
 
 async function cacheConversation(...sequences: number[]) {
     const account = await fixture.startAccount();
-    account.queryClient.setQueryData(getConversationQueryKey('user-2'), {...thread, messages: createMessages(...sequences)});
+    account.queryClient.setQueryData(getConversationQueryKey('user-2'), {
+        ...thread,
+        messages: createMessages(...sequences),
+    });
     fixture.api.setResponse('POST /threads', thread);
     return account;
 }
@@ -43,7 +46,10 @@ describe('fetchConversation', () => {
     it('starts again from the newest page when too much was missed', async () => {
         const account = await cacheConversation(2, 1);
         fixture.api.setHandler(MESSAGES_ROUTE, ({url}) =>
-            Response.json({items: url.includes('after=') ? createMessages(3) : createMessages(500, 499), nextCursor: '3'}),
+            Response.json({
+                items: url.includes('after=') ? createMessages(3) : createMessages(500, 499),
+                nextCursor: '3',
+            }),
         );
 
         const {messages} = await fetchConversation(account, 'user-2');

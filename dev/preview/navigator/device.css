@@ -14,6 +14,11 @@ body {
     overflow: clip;
 }
 
+/* On a phone, a multiline input grows with its text. */
+.device textarea {
+    field-sizing: content;
+}
+
 .device * {
     scrollbar-width: none;
 }

@@ -12,6 +12,7 @@ import {castDailyVotes} from './steps/cast-votes.js';
 import {createUsers} from './steps/create-users.js';
 import {followChefs} from './steps/follow-chefs.js';
 import {finalizeSeasons, takeSnapshot} from './steps/run-ranking-jobs.js';
+import {markNotificationsRead, MESSAGE_STEPS} from './steps/send-messages.js';
 
 interface SeedStep {
     schedule: Schedule;
@@ -31,6 +32,8 @@ export const TIMELINE: SeedStep[] = [
     {schedule: scheduleDaily(1), run: followChefs},
     {schedule: scheduleDaily(0), run: finalizeSeasons},
     {schedule: scheduleMondays(), run: takeSnapshot},
+    ...MESSAGE_STEPS,
+    {schedule: scheduleDaysAgo(3), run: markNotificationsRead},
     // Ranks have moved since the latest snapshot, even on a Monday.
     {schedule: scheduleAtEnd(), run: castDailyVotes},
 ];

@@ -10,6 +10,7 @@ import {createCrashReporter} from './createCrashReporter';
 import {IosDatePicker} from './IosDatePicker';
 import {keychainStorage} from './keychainStorage';
 import {NativeCamera} from './NativeCamera';
+import {nativeClipboard} from './nativeClipboard';
 import {nativeFileStore} from './nativeFileStore';
 import {NativeGradient} from './NativeGradient';
 import {nativeImageResizer} from './nativeImageResizer';
@@ -38,6 +39,7 @@ export function createNativePlatform(): Platform {
         mediaPicker: nativeMediaPicker,
         imageResizer: nativeImageResizer,
         sharing: nativeSharing,
+        clipboard: nativeClipboard,
         links: nativeLinks,
         oidc: nativeOidcClient,
         createPushGateway: source => new SocketPushGateway(source, keyValueStorage, nativePermissions),

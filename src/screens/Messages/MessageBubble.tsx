@@ -70,7 +70,12 @@ export function MessageBubble({entry, peer, isTimeShown, onPress, onLongPress}: 
                 onPress={onPress}
                 onLongPress={onLongPress}
                 style={[styles.message, isOwn && styles.ownMessage]}>
-                <View style={[styles.bubble, isFilled && styles.filledBubble, status === 'failed' && styles.failedBubble]}>
+                <View
+                    style={[
+                        styles.bubble,
+                        isFilled && styles.filledBubble,
+                        status === 'failed' && styles.failedBubble,
+                    ]}>
                     <Text testID="message-body" color={isFilled ? 'onPrimary' : plainColor}>
                         {body}
                     </Text>

@@ -19,7 +19,10 @@ export default function Messages(): ReactElement {
                 query={query}
                 keyExtractor={thread => thread.id}
                 renderItem={thread => (
-                    <ThreadRow thread={thread} onPress={() => navigation.push('Messages/Thread', {peer: thread.peer})} />
+                    <ThreadRow
+                        thread={thread}
+                        onPress={() => navigation.push('Messages/Thread', {peer: thread.peer})}
+                    />
                 )}
                 skeleton={<RowsSkeleton />}
                 empty={

@@ -42,7 +42,9 @@ export function ThreadRow({thread, onPress}: Props): ReactElement {
             title={peer.displayName}
             subtitle={preview}
             numberOfLines={1}
-            label={[peer.displayName, unreadCount > 0 && `${countText} unread`, preview, time].filter(Boolean).join(', ')}
+            label={[peer.displayName, unreadCount > 0 && `${countText} unread`, preview, time]
+                .filter(Boolean)
+                .join(', ')}
             leading={<Avatar user={peer} size={sizes.thumbnail} />}
             trailing={
                 <View style={styles.trailing}>

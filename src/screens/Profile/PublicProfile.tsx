@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
+import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
 import {QueryFallback} from '../../components/QueryFallback';
 import {Screen} from '../../components/Screen';
@@ -61,6 +62,14 @@ export default function PublicProfile({userId}: ScreenProps<'Profile/PublicProfi
                             user={profile}
                             isFollowing={profile.isFollowing}
                             variant="prominent"
+                            style={styles.button}
+                        />
+                        <Button
+                            title="Message"
+                            label={`Message ${profile.displayName}`}
+                            variant="secondary"
+                            icon="message-circle"
+                            onPress={() => navigation.push('Messages/Thread', {peer: profile})}
                             style={styles.button}
                         />
                     </View>

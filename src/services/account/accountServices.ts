@@ -2,6 +2,10 @@ import {BookmarkCache} from '../bookmarks/BookmarkCache';
 import {DraftStore} from '../drafts/DraftStore';
 import {DraftUploader} from '../drafts/DraftUploader';
 import {ProcessingWatcher} from '../drafts/ProcessingWatcher';
+import {Outbox} from '../messages/Outbox';
+import {PushService} from '../notifications/PushService';
+import {SocketCacheUpdater} from '../socket/SocketCacheUpdater';
+import {SocketClient} from '../socket/SocketClient';
 import {CurrentUserCache} from '../users/CurrentUserCache';
 import {VotePoolSelection} from '../votes/VotePoolSelection';
 import type {AccountContext} from './AccountContext';
@@ -13,6 +17,10 @@ export interface AccountServices {
     processingWatcher: ProcessingWatcher;
     draftUploader: DraftUploader;
     votePool: VotePoolSelection;
+    socketCacheUpdater: SocketCacheUpdater;
+    outbox: Outbox;
+    push: PushService;
+    socket: SocketClient;
 }
 
 /** Creates the services that run while a user is signed in. Each is an `AccountService`; they start in this order. */
@@ -20,6 +28,7 @@ export function createAccountServices(context: AccountContext): AccountServices 
     const currentUser = new CurrentUserCache(context);
     const drafts = new DraftStore(context);
     const processingWatcher = new ProcessingWatcher(context, drafts);
+    const socket = new SocketClient(context);
 
     return {
         currentUser,
@@ -28,5 +37,10 @@ export function createAccountServices(context: AccountContext): AccountServices 
         processingWatcher,
         draftUploader: new DraftUploader(context, drafts, processingWatcher),
         votePool: new VotePoolSelection(),
+        socketCacheUpdater: new SocketCacheUpdater(context, socket),
+        outbox: new Outbox(context, socket),
+        push: new PushService(context, socket, currentUser),
+        // Starts after the services that listen to its frames.
+        socket,
     };
 }

@@ -47,7 +47,11 @@ export async function fetchConversation({api, queryClient}: AccountContext, peer
 }
 
 /** Returns undefined if the conversation is not cached. */
-export function addCachedMessages(queryClient: QueryClient, peerId: string, messages: Message[]): Conversation | undefined {
+export function addCachedMessages(
+    queryClient: QueryClient,
+    peerId: string,
+    messages: Message[],
+): Conversation | undefined {
     return queryClient.setQueryData<Conversation>(
         getConversationQueryKey(peerId),
         conversation => conversation && {...conversation, messages: mergeMessages(conversation.messages, messages)},

@@ -45,7 +45,9 @@ export function useMarkConversationRead(conversation: Conversation | undefined, 
                 body: {sequence: position.sequence},
             }),
         onSuccess: () =>
-            Promise.all([threadsQueryKey, notificationsQueryKey].map(queryKey => queryClient.invalidateQueries({queryKey}))),
+            Promise.all(
+                [threadsQueryKey, notificationsQueryKey].map(queryKey => queryClient.invalidateQueries({queryKey})),
+            ),
     });
 
     useEffect(() => {

@@ -12,7 +12,9 @@ const UNREAD_HOUR_COUNT = 12;
 async function sendMessage(context: SeedContext, {from, to, body, hoursAgo}: (typeof messages)[number]): Promise<void> {
     const sender = getSeededUser(context, `${from}@cloche.test`);
     const recipientId = getSeededUser(context, `${to}@cloche.test`).id;
-    const message = await context.app.get(MessagesService).sendMessage(sender, {clientId: randomUUID(), recipientId, body});
+    const message = await context.app
+        .get(MessagesService)
+        .sendMessage(sender, {clientId: randomUUID(), recipientId, body});
     if (hoursAgo > UNREAD_HOUR_COUNT) {
         await context.app.get(ThreadsService).markThreadRead(recipientId, message.threadId, message.sequence);
     }
