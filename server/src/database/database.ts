@@ -8,6 +8,9 @@ import {Config} from '../config/config.js';
 const CONNECTION_TIMEOUT_MS = 10_000;
 const UNIQUE_VIOLATION = '23505';
 
+/** JIT compilation starts from a plan's estimated cost, and then takes far longer than any request's query. */
+export const SESSION_OPTIONS = '-c jit=off';
+
 const toPropertyName = memoize(camelCase);
 
 export function isUniqueViolation(error: unknown, constraintName: string): boolean {
@@ -29,6 +32,7 @@ export class Database implements OnApplicationShutdown {
         this.pool = new pg.Pool({
             connectionString: config.env.DATABASE_URL,
             max: config.env.DATABASE_POOL_SIZE,
+            options: SESSION_OPTIONS,
             connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
             // Prepared statements and their plans live as long as the connection.
             idleTimeoutMillis: 0,

@@ -1,5 +1,5 @@
 import {Injectable} from '@nestjs/common';
-import sql from 'sql-template-tag';
+import sql, {join} from 'sql-template-tag';
 import {isDishListed} from '../common/visibility.js';
 import {Database} from '../database/database.js';
 
@@ -27,6 +27,7 @@ export class RatingsRepository {
                 AND (dish.region_id, dish.is_owner_active) IS DISTINCT FROM (owner.region_id, owner.status = 'active')`);
     }
 
+    /** For one or two chefs. With an array parameter, PostgreSQL would plan the statement again for every vote. */
     async recalculateChefRatings(userIds: string[]): Promise<void> {
         await this.database.execute(sql`
             WITH calculated AS (
@@ -35,17 +36,17 @@ export class RatingsRepository {
                     SELECT dish.owner_id AS user_id, league_key, dish.rating,
                         row_number() OVER (PARTITION BY dish.owner_id, league_key ORDER BY dish.rating DESC) AS position
                     FROM dishes dish, unnest(get_league_keys(dish.region_id, dish.season_id)) league_key
-                    WHERE dish.owner_id = ANY (${userIds}) AND ${isDishListed('dish')}
+                    WHERE dish.owner_id IN (${join(userIds)}) AND ${isDishListed('dish')}
                 ) ranked
                 WHERE position <= ${BEST_DISH_COUNT}
                 GROUP BY user_id, league_key
             ), removed AS (
                 DELETE FROM chef_ratings
-                WHERE user_id = ANY (${userIds}) AND (user_id, league_key) NOT IN (SELECT user_id, league_key FROM calculated)
+                WHERE user_id IN (${join(userIds)}) AND (user_id, league_key) NOT IN (SELECT user_id, league_key FROM calculated)
             )
             INSERT INTO chef_ratings (user_id, league_key, rating)
             SELECT user_id, league_key, rating FROM calculated
-            ON CONFLICT (user_id, league_key) DO UPDATE SET rating = excluded.rating
-            WHERE chef_ratings.rating <> excluded.rating`);
+            EXCEPT SELECT user_id, league_key, rating FROM chef_ratings WHERE user_id IN (${join(userIds)})
+            ON CONFLICT (user_id, league_key) DO UPDATE SET rating = excluded.rating`);
     }
 }

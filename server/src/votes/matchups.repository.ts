@@ -1,5 +1,5 @@
 import {Injectable} from '@nestjs/common';
-import sql, {type Sql} from 'sql-template-tag';
+import sql, {join, type Sql} from 'sql-template-tag';
 import {Database} from '../database/database.js';
 import {selectMedia, type StoredMedia} from '../summaries/summaries.sql.js';
 import type {Matchup} from './matchup.entity.js';
@@ -89,7 +89,7 @@ export class MatchupsRepository {
         return this.database.queryRow(sql`
             WITH exposure AS (
                 UPDATE dishes SET serve_count = serve_count + 1
-                WHERE id IN (SELECT id FROM dishes WHERE id = ANY (${dishIds}) ORDER BY id FOR NO KEY UPDATE)
+                WHERE id IN (SELECT id FROM dishes WHERE id IN (${join(dishIds)}) ORDER BY id FOR NO KEY UPDATE)
             )
             INSERT INTO matchups (voter_id, pool_key, competition_id, left_dish_id, right_dish_id, created_at)
             VALUES (${voterId}, ${poolKey}, ${competitionId}, ${dishIds[0]}, ${dishIds[1]}, ${createdAt})
@@ -99,7 +99,7 @@ export class MatchupsRepository {
     async countEntryExposure(competitionId: string, dishIds: DishPair): Promise<void> {
         await this.database.execute(sql`
             UPDATE entries SET serve_count = serve_count + 1
-            WHERE competition_id = ${competitionId} AND dish_id = ANY (${dishIds})`);
+            WHERE competition_id = ${competitionId} AND dish_id IN (${join(dishIds)})`);
     }
 
     async moveMatchupToPool(matchupId: string, {key, competitionId}: Pool): Promise<void> {

@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {Injectable} from '@nestjs/common';
-import sql, {raw, type Sql} from 'sql-template-tag';
+import sql, {join, raw, type Sql} from 'sql-template-tag';
 import {isNotBlocked} from '../common/visibility.js';
 import {Database} from '../database/database.js';
 import type {Pool} from './pool.js';
@@ -11,6 +11,9 @@ export interface PairingConstraints {
     maxRatingGap: number;
     excludedDishIds: string[];
 }
+
+/** Limits nothing, but makes the planner walk the index row by row instead of sorting the whole pool first. */
+const UNKNOWN_LIMIT = sql`LIMIT (SELECT NULL::int)`;
 
 function isEligibleForVoter(alias: string, voterId: string): Sql {
     return sql`(${raw(alias)}.owner_id <> ${voterId} AND ${isNotBlocked(`${alias}.owner_id`, voterId)})`;
@@ -45,7 +48,7 @@ export class PairingRepository {
                     ORDER BY dish.id LIMIT 1
                 )
                 UNION ALL
-                (SELECT dish.* FROM ${pool.dishes} dish WHERE ${isCandidate} ORDER BY dish.serve_count, dish.id)
+                (SELECT dish.* FROM ${pool.dishes} dish WHERE ${isCandidate} ORDER BY dish.serve_count, dish.id ${UNKNOWN_LIMIT})
             ) anchor,
             LATERAL (
                 SELECT id FROM (
@@ -71,7 +74,7 @@ export class PairingRepository {
 
     async isPairInPool(voterId: string, pool: Pool, dishIds: DishPair): Promise<boolean> {
         const rowCount = await this.database.execute(sql`
-            SELECT FROM ${pool.dishes} dish WHERE dish.id = ANY (${dishIds}) AND ${isEligibleForVoter('dish', voterId)}`);
+            SELECT FROM ${pool.dishes} dish WHERE dish.id IN (${join(dishIds)}) AND ${isEligibleForVoter('dish', voterId)}`);
         return rowCount === 2;
     }
 }

@@ -1,11 +1,11 @@
 import {Injectable} from '@nestjs/common';
-import sql from 'sql-template-tag';
+import sql, {type Sql} from 'sql-template-tag';
 import {isDishVisible} from '../common/visibility.js';
 import {isCompetitionRunning} from '../competitions/competition-conditions.js';
 import {Database} from '../database/database.js';
 import {selectUserSummary, type StoredUserSummary} from '../summaries/summaries.sql.js';
 import type {Matchup} from './matchup.entity.js';
-import type {DishRecord, Vote} from './vote.entity.js';
+import type {Vote} from './vote.entity.js';
 
 export interface LockedMatchup extends Pick<
     Matchup,
@@ -14,8 +14,9 @@ export interface LockedMatchup extends Pick<
     ownerIds: string[];
 }
 
-export interface LockedDish extends DishRecord {
+export interface LockedDish {
     id: string;
+    rating: number;
     regionId: string | null;
     firstVoteAt: Date | null;
     owner: StoredUserSummary;
@@ -28,6 +29,19 @@ interface EntryPair {
     winnerRating: number;
     loserEntryId: string;
     loserRating: number;
+}
+
+type NewVote = Omit<Vote, 'winnerRecord' | 'loserRecord'>;
+export type VoteOutcome = Pick<Vote, 'winnerDishId' | 'ratingDelta' | 'winnerRecord' | 'loserRecord'>;
+
+const OUTCOME_COLUMNS = sql`winner_dish_id, rating_delta, winner_record, loser_record`;
+
+/** The assignments for an update of the winner's and the loser's row in `dishes` or `entries`. */
+function applyResult(winnerId: string, ratingDelta: number): Sql {
+    return sql`
+        rating = rating + CASE WHEN id = ${winnerId} THEN 1 ELSE -1 END * ${ratingDelta}::float8,
+        wins = wins + (id = ${winnerId})::int,
+        losses = losses + (id <> ${winnerId})::int`;
 }
 
 @Injectable()
@@ -45,7 +59,7 @@ export class VotesRepository {
     /** Returns only the dishes that the voter may still see. */
     lockVisibleDishes({leftDishId, rightDishId}: LockedMatchup, voterId: string): Promise<LockedDish[]> {
         return this.database.queryRows(sql`
-            SELECT id, rating, wins, losses, region_id, first_vote_at, ${selectUserSummary('dish.owner_id')} AS owner
+            SELECT id, rating, region_id, first_vote_at, ${selectUserSummary('dish.owner_id')} AS owner
             FROM dishes dish
             WHERE id IN (${leftDishId}, ${rightDishId}) AND ${isDishVisible('dish', voterId)}
             ORDER BY id FOR NO KEY UPDATE`);
@@ -67,44 +81,35 @@ export class VotesRepository {
 
     async updateEntries({winnerEntryId, loserEntryId}: EntryPair, ratingDelta: number): Promise<void> {
         await this.database.execute(sql`
-            UPDATE entries SET
-                rating = rating + CASE WHEN id = ${winnerEntryId} THEN 1 ELSE -1 END * ${ratingDelta}::float8,
-                wins = wins + (id = ${winnerEntryId})::int,
-                losses = losses + (id = ${loserEntryId})::int
-            WHERE id IN (${winnerEntryId}, ${loserEntryId})`);
+            UPDATE entries SET ${applyResult(winnerEntryId, ratingDelta)} WHERE id IN (${winnerEntryId}, ${loserEntryId})`);
     }
 
     /** Stores the vote, applies it to both dishes and marks its matchup as answered. */
-    async insertVote(vote: Vote): Promise<void> {
-        const {matchupId, winnerDishId, loserDishId, winnerRecord, loserRecord, createdAt} = vote;
-        await this.database.execute(sql`
+    insertVote(vote: NewVote): Promise<VoteOutcome> {
+        const {matchupId, winnerDishId, loserDishId, ratingDelta, createdAt} = vote;
+        return this.database.queryRow(sql`
             WITH answered_matchup AS (
                 UPDATE matchups SET status = 'answered' WHERE id = ${matchupId}
-            ), rated_dishes AS (
-                UPDATE dishes SET
-                    rating = CASE WHEN id = ${winnerDishId} THEN ${winnerRecord.rating}::float8 ELSE ${loserRecord.rating} END,
-                    wins = wins + (id = ${winnerDishId})::int,
-                    losses = losses + (id = ${loserDishId})::int,
-                    first_vote_at = coalesce(first_vote_at, ${createdAt})
+            ), rated AS (
+                UPDATE dishes SET ${applyResult(winnerDishId, ratingDelta)}, first_vote_at = coalesce(first_vote_at, ${createdAt})
                 WHERE id IN (${winnerDishId}, ${loserDishId})
+                RETURNING id, json_build_object('rating', rating, 'wins', wins, 'losses', losses) AS record
             )
             INSERT INTO votes (
-                matchup_id, voter_id, winner_dish_id, loser_dish_id, region_id,
-                rating_delta, winner_record, loser_record, created_at
+                matchup_id, voter_id, winner_dish_id, loser_dish_id, region_id, rating_delta, created_at,
+                winner_record, loser_record
             ) VALUES (
-                ${matchupId}, ${vote.voterId}, ${winnerDishId}, ${loserDishId}, ${vote.regionId},
-                ${vote.ratingDelta}, ${winnerRecord}, ${loserRecord}, ${createdAt}
-            )`);
+                ${matchupId}, ${vote.voterId}, ${winnerDishId}, ${loserDishId}, ${vote.regionId}, ${ratingDelta}, ${createdAt},
+                (SELECT record FROM rated WHERE id = ${winnerDishId}), (SELECT record FROM rated WHERE id = ${loserDishId})
+            )
+            RETURNING ${OUTCOME_COLUMNS}`);
     }
 
     async markMatchupAnswered(matchupId: string): Promise<void> {
         await this.database.execute(sql`UPDATE matchups SET status = 'answered' WHERE id = ${matchupId}`);
     }
 
-    findVote(matchupId: string): Promise<Vote | undefined> {
-        return this.database.queryOptionalRow(sql`
-            SELECT matchup_id, voter_id, winner_dish_id, loser_dish_id, region_id,
-                rating_delta, winner_record, loser_record, created_at
-            FROM votes WHERE matchup_id = ${matchupId}`);
+    findOutcome(matchupId: string): Promise<VoteOutcome | undefined> {
+        return this.database.queryOptionalRow(sql`SELECT ${OUTCOME_COLUMNS} FROM votes WHERE matchup_id = ${matchupId}`);
     }
 }

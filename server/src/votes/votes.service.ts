@@ -6,8 +6,7 @@ import {Database} from '../database/database.js';
 import {calculateEloDelta, calculateWinRate} from '../ratings/elo.js';
 import {RatingsRepository} from '../ratings/ratings.repository.js';
 import {SummaryPresenter} from '../summaries/summary-presenter.js';
-import type {Vote} from './vote.entity.js';
-import {type LockedDish, type LockedMatchup, VotesRepository} from './votes.repository.js';
+import {type LockedDish, type LockedMatchup, type VoteOutcome, VotesRepository} from './votes.repository.js';
 import type {RevealedDish, Side, VoteRequest, VoteResponse, VoteResult} from './votes.schemas.js';
 
 type DishesBySide = Record<Side, LockedDish>;
@@ -49,7 +48,7 @@ export class VotesService {
     }
 
     private async findStoredResult(matchup: LockedMatchup, voterId: string): Promise<VoteResult | null> {
-        const vote = await this.votesRepository.findVote(matchup.id);
+        const vote = await this.votesRepository.findOutcome(matchup.id);
         return vote ? this.toVoteResult(vote, await this.lockDishes(matchup, voterId)) : null;
     }
 
@@ -63,19 +62,15 @@ export class VotesService {
             await this.rateEntries(matchup, winner, loser, now);
         }
 
-        const ratingDelta = calculateEloDelta(winner.rating, loser.rating);
-        const vote: Vote = {
+        const vote = await this.votesRepository.insertVote({
             matchupId: matchup.id,
             voterId,
             winnerDishId: winner.id,
             loserDishId: loser.id,
             regionId: !isChosenByVoter && winner.regionId === loser.regionId ? winner.regionId : null,
-            ratingDelta,
-            winnerRecord: {rating: winner.rating + ratingDelta, wins: winner.wins + 1, losses: winner.losses},
-            loserRecord: {rating: loser.rating - ratingDelta, wins: loser.wins, losses: loser.losses + 1},
+            ratingDelta: calculateEloDelta(winner.rating, loser.rating),
             createdAt: now,
-        };
-        await this.votesRepository.insertVote(vote);
+        });
         await this.ratingsRepository.recalculateChefRatings(matchup.ownerIds);
 
         for (const dish of [winner, loser].filter(({firstVoteAt}) => firstVoteAt === null)) {
@@ -106,7 +101,7 @@ export class VotesService {
         }
     }
 
-    private toVoteResult(vote: Vote, {left, right}: DishesBySide): VoteResult {
+    private toVoteResult(vote: VoteOutcome, {left, right}: DishesBySide): VoteResult {
         return {
             winner: vote.winnerDishId === left.id ? 'left' : 'right',
             left: this.toRevealedDish(vote, left),
@@ -114,7 +109,7 @@ export class VotesService {
         };
     }
 
-    private toRevealedDish(vote: Vote, dish: LockedDish): RevealedDish {
+    private toRevealedDish(vote: VoteOutcome, dish: LockedDish): RevealedDish {
         const isWinner = vote.winnerDishId === dish.id;
         const record = isWinner ? vote.winnerRecord : vote.loserRecord;
         return {
