@@ -1,6 +1,6 @@
-import {webcrypto} from 'node:crypto';
+import {createSecretKey, type KeyObject} from 'node:crypto';
 import {Injectable, type OnModuleInit} from '@nestjs/common';
-import {jwtVerify, SignJWT} from 'jose';
+import jwt from 'jsonwebtoken';
 import {ApiException} from '../common/api-error.js';
 import {Clock} from '../common/clock.js';
 import {DomainEvents} from '../common/domain-events.js';
@@ -15,9 +15,13 @@ import {SessionsRepository} from './sessions.repository.js';
 
 const TOKEN_LIFETIME_MS = 30 * 24 * 60 * 60 * 1000;
 
+function toSeconds(instant: Date): number {
+    return Math.floor(instant.getTime() / 1000);
+}
+
 @Injectable()
 export class SessionsService implements OnModuleInit {
-    private signingKey: webcrypto.CryptoKey;
+    private signingKey: KeyObject;
 
     constructor(
         private readonly config: Config,
@@ -30,10 +34,8 @@ export class SessionsService implements OnModuleInit {
         private readonly sessionsRepository: SessionsRepository,
     ) {}
 
-    async onModuleInit(): Promise<void> {
-        const secret = Buffer.from(this.config.env.JWT_SECRET);
-        const algorithm = {name: 'HMAC', hash: 'SHA-256'};
-        this.signingKey = await webcrypto.subtle.importKey('raw', secret, algorithm, false, ['sign', 'verify']);
+    onModuleInit(): void {
+        this.signingKey = createSecretKey(Buffer.from(this.config.env.JWT_SECRET));
         this.jobs.registerJob({
             name: 'delete-expired-sessions',
             cron: '23 3 * * *',
@@ -66,9 +68,8 @@ export class SessionsService implements OnModuleInit {
     }
 
     async authenticateToken(token: string): Promise<AuthenticatedUser> {
-        const options = {algorithms: ['HS256'], currentDate: this.clock.getNow()};
-        const verified = await jwtVerify<{sid: string}>(token, this.signingKey, options).catch(() => undefined);
-        const user = verified && (await this.sessionsRepository.findSessionUser(verified.payload.sid));
+        const sessionId = this.verifyToken(token);
+        const user = sessionId && (await this.sessionsRepository.findSessionUser(sessionId));
         if (!user) {
             throw new ApiException('unauthenticated', 'the token is missing, invalid, expired or revoked');
         }
@@ -79,13 +80,18 @@ export class SessionsService implements OnModuleInit {
         return new Date(this.clock.getNow().getTime() + TOKEN_LIFETIME_MS);
     }
 
-    private async signToken(userId: string, sessionId: string, expiresAt: Date): Promise<SessionToken> {
-        const token = await new SignJWT({sid: sessionId})
-            .setProtectedHeader({alg: 'HS256'})
-            .setSubject(userId)
-            .setIssuedAt(this.clock.getNow())
-            .setExpirationTime(expiresAt)
-            .sign(this.signingKey);
-        return {token};
+    private signToken(userId: string, sessionId: string, expiresAt: Date): SessionToken {
+        const claims = {sub: userId, sid: sessionId, iat: toSeconds(this.clock.getNow()), exp: toSeconds(expiresAt)};
+        return {token: jwt.sign(claims, this.signingKey, {algorithm: 'HS256'})};
+    }
+
+    /** Returns the session id. Synchronous, because Web Crypto would queue in the thread pool behind image processing. */
+    private verifyToken(token: string): string | undefined {
+        try {
+            const clockTimestamp = toSeconds(this.clock.getNow());
+            return (jwt.verify(token, this.signingKey, {algorithms: ['HS256'], clockTimestamp}) as {sid: string}).sid;
+        } catch {
+            return undefined;
+        }
     }
 }

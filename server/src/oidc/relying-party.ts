@@ -1,5 +1,5 @@
 import {Injectable} from '@nestjs/common';
-import {importPKCS8, SignJWT} from 'jose';
+import jwt from 'jsonwebtoken';
 import * as openid from 'openid-client';
 import {Config} from '../config/config.js';
 import type {OidcProvider} from '../config/oidc-provider.schema.js';
@@ -8,18 +8,15 @@ import type {CallbackParameters} from './oidc.schemas.js';
 
 const PROVIDER_TIMEOUT_SECONDS = 10;
 
-async function getClientSecret({clientSecret, clientId, issuer}: OidcProvider): Promise<string> {
+function getClientSecret({clientSecret, clientId, issuer}: OidcProvider): string {
     if (typeof clientSecret === 'string') {
         return clientSecret;
     }
-    return new SignJWT()
-        .setProtectedHeader({alg: 'ES256', kid: clientSecret.keyId})
-        .setIssuer(clientSecret.teamId)
-        .setSubject(clientId)
-        .setAudience(issuer)
-        .setIssuedAt()
-        .setExpirationTime('5m')
-        .sign(await importPKCS8(clientSecret.privateKey, 'ES256'));
+    return jwt.sign({iss: clientSecret.teamId, sub: clientId, aud: issuer}, clientSecret.privateKey, {
+        algorithm: 'ES256',
+        keyid: clientSecret.keyId,
+        expiresIn: '5m',
+    });
 }
 
 /** The server's side of the conversation with an OpenID Connect provider. */
@@ -64,7 +61,7 @@ export class RelyingParty {
         const issuerUrl = new URL(provider.issuer);
         // The configuration admits http only for an issuer on loopback.
         const transportOptions = issuerUrl.protocol === 'http:' ? [openid.allowInsecureRequests] : [];
-        return openid.discovery(issuerUrl, provider.clientId, await getClientSecret(provider), undefined, {
+        return openid.discovery(issuerUrl, provider.clientId, getClientSecret(provider), undefined, {
             timeout: PROVIDER_TIMEOUT_SECONDS,
             execute: [openid.enableNonRepudiationChecks, ...transportOptions],
         });
