@@ -17,9 +17,16 @@ export function isUniqueViolation(error: unknown, constraintName: string): boole
     return error instanceof pg.DatabaseError && error.code === UNIQUE_VIOLATION && error.constraint === constraintName;
 }
 
+/** Sends the queries of the current tick in one system call. */
+function batchWrites({connection: {stream}}: pg.PoolClient): void {
+    stream.cork();
+    process.nextTick(() => stream.uncork());
+}
+
 /**
  * Runs each query as a named prepared statement, and returns rows with camelCase properties.
- * Inside `runInTransaction`, every query of the same asynchronous call chain joins that transaction.
+ * Inside `runInTransaction`, every query of the same asynchronous call chain joins that transaction, and queries
+ * that are started together share one round trip. PostgreSQL still runs them one after another, in that order.
  */
 @Injectable()
 export class Database implements OnApplicationShutdown {
@@ -33,6 +40,7 @@ export class Database implements OnApplicationShutdown {
             connectionString: config.env.DATABASE_URL,
             max: config.env.DATABASE_POOL_SIZE,
             options: SESSION_OPTIONS,
+            pipeline: true,
             connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
             // Prepared statements and their plans live as long as the connection.
             idleTimeoutMillis: 0,
@@ -47,9 +55,8 @@ export class Database implements OnApplicationShutdown {
         await this.pool.end();
     }
 
-    async queryRows<Row>({text, values}: Sql): Promise<Row[]> {
-        const name = this.getStatementName(text);
-        const {fields, rows} = await this.getClient().query({name, text, values, rowMode: 'array'});
+    async queryRows<Row>(statement: Sql): Promise<Row[]> {
+        const {fields, rows} = await this.sendQuery(statement);
         const propertyNames = fields.map(field => toPropertyName(field.name));
         return rows.map(row => Object.fromEntries(propertyNames.map((key, index) => [key, row[index]])) as Row);
     }
@@ -68,8 +75,8 @@ export class Database implements OnApplicationShutdown {
     }
 
     /** Returns the number of affected rows. */
-    async execute({text, values}: Sql): Promise<number> {
-        const {rowCount} = await this.getClient().query({name: this.getStatementName(text), text, values});
+    async execute(statement: Sql): Promise<number> {
+        const {rowCount} = await this.sendQuery(statement);
         return rowCount ?? 0;
     }
 
@@ -80,8 +87,12 @@ export class Database implements OnApplicationShutdown {
         }
         const client = await this.pool.connect();
         try {
-            await client.query('BEGIN');
+            batchWrites(client);
+            // BEGIN travels with the first query of `work`, which must end before the connection is released.
+            const begin = client.query('BEGIN');
+            begin.catch(() => undefined);
             const result = await this.transactionClient.run(client, work);
+            await begin;
             const {command} = await client.query('COMMIT');
             if (command !== 'COMMIT') {
                 throw new Error('transaction was rolled back because one of its statements failed');
@@ -108,8 +119,17 @@ export class Database implements OnApplicationShutdown {
         return this.transactionClient.getStore() ?? this.pool;
     }
 
-    private getStatementName(text: string): string {
-        const name = this.statementNames.get(text) ?? `statement_${this.statementNames.size}`;
+    private sendQuery({text, values}: Sql): Promise<pg.QueryArrayResult> {
+        const name = this.statementNames.get(text) ?? this.addStatementName(text);
+        const client = this.transactionClient.getStore();
+        if (client) {
+            batchWrites(client);
+        }
+        return (client ?? this.pool).query({name, text, values, rowMode: 'array'});
+    }
+
+    private addStatementName(text: string): string {
+        const name = `statement_${this.statementNames.size}`;
         this.statementNames.set(text, name);
         return name;
     }

@@ -68,8 +68,10 @@ export class MatchupsService {
     ): Promise<NextMatchup> {
         return this.database.runInTransaction(async () => {
             const dayStartMs = Math.floor(this.clock.getNow().getTime() / DAY_MS) * DAY_MS;
-            await this.matchupsRepository.lockVoter(voterId);
-            const activity = await this.matchupsRepository.getVoterActivity(voterId, new Date(dayStartMs));
+            const [, activity] = await Promise.all([
+                this.matchupsRepository.lockVoter(voterId),
+                this.matchupsRepository.getVoterActivity(voterId, new Date(dayStartMs)),
+            ]);
             const matchup = await selectMatchup(activity);
             return {
                 matchup: matchup ? this.toBlindMatchup(matchup) : null,

@@ -19,6 +19,7 @@ export interface LockedDish {
     rating: number;
     regionId: string | null;
     firstVoteAt: Date | null;
+    hasEntry: boolean;
     owner: StoredUserSummary;
 }
 
@@ -59,7 +60,8 @@ export class VotesRepository {
     /** Returns only the dishes that the voter may still see. */
     lockVisibleDishes({leftDishId, rightDishId}: LockedMatchup, voterId: string): Promise<LockedDish[]> {
         return this.database.queryRows(sql`
-            SELECT id, rating, region_id, first_vote_at, ${selectUserSummary('dish.owner_id')} AS owner
+            SELECT id, rating, region_id, first_vote_at, ${selectUserSummary('dish.owner_id')} AS owner,
+                (SELECT true FROM entries WHERE dish_id = dish.id LIMIT 1) IS NOT NULL AS has_entry
             FROM dishes dish
             WHERE id IN (${leftDishId}, ${rightDishId}) AND ${isDishVisible('dish', voterId)}
             ORDER BY id FOR NO KEY UPDATE`);
@@ -110,6 +112,8 @@ export class VotesRepository {
     }
 
     findOutcome(matchupId: string): Promise<VoteOutcome | undefined> {
-        return this.database.queryOptionalRow(sql`SELECT ${OUTCOME_COLUMNS} FROM votes WHERE matchup_id = ${matchupId}`);
+        return this.database.queryOptionalRow(
+            sql`SELECT ${OUTCOME_COLUMNS} FROM votes WHERE matchup_id = ${matchupId}`,
+        );
     }
 }

@@ -62,16 +62,18 @@ export class VotesService {
             await this.rateEntries(matchup, winner, loser, now);
         }
 
-        const vote = await this.votesRepository.insertVote({
-            matchupId: matchup.id,
-            voterId,
-            winnerDishId: winner.id,
-            loserDishId: loser.id,
-            regionId: !isChosenByVoter && winner.regionId === loser.regionId ? winner.regionId : null,
-            ratingDelta: calculateEloDelta(winner.rating, loser.rating),
-            createdAt: now,
-        });
-        await this.ratingsRepository.recalculateChefRatings(matchup.ownerIds);
+        const [vote] = await Promise.all([
+            this.votesRepository.insertVote({
+                matchupId: matchup.id,
+                voterId,
+                winnerDishId: winner.id,
+                loserDishId: loser.id,
+                regionId: !isChosenByVoter && winner.regionId === loser.regionId ? winner.regionId : null,
+                ratingDelta: calculateEloDelta(winner.rating, loser.rating),
+                createdAt: now,
+            }),
+            this.ratingsRepository.recalculateChefRatings(matchup.ownerIds),
+        ]);
 
         for (const dish of [winner, loser].filter(({firstVoteAt}) => firstVoteAt === null)) {
             await this.events.emit('dishFirstVoted', {dishId: dish.id, ownerId: dish.owner.id});
@@ -80,8 +82,10 @@ export class VotesService {
     }
 
     private async lockDishes(matchup: LockedMatchup, voterId: string): Promise<DishesBySide> {
-        await this.ratingsRepository.lockChefs(matchup.ownerIds);
-        const dishes = await this.votesRepository.lockVisibleDishes(matchup, voterId);
+        const [, dishes] = await Promise.all([
+            this.ratingsRepository.lockChefs(matchup.ownerIds),
+            this.votesRepository.lockVisibleDishes(matchup, voterId),
+        ]);
         const left = dishes.find(dish => dish.id === matchup.leftDishId);
         const right = dishes.find(dish => dish.id === matchup.rightDishId);
         if (!left || !right) {
@@ -92,7 +96,10 @@ export class VotesService {
 
     /** Covers every running competition that both dishes are in, because this voter will not get the pair again. */
     private async rateEntries(matchup: LockedMatchup, winner: LockedDish, loser: LockedDish, now: Date): Promise<void> {
-        const entryPairs = await this.votesRepository.lockRunningEntries(winner.id, loser.id, now);
+        const entryPairs =
+            winner.hasEntry && loser.hasEntry
+                ? await this.votesRepository.lockRunningEntries(winner.id, loser.id, now)
+                : [];
         if (matchup.competitionId && !entryPairs.some(pair => pair.competitionId === matchup.competitionId)) {
             throw createUnavailableException(matchup.id);
         }
