@@ -1,0 +1,17 @@
+import type {paths} from '../definitions/api';
+import type {MatchupSide} from './Matchup';
+
+export type NewReport = paths['/reports']['post']['requestBody']['content']['application/json'];
+export type ReportReason = NewReport['reason'];
+
+/** A blind dish is named by its matchup and side, because the app does not know its id. */
+export type ReportTarget =
+    | {targetType: 'dish' | 'user' | 'message'; targetId: string}
+    | {targetType: 'matchup'; targetId: string; side: MatchupSide};
+
+export const MAX_NOTE_LENGTH = 500;
+
+export function listReportReasons({targetType}: ReportTarget): ReportReason[] {
+    const isDish = targetType === 'dish' || targetType === 'matchup';
+    return isDish ? ['not_homemade', 'offensive', 'spam', 'other'] : ['offensive', 'spam', 'other'];
+}

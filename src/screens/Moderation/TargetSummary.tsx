@@ -1,0 +1,48 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import {Avatar} from '../../components/Avatar';
+import {DishThumbnail} from '../../components/DishThumbnail';
+import {Text} from '../../components/Text';
+import {Touchable} from '../../components/Touchable';
+import {describeTargetType, getTargetTitle, type ModerationTarget} from '../../entities/Moderation';
+import {useNavigation} from '../../navigation/useNavigation';
+import {spacing} from '../../styles/metrics';
+
+interface Props {
+    target: ModerationTarget;
+    detail?: string;
+}
+
+const PICTURE_SIZE = 56;
+
+const styles = StyleSheet.create({
+    summary: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
+    texts: {flex: 1},
+});
+
+export function TargetSummary({target, detail}: Props): ReactElement {
+    const navigation = useNavigation();
+    const title = getTargetTitle(target);
+    const media = target.dish?.media;
+
+    return (
+        <View style={styles.summary}>
+            {media ? (
+                <Touchable aria-label={`View ${title}`} onPress={() => navigation.showModal('Dishes/DishViewer', {media})}>
+                    <DishThumbnail media={media} size={PICTURE_SIZE} />
+                </Touchable>
+            ) : (
+                <Avatar user={target.owner} size={PICTURE_SIZE} />
+            )}
+            <View style={styles.texts}>
+                <Text role="heading" variant="bodyStrong">
+                    {title}
+                </Text>
+                <Text variant="caption" color="textMuted">
+                    {[describeTargetType(target), detail].filter(Boolean).join(' · ')}
+                </Text>
+            </View>
+        </View>
+    );
+}
