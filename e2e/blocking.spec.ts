@@ -1,0 +1,97 @@
+import {expect, test} from './support/fixtures';
+import {chooseMenuAction, confirmDialog, openChefProfile, openSettingsRow} from './support/safety';
+import type {TestApp} from './support/TestApp';
+import type {TestUser} from './support/TestServer';
+
+let ada: TestUser;
+let ben: TestUser;
+
+async function blockFromMenu(app: TestApp) {
+    await chooseMenuAction(app, 'Block');
+    await confirmDialog(app, /Block ben_bakes\?/, 'Block');
+    await expect(app.overlay.getByText('Member blocked.')).toBeVisible();
+}
+
+async function blockBen(app: TestApp) {
+    await app.signInAs(ada);
+    await openChefProfile(app, 'ben_bakes');
+    await blockFromMenu(app);
+}
+
+test.beforeEach(async ({server}) => {
+    ada = await server.createUser({displayName: 'ada_cooks'});
+    ben = await server.createUser({displayName: 'ben_bakes'});
+});
+
+test.describe('Acceptance check 8: Blocking', () => {
+    test("A's profile is unavailable to B", async ({app, secondApp}) => {
+        await secondApp.signInAs(ben);
+        await secondApp.selectTab('Discover');
+        await secondApp.screen.getByRole('searchbox').fill('ada_cooks');
+        await expect(secondApp.getButton(/^ada_cooks/)).toBeVisible();
+        await blockBen(app);
+
+        await secondApp.getButton(/^ada_cooks/).click();
+
+        await expect(secondApp.screen.getByText("This profile isn't available")).toBeVisible();
+    });
+
+    test('B cannot message A', async ({app, secondApp}) => {
+        await secondApp.signInAs(ben);
+        await openChefProfile(secondApp, 'ada_cooks');
+        await secondApp.getButton(/^Message( ada_cooks)?$/).click();
+        await expect(secondApp.getField('Message')).toBeVisible();
+
+        await blockBen(app);
+
+        await expect(secondApp.screen.getByText("You can't message this member.")).toBeVisible();
+        await expect(secondApp.getField('Message')).toBeHidden();
+    });
+
+    test("A's dishes are never paired for B", async ({app, secondApp, server}) => {
+        await server.createDish(ada, {title: 'Laksa'});
+        await server.createDish(await server.createUser(), {title: 'Paella'});
+        await server.createDish(await server.createUser(), {title: 'Shakshuka'});
+        await blockBen(app);
+
+        await secondApp.signInAs(ben);
+
+        await expect(secondApp.getButton(/^Vote for (Paella|Shakshuka)$/)).toHaveCount(2);
+        await secondApp.getButton('Skip').click();
+        await expect(secondApp.screen.getByText("You've judged everything for now")).toBeVisible();
+    });
+});
+
+test('removes a blocked member from the stored cache', async ({app, server}) => {
+    await server.createDish(ben, {title: 'Laksa'});
+    await app.signInAs(ada);
+    await app.selectTab('Rankings');
+    await app.waitUntilStored('Laksa');
+    await openChefProfile(app, 'ben_bakes');
+
+    await blockFromMenu(app);
+
+    await expect.poll(() => app.page.evaluate(() => Object.values(localStorage).join())).not.toMatch(/ben_bakes|Laksa/);
+});
+
+test('blocks from a thread, and leaves it', async ({app}) => {
+    await app.signInAs(ada);
+    await openChefProfile(app, 'ben_bakes');
+    await app.getButton(/^Message( ben_bakes)?$/).click();
+    await app.expectScreen('Messages/Thread');
+
+    await blockFromMenu(app);
+
+    await expect(app.screen.getByText("This profile isn't available")).toBeVisible();
+});
+
+test('unblocks from the blocked list', async ({app}) => {
+    await ada.api.PUT('/users/{id}/block', {params: {path: {id: ben.id}}});
+    await app.signInAs(ada);
+    await openSettingsRow(app, 'Blocked members');
+
+    await app.getButton('Unblock ben_bakes').click();
+    await confirmDialog(app, /Unblock ben_bakes\?/, 'Unblock');
+
+    await expect(app.screen.getByText("You haven't blocked anyone")).toBeVisible();
+});

@@ -1,0 +1,60 @@
+import {chooseMenuAction, openChefProfile, openModerationQueue, openSettingsRow} from '../support/safety';
+import {test} from '../support/screenshots';
+
+const EMPTY_PAGE = {items: [], nextCursor: null};
+
+test('moderation queue', async ({app, server, screenshots}) => {
+    await app.signInAs(await server.createSession('moderator@cloche.test'));
+    await screenshots.captureStates('moderation-queue', {
+        openScreen: () => openModerationQueue(app),
+        requestPath: '/moderation/cases',
+        emptyResponse: EMPTY_PAGE,
+    });
+});
+
+test('moderation decisions', async ({app, server, screenshots}) => {
+    await app.signInAs(await server.createSession('moderator@cloche.test'));
+    await openModerationQueue(app);
+    await app.getButton(/^Posted earlier/).first().scrollIntoViewIfNeeded();
+    await screenshots.captureScreen('moderation-matching-photo');
+    await app.screen.getByRole('tab', {name: 'Resolved'}).click();
+    await screenshots.captureScreen('moderation-resolved');
+    await app.screen.getByRole('tab', {name: /^Open/}).click();
+    await app.getButton('Suspend user').first().click();
+    await screenshots.captureScreen('moderation-suspend');
+});
+
+test('report', async ({app, server, screenshots}) => {
+    await app.signInAs(await server.createSession('cook@cloche.test'));
+    await app.getButton(/in full screen$/).first().click();
+    await app.getButton('Report').click();
+    await app.screen.getByRole('radio').first().click();
+    await screenshots.captureScreen('report');
+});
+
+test('block', async ({app, server, screenshots}) => {
+    await app.signInAs(await server.createSession('cook@cloche.test'));
+    await openChefProfile(app, 'dealz4u');
+    await chooseMenuAction(app, 'Block');
+    await screenshots.captureScreen('block-confirmation');
+});
+
+for (const [name, title] of Object.entries({
+    'blocked-members': 'Blocked members',
+    'delete-account': 'Delete account',
+    'privacy-notice': 'Privacy notice',
+})) {
+    test(name, async ({app, server, screenshots}) => {
+        await app.signInAs(await server.createSession('cook@cloche.test'));
+        await openSettingsRow(app, title);
+        await screenshots.captureScreen(name);
+    });
+}
+
+test('suspended', async ({app, server, screenshots}) => {
+    await app.signInAs(await server.createSession('suspended@cloche.test'));
+    await app.selectTab('Profile');
+    await screenshots.captureScreen('suspended-profile');
+    await app.getButton(/^Post (a )?dish$/).first().click();
+    await screenshots.captureScreen('suspended-post');
+});
