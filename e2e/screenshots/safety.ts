@@ -15,7 +15,10 @@ test('moderation queue', async ({app, server, screenshots}) => {
 test('moderation decisions', async ({app, server, screenshots}) => {
     await app.signInAs(await server.createSession('moderator@cloche.test'));
     await openModerationQueue(app);
-    await app.getButton(/^Posted earlier/).first().scrollIntoViewIfNeeded();
+    await app
+        .getButton(/^Posted earlier/)
+        .first()
+        .scrollIntoViewIfNeeded();
     await screenshots.captureScreen('moderation-matching-photo');
     await app.screen.getByRole('tab', {name: 'Resolved'}).click();
     await screenshots.captureScreen('moderation-resolved');
@@ -26,7 +29,10 @@ test('moderation decisions', async ({app, server, screenshots}) => {
 
 test('report', async ({app, server, screenshots}) => {
     await app.signInAs(await server.createSession('cook@cloche.test'));
-    await app.getButton(/in full screen$/).first().click();
+    await app
+        .getButton(/in full screen$/)
+        .first()
+        .click();
     await app.getButton('Report').click();
     await app.screen.getByRole('radio').first().click();
     await screenshots.captureScreen('report');
@@ -55,6 +61,9 @@ test('suspended', async ({app, server, screenshots}) => {
     await app.signInAs(await server.createSession('suspended@cloche.test'));
     await app.selectTab('Profile');
     await screenshots.captureScreen('suspended-profile');
-    await app.getButton(/^Post (a )?dish$/).first().click();
+    await app
+        .getButton(/^Post (a )?dish$/)
+        .first()
+        .click();
     await screenshots.captureScreen('suspended-post');
 });

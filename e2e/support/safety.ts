@@ -12,7 +12,10 @@ export async function addReports(server: TestServer, targetType: 'dish' | 'user'
 export async function openChefProfile(app: TestApp, displayName: string) {
     await app.selectTab('Discover');
     await app.screen.getByRole('searchbox').fill(displayName);
-    await app.getButton(new RegExp(`^${displayName}`)).first().click();
+    await app
+        .getButton(new RegExp(`^${displayName}`))
+        .first()
+        .click();
     await app.expectScreen('Profile/PublicProfile');
 }
 

@@ -8,6 +8,7 @@ import type {Media} from '../entities/media';
 import type {Peer} from '../entities/Message';
 import type {FollowDirection} from '../entities/PublicProfile';
 import type {Recipe} from '../entities/Recipe';
+import type {ReportTarget} from '../entities/Report';
 import type {LocalMedia, LocalMediaType} from '../platform/LocalMedia';
 import type {City} from '../services/cities/searchCities';
 import type {Competition, Region} from '../entities/Competition';
@@ -45,6 +46,9 @@ export interface RouteParams {
     'Messages/Messages': undefined;
     'Messages/Thread': {peer: Peer};
     'Notifications/Notifications': undefined;
+    'Moderation/ModerationQueue': undefined;
+    'Moderation/Report': {target: ReportTarget};
+    'Moderation/SuspendUser': {caseId: string; displayName: string};
     'Profile/CityPicker': {onSelect(city: City): void};
     'Profile/EditProfile': undefined;
     'Profile/FollowList': {userId: string; direction: FollowDirection};
@@ -54,6 +58,8 @@ export interface RouteParams {
     'Rankings/Rankings': undefined;
     'Rankings/VoteToReveal': {nearbyMatchupId: string};
     'Settings/About': undefined;
+    'Settings/BlockedUsers': undefined;
+    'Settings/DeleteAccount': undefined;
     'Settings/Licenses': undefined;
     'Settings/Settings': undefined;
     'Vote/BlindDishViewer': {matchup: Matchup; side: MatchupSide};

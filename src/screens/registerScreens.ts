@@ -24,6 +24,9 @@ import EditRecipe from './Dishes/EditRecipe';
 import EditStory from './Dishes/EditStory';
 import MatchupHistory from './Dishes/MatchupHistory';
 import PostDish from './Dishes/PostDish';
+import ModerationQueue from './Moderation/ModerationQueue';
+import Report from './Moderation/Report';
+import SuspendUser from './Moderation/SuspendUser';
 import Bookmarks from './Profile/Bookmarks';
 import Messages from './Messages/Messages';
 import Thread from './Messages/Thread';
@@ -37,6 +40,8 @@ import VoteHistory from './Profile/VoteHistory';
 import Rankings from './Rankings/Rankings';
 import VoteToReveal from './Rankings/VoteToReveal';
 import About from './Settings/About';
+import BlockedUsers from './Settings/BlockedUsers';
+import DeleteAccount from './Settings/DeleteAccount';
 import Licenses from './Settings/Licenses';
 import Settings from './Settings/Settings';
 import BlindDishViewer from './Vote/BlindDishViewer';
@@ -70,6 +75,9 @@ const SCREENS: {[Name in RouteName]: ScreenComponent<ScreenProps<Name>>} = {
     'Messages/Messages': Messages,
     'Messages/Thread': Thread,
     'Notifications/Notifications': Notifications,
+    'Moderation/ModerationQueue': ModerationQueue,
+    'Moderation/Report': Report,
+    'Moderation/SuspendUser': SuspendUser,
     'Profile/CityPicker': CityPicker,
     'Profile/EditProfile': EditProfile,
     'Profile/FollowList': FollowList,
@@ -79,6 +87,8 @@ const SCREENS: {[Name in RouteName]: ScreenComponent<ScreenProps<Name>>} = {
     'Rankings/Rankings': Rankings,
     'Rankings/VoteToReveal': VoteToReveal,
     'Settings/About': About,
+    'Settings/BlockedUsers': BlockedUsers,
+    'Settings/DeleteAccount': DeleteAccount,
     'Settings/Licenses': Licenses,
     'Settings/Settings': Settings,
     'Vote/BlindDishViewer': BlindDishViewer,

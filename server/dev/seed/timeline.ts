@@ -7,6 +7,7 @@ import {
     TIMELINE_DAY_COUNT,
 } from './schedules.js';
 import type {SeedContext} from './seed-context.js';
+import {fileOpenReports, resolveEarlierReports} from './steps/file-reports.js';
 import {postDueDishes} from './steps/post-due-dishes.js';
 import {castDailyVotes} from './steps/cast-votes.js';
 import {createUsers} from './steps/create-users.js';
@@ -34,6 +35,8 @@ export const TIMELINE: SeedStep[] = [
     {schedule: scheduleMondays(), run: takeSnapshot},
     ...MESSAGE_STEPS,
     {schedule: scheduleDaysAgo(3), run: markNotificationsRead},
+    {schedule: scheduleDaysAgo(3), run: resolveEarlierReports},
+    {schedule: endsAt => [endsAt.minus({minutes: 90})], run: fileOpenReports},
     // Ranks have moved since the latest snapshot, even on a Monday.
     {schedule: scheduleAtEnd(), run: castDailyVotes},
 ];

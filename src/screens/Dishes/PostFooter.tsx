@@ -9,7 +9,9 @@ import {Text} from '../../components/Text';
 import {useAnnouncement} from '../../components/useAnnouncement';
 import {describeDraftStatus, type Draft, hasErrors} from '../../entities/Draft';
 import {useIsOffline} from '../../platform/useIsOffline';
+import {useCurrentUser} from '../../services/users/useCurrentUser';
 import {spacing} from '../../styles/metrics';
+import {SuspensionNotice} from '../Moderation/SuspensionNotice';
 
 interface Props {
     draft: Draft;
@@ -26,10 +28,14 @@ const styles = StyleSheet.create({
 export function PostFooter({draft, onSubmit, onPause}: Props): ReactElement {
     const {status, progress, errors} = draft;
     const isOffline = useIsOffline();
+    const isSuspended = useCurrentUser().status === 'suspended';
     const isPaused = status === 'paused';
     const statusText = describeDraftStatus(draft);
     useAnnouncement(isPaused ? statusText : null);
 
+    if (isSuspended) {
+        return <SuspensionNotice />;
+    }
     if (status === 'editing') {
         return (
             <>

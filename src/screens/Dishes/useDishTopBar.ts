@@ -10,6 +10,7 @@ import {useTopBar} from '../../navigation/useTopBar';
 import {useIsOffline} from '../../platform/useIsOffline';
 import {useDeleteDish} from '../../services/dishes/useDish';
 import {useAccount} from '../../services/ServicesContext';
+import {useSafetyActions} from '../Moderation/useSafetyActions';
 import {useShareButton} from './useShareButton';
 
 type Actions = ComponentProps<typeof ActionSheet>['actions'];
@@ -19,6 +20,7 @@ export function useDishTopBar(dishId: string, dish: Dish | undefined): void {
     const navigation = useNavigation();
     const {showActionSheet, requestConfirmation, showToast} = useOverlays();
     const {userId} = useAccount();
+    const {createReportAction} = useSafetyActions();
     const isOffline = useIsOffline();
     const shareButton = useShareButton(dish);
     const deletion = useDeleteDish(dishId);
@@ -43,7 +45,7 @@ export function useDishTopBar(dishId: string, dish: Dish | undefined): void {
 
     function listActions({owner, story}: Dish): Actions {
         if (owner.id !== userId) {
-            return [];
+            return [createReportAction('Report dish', {targetType: 'dish', targetId: dishId})];
         }
         return [
             {

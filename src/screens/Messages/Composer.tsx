@@ -8,10 +8,12 @@ import {IconButton} from '../../components/IconButton';
 import {Text} from '../../components/Text';
 import {isMessageTooLong, MAX_MESSAGE_LENGTH} from '../../entities/Message';
 import {useAccount} from '../../services/ServicesContext';
+import {useCurrentUser} from '../../services/users/useCurrentUser';
 import {sizes, spacing} from '../../styles/metrics';
 import {typography} from '../../styles/typography';
 import {useColors} from '../../styles/useColors';
 import {countCharacters} from '../../utils/graphemes';
+import {SuspensionNotice} from '../Moderation/SuspensionNotice';
 
 interface Props {
     peerId: string;
@@ -50,6 +52,7 @@ export function Composer({peerId, onSend}: Props): ReactElement {
     const colors = useColors();
     const insets = useSafeAreaInsets();
     const {outbox} = useAccount().services;
+    const {status} = useCurrentUser();
     const text = useStore(outbox.store, ({draftsByPeerId}) => draftsByPeerId[peerId] ?? '');
     const length = countCharacters(text);
     const isTooLong = isMessageTooLong(text);
@@ -60,8 +63,17 @@ export function Composer({peerId, onSend}: Props): ReactElement {
         onSend();
     }
 
+    const composerStyle = [styles.composer, {paddingBottom: insets.bottom + spacing.md}];
+    if (status === 'suspended') {
+        return (
+            <View style={composerStyle}>
+                <SuspensionNotice />
+            </View>
+        );
+    }
+
     return (
-        <View style={[styles.composer, {paddingBottom: insets.bottom + spacing.md}]}>
+        <View style={composerStyle}>
             {(isTooLong || length >= COUNTER_THRESHOLD) && (
                 <Text aria-live="polite" variant="caption" color={isTooLong ? 'negative' : 'textMuted'} align="right">
                     {`${isTooLong ? 'Too long to send · ' : ''}${length}/${MAX_MESSAGE_LENGTH}`}

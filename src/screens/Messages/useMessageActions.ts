@@ -7,6 +7,7 @@ import type {TimelineEntry} from '../../entities/threadTimeline';
 import {useOverlays} from '../../navigation/useOverlays';
 import {usePlatform} from '../../platform/PlatformContext';
 import {useAccount} from '../../services/ServicesContext';
+import {useSafetyActions} from '../Moderation/useSafetyActions';
 
 type Actions = ComponentProps<typeof ActionSheet>['actions'];
 
@@ -21,6 +22,7 @@ export function useMessageActions(): (entry: TimelineEntry) => void {
     const {clipboard} = usePlatform();
     const {outbox} = useAccount().services;
     const {showActionSheet} = useOverlays();
+    const {createReportAction} = useSafetyActions();
 
     function listStatusActions({status, message}: TimelineEntry): Actions {
         switch (status) {
@@ -40,6 +42,7 @@ export function useMessageActions(): (entry: TimelineEntry) => void {
                     },
                 ];
             case 'received':
+                return [createReportAction('Report message', {targetType: 'message', targetId: message.id})];
             case 'sent':
             case 'waiting':
                 return [];

@@ -3,11 +3,13 @@ import type {Peer} from '../../entities/Message';
 import {useNavigation} from '../../navigation/useNavigation';
 import {useOverlays} from '../../navigation/useOverlays';
 import type {TopBarButton} from '../../navigation/useTopBar';
+import {useSafetyActions} from '../Moderation/useSafetyActions';
 
 /** The top bar button that opens the actions on the thread's other member. */
 export function useThreadMenu(peer: Peer): TopBarButton {
     const navigation = useNavigation();
     const {showActionSheet} = useOverlays();
+    const {createUserActions} = useSafetyActions();
 
     function showMenu(): void {
         showActionSheet({
@@ -18,6 +20,7 @@ export function useThreadMenu(peer: Peer): TopBarButton {
                     icon: 'chef-hat',
                     onPress: () => navigation.push('Profile/PublicProfile', {userId: peer.id}),
                 },
+                ...createUserActions(peer),
             ],
         });
     }

@@ -40,7 +40,9 @@ export function CaseButtons({openCase: {id, target, canSuspend}}: {openCase: Mod
     }
 
     async function hideTarget(): Promise<void> {
-        if (await requestConfirmation({...HIDE_CONFIRMATIONS[target.type], confirmTitle: 'Hide', isDestructive: true})) {
+        if (
+            await requestConfirmation({...HIDE_CONFIRMATIONS[target.type], confirmTitle: 'Hide', isDestructive: true})
+        ) {
             await resolveCase('hide');
         }
     }
@@ -61,7 +63,10 @@ export function CaseButtons({openCase: {id, target, canSuspend}}: {openCase: Mod
                     title="Suspend user"
                     variant="destructive"
                     onPress={() =>
-                        navigation.showModal('Moderation/SuspendUser', {caseId: id, displayName: target.owner.displayName})
+                        navigation.showModal('Moderation/SuspendUser', {
+                            caseId: id,
+                            displayName: target.owner.displayName,
+                        })
                     }
                 />
             )}

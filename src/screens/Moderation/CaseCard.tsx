@@ -22,11 +22,18 @@ export function CaseCard({openCase}: {openCase: ModerationCase}): ReactElement {
 
     return (
         <Card role="group" aria-label={getTargetTitle(target)} style={styles.card}>
-            <TargetSummary target={target} detail={`${formatReportCount(reportCount)} · ${formatRelativeTime(openedAt)}`} />
+            <TargetSummary
+                target={target}
+                detail={`${formatReportCount(reportCount)} · ${formatRelativeTime(openedAt)}`}
+            />
             <View style={styles.badges}>
                 {target.dish?.isUnderReview && <Badge tone="accent" label="Auto-hidden" />}
                 {reasons.map(({reason, count}) => (
-                    <Badge key={reason} tone="neutral" label={LABEL_BY_REASON[reason] + (count > 1 ? ` × ${count}` : '')} />
+                    <Badge
+                        key={reason}
+                        tone="neutral"
+                        label={LABEL_BY_REASON[reason] + (count > 1 ? ` × ${count}` : '')}
+                    />
                 ))}
             </View>
             {target.dish && matchedDish && <PhotoComparison dish={target.dish} matchedDish={matchedDish} />}

@@ -29,7 +29,9 @@ export function TargetSummary({target, detail}: Props): ReactElement {
     return (
         <View style={styles.summary}>
             {media ? (
-                <Touchable aria-label={`View ${title}`} onPress={() => navigation.showModal('Dishes/DishViewer', {media})}>
+                <Touchable
+                    aria-label={`View ${title}`}
+                    onPress={() => navigation.showModal('Dishes/DishViewer', {media})}>
                     <DishThumbnail media={media} size={PICTURE_SIZE} />
                 </Touchable>
             ) : (

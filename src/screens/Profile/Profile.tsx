@@ -12,6 +12,8 @@ import {useIsOffline} from '../../platform/useIsOffline';
 import {useProfile} from '../../services/profiles/useProfile';
 import {useCurrentUser} from '../../services/users/useCurrentUser';
 import {DraftsSection} from '../Dishes/DraftsSection';
+import {AccountStatusNotice} from '../Moderation/AccountStatusNotice';
+import {ModerationQueueRow} from '../Moderation/ModerationQueueRow';
 import {ChefStatsSection} from './ChefStatsSection';
 import {ProfileDishGrid} from './ProfileDishGrid';
 import {ProfileHeader} from './ProfileHeader';
@@ -33,6 +35,7 @@ export default function Profile(): ReactElement {
     return (
         <Screen>
             <ProfileDishGrid userId={user.id} emptyState={emptyState}>
+                <AccountStatusNotice />
                 <ProfileHeader user={{...user, displayName: user.displayName ?? ''}} profile={profileQuery.data} />
                 <Button
                     title="Edit profile"
@@ -55,6 +58,7 @@ export default function Profile(): ReactElement {
                         hasChevron
                         onPress={() => navigation.push('Profile/VoteHistory')}
                     />
+                    {user.role !== 'member' && user.status === 'active' && <ModerationQueueRow />}
                     {user.role === 'admin' && (
                         <ListRow
                             icon="trophy"

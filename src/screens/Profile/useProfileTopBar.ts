@@ -7,6 +7,7 @@ import {useOverlays} from '../../navigation/useOverlays';
 import {useTopBar} from '../../navigation/useTopBar';
 import {useIsOffline} from '../../platform/useIsOffline';
 import {useAccount} from '../../services/ServicesContext';
+import {useSafetyActions} from '../Moderation/useSafetyActions';
 import {useFollowAction} from './useFollowAction';
 
 type Actions = ComponentProps<typeof ActionSheet>['actions'];
@@ -15,18 +16,20 @@ type Actions = ComponentProps<typeof ActionSheet>['actions'];
 export function useProfileTopBar(userId: string, profile: PublicProfile | undefined): void {
     const {showActionSheet} = useOverlays();
     const {userId: currentUserId} = useAccount();
+    const {createUserActions} = useSafetyActions();
     const isOffline = useIsOffline();
     const {isFollowing, toggleFollow} = useFollowAction(userId, profile?.isFollowing ?? false);
 
-    function showMenu({displayName}: PublicProfile): void {
+    function showMenu(user: PublicProfile): void {
         const actions: Actions = [
             {
                 title: isFollowing ? 'Unfollow' : 'Follow',
                 icon: isFollowing ? 'user-minus' : 'user-plus',
                 onPress: toggleFollow,
             },
+            ...createUserActions(user),
         ];
-        showActionSheet({title: displayName, actions});
+        showActionSheet({title: user.displayName, actions});
     }
 
     const moreButton = {id: 'more', label: 'More actions', icon: barIcons.ellipsis, isDisabled: isOffline};

@@ -21,6 +21,12 @@ export default function Settings(): ReactElement {
             <RowGroup>
                 <ListRow icon="mail" title="Email" subtitle={email} />
                 <LocationRow />
+                <ListRow
+                    icon="ban"
+                    title="Blocked members"
+                    hasChevron
+                    onPress={() => navigation.push('Settings/BlockedUsers')}
+                />
             </RowGroup>
             <SectionHeader variant="overline" title="Cloche" />
             <RowGroup>
@@ -30,10 +36,29 @@ export default function Settings(): ReactElement {
                     hasChevron
                     onPress={() => navigation.push('Auth/Document', {name: 'community-rules'})}
                 />
+                <ListRow
+                    icon="lock"
+                    title="Privacy notice"
+                    hasChevron
+                    onPress={() => navigation.push('Auth/Document', {name: 'privacy-notice'})}
+                />
+                <ListRow
+                    icon="life-buoy"
+                    title="Support"
+                    hasChevron
+                    onPress={() => navigation.push('Auth/Document', {name: 'support'})}
+                />
                 <ListRow icon="info" title="About" hasChevron onPress={() => navigation.push('Settings/About')} />
             </RowGroup>
             <RowGroup>
                 <ListRow icon="log-out" title="Sign out" isDestructive onPress={signOut} />
+                <ListRow
+                    icon="trash-2"
+                    title="Delete account"
+                    isDestructive
+                    hasChevron
+                    onPress={() => navigation.push('Settings/DeleteAccount')}
+                />
             </RowGroup>
         </ScrollScreen>
     );

@@ -9,6 +9,8 @@ import {Text} from '../../components/Text';
 import {createScreenOptions} from '../../navigation/options';
 import type {ScreenProps} from '../../navigation/routes';
 import {useIsScreenVisible} from '../../navigation/useIsScreenVisible';
+import {useNavigation} from '../../navigation/useNavigation';
+import {useTopBar} from '../../navigation/useTopBar';
 import {sizes, spacing} from '../../styles/metrics';
 
 const useStyles = makeStyles(({colors}) => ({
@@ -23,8 +25,13 @@ const useStyles = makeStyles(({colors}) => ({
 export default function BlindDishViewer({matchup, side}: ScreenProps<'Vote/BlindDishViewer'>): ReactElement {
     const styles = useStyles();
     const insets = useSafeAreaInsets();
+    const navigation = useNavigation();
     const isVisible = useIsScreenVisible();
     const {title, story, media} = matchup[side];
+    const target = {targetType: 'matchup', targetId: matchup.id, side} as const;
+    useTopBar({
+        buttons: [{id: 'report', label: 'Report', onPress: () => navigation.showModal('Moderation/Report', {target})}],
+    });
 
     return (
         <View style={[styles.screen, {paddingTop: insets.top}]}>

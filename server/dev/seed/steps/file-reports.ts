@@ -26,7 +26,9 @@ function listMemberDishes({dishes}: SeedContext): SeededDish[] {
 async function reportDish({app, users}: SeedContext, dish: SeededDish, contents: ReportContent[]): Promise<void> {
     const reporters = users.filter(({id}) => id !== dish.owner.id).slice(-contents.length);
     for (const [index, content] of contents.entries()) {
-        await app.get(ReportsService).createReport(reporters[index]!.id, {targetType: 'dish', targetId: dish.id, ...content});
+        await app
+            .get(ReportsService)
+            .createReport(reporters[index]!.id, {targetType: 'dish', targetId: dish.id, ...content});
     }
 }
 
@@ -69,7 +71,9 @@ export async function fileOpenReports(context: SeedContext): Promise<void> {
 
     const recipientId = users.at(-1)!.id;
     const body = 'Love your cooking! Chef knives are 80% off in my shop, today only.';
-    const {id: targetId} = await app.get(MessagesService).sendMessage(spammer, {clientId: randomUUID(), recipientId, body});
+    const {id: targetId} = await app
+        .get(MessagesService)
+        .sendMessage(spammer, {clientId: randomUUID(), recipientId, body});
     const note = 'Sends everyone the same link to a knife shop.';
     await app.get(ReportsService).createReport(recipientId, {targetType: 'message', targetId, reason: 'spam', note});
 }
