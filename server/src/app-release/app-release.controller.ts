@@ -9,7 +9,6 @@ const appReleaseSchema = z
         minimumSuggestedVersion: z.string().nullable(),
         iosStoreUrl: z.string().nullable(),
         androidStoreUrl: z.string().nullable(),
-        supportEmail: z.string(),
     })
     .meta({id: 'AppRelease'});
 
@@ -26,7 +25,6 @@ export class AppReleaseController {
             minimumSuggestedVersion: env.MINIMUM_SUGGESTED_VERSION ?? null,
             iosStoreUrl: env.IOS_STORE_URL ?? null,
             androidStoreUrl: env.ANDROID_STORE_URL ?? null,
-            supportEmail: env.SUPPORT_EMAIL,
         };
     }
 }

@@ -9,6 +9,7 @@ import {useNavigation} from '../../navigation/useNavigation';
 import {useCurrentUser} from '../../services/users/useCurrentUser';
 import {useSignOut} from '../Auth/useSignOut';
 import {LocationRow} from './LocationRow';
+import {NotificationToggles} from './NotificationToggles';
 
 export default function Settings(): ReactElement {
     const navigation = useNavigation();
@@ -17,6 +18,8 @@ export default function Settings(): ReactElement {
 
     return (
         <ScrollScreen>
+            <SectionHeader variant="overline" title="Notifications" />
+            <NotificationToggles />
             <SectionHeader variant="overline" title="Account" />
             <RowGroup>
                 <ListRow icon="mail" title="Email" subtitle={email} />

@@ -12,6 +12,7 @@ import {REGIONAL_POOL} from '../../services/votes/VotePoolSelection';
 import {LocationRequiredState} from './LocationRequiredState';
 import {MatchupQueue} from './MatchupQueue';
 import {PoolChips} from './PoolChips';
+import {UpdateBanner} from './UpdateBanner';
 
 export default function Vote(): ReactElement {
     const queryClient = useQueryClient();
@@ -25,6 +26,7 @@ export default function Vote(): ReactElement {
         <ScrollScreen
             offlineDetail="voting is paused"
             onRefresh={() => queryClient.invalidateQueries({queryKey: nextMatchupQueryKey})}>
+            <UpdateBanner />
             <PoolChips />
             {isLocationRequired ? <LocationRequiredState /> : <MatchupQueue key={pool.id} poolId={pool.id} />}
         </ScrollScreen>

@@ -4,6 +4,7 @@ import {DraftUploader} from '../drafts/DraftUploader';
 import {ProcessingWatcher} from '../drafts/ProcessingWatcher';
 import {Outbox} from '../messages/Outbox';
 import {PushService} from '../notifications/PushService';
+import {UpdateReminder} from '../release/UpdateReminder';
 import {SocketCacheUpdater} from '../socket/SocketCacheUpdater';
 import {SocketClient} from '../socket/SocketClient';
 import {CurrentUserCache} from '../users/CurrentUserCache';
@@ -16,6 +17,7 @@ export interface AccountServices {
     drafts: DraftStore;
     processingWatcher: ProcessingWatcher;
     draftUploader: DraftUploader;
+    updateReminder: UpdateReminder;
     votePool: VotePoolSelection;
     socketCacheUpdater: SocketCacheUpdater;
     outbox: Outbox;
@@ -36,6 +38,7 @@ export function createAccountServices(context: AccountContext): AccountServices 
         drafts,
         processingWatcher,
         draftUploader: new DraftUploader(context, drafts, processingWatcher),
+        updateReminder: new UpdateReminder(context),
         votePool: new VotePoolSelection(),
         socketCacheUpdater: new SocketCacheUpdater(context, socket),
         outbox: new Outbox(context, socket),

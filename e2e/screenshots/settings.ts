@@ -1,0 +1,35 @@
+import {expect} from '../support/fixtures';
+import {test} from '../support/screenshots';
+
+test.beforeEach(async ({app, server}) => {
+    await app.signInAs(await server.createSession('cook@cloche.test'));
+});
+
+test('settings', async ({app, screenshots}) => {
+    await screenshots.captureStates('settings', {
+        async openScreen() {
+            await app.selectTab('Profile');
+            await app.getButton('Settings').click();
+        },
+        requestPath: '/me/notification-preferences',
+    });
+});
+
+test('about and licenses', async ({app, screenshots}) => {
+    await app.selectTab('Profile');
+    await app.getButton('Settings').click();
+    await app.getButton('About').click();
+    await screenshots.captureScreen('settings-about');
+    await app.getButton(/^Open-source licenses/).click();
+    await app.getButton(/^Lucide/).click();
+    await screenshots.captureScreen('settings-licenses');
+});
+
+test('update reminder', async ({app, screenshots}) => {
+    const release = {minimumSuggestedVersion: '99.0.0', iosStoreUrl: null, androidStoreUrl: 'https://store.example'};
+    await app.page.route('**/app-release', route => route.fulfill({json: release}));
+    await app.page.clock.setSystemTime(Date.now() + 2 * 60 * 60 * 1000);
+    await app.launch();
+    await expect(app.getButton('Update')).toBeVisible();
+    await screenshots.captureScreen('vote-update-reminder');
+});

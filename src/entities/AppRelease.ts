@@ -1,0 +1,15 @@
+import {compare} from 'compare-versions';
+
+import type {components} from '../definitions/api';
+
+export type AppRelease = components['schemas']['AppRelease'];
+
+const REMINDER_INTERVAL_MS = 7 * 24 * 60 * 60 * 1000;
+
+export function isUpdateSuggested(appVersion: string, {minimumSuggestedVersion}: AppRelease): boolean {
+    return minimumSuggestedVersion !== null && compare(appVersion, minimumSuggestedVersion, '<');
+}
+
+export function isReminderDue(lastShownAtMs: number | null, nowMs: number): boolean {
+    return lastShownAtMs === null || nowMs - lastShownAtMs >= REMINDER_INTERVAL_MS;
+}
