@@ -4,6 +4,7 @@ import type {DeviceSettings} from '../../dev/preview/deviceSettings';
 import type {RouteName} from '../../src/navigation/routes';
 import type {TabName} from '../../src/navigation/tabs';
 import type {PermissionName} from '../../src/platform/Permissions';
+import {QUERY_CACHE_KEY} from '../../src/services/query/queryPersistence';
 
 const LAUNCH_ROUTE_NAME: RouteName = 'Auth/Launch';
 
@@ -71,6 +72,15 @@ export class TestApp {
     /** The query cache is saved shortly after a response. Call this before a restart that depends on it. */
     async waitUntilStored(text: string): Promise<void> {
         await this.page.waitForFunction(part => Object.values(localStorage).some(value => value.includes(part)), text);
+    }
+
+    /** Every later `launch` starts without the stored query cache. */
+    async discardQueryCacheOnLaunch(): Promise<void> {
+        await this.page.addInitScript(suffix => {
+            Object.keys(localStorage)
+                .filter(key => key.endsWith(suffix))
+                .forEach(key => localStorage.removeItem(key));
+        }, QUERY_CACHE_KEY);
     }
 
     private async updateSettings(changes: Partial<DeviceSettings>): Promise<void> {

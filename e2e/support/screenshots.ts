@@ -2,7 +2,6 @@ import type {Page, Request, Route} from '@playwright/test';
 import {mkdir, writeFile} from 'node:fs/promises';
 import path from 'node:path';
 
-import {QUERY_CACHE_KEY} from '../../src/services/query/queryPersistence';
 import {test as baseTest, expect} from './fixtures';
 import type {TestApp} from './TestApp';
 
@@ -65,11 +64,7 @@ class ScreenshotRecorder {
         await this.captureScreen(`${name}-offline`);
         await this.app.setOffline(false);
 
-        await this.page.addInitScript(suffix => {
-            Object.keys(localStorage)
-                .filter(key => key.endsWith(suffix))
-                .forEach(key => localStorage.removeItem(key));
-        }, QUERY_CACHE_KEY);
+        await this.app.discardQueryCacheOnLaunch();
 
         const handlers: Record<string, (route: Route) => unknown> = {
             loading: route => this.pendingRequests.delete(route.request()),

@@ -1,0 +1,76 @@
+import {openFromProfile} from '../support/feedback';
+import {expect} from '../support/fixtures';
+import {test} from '../support/screenshots';
+import type {TestApp} from '../support/TestApp';
+
+const EMPTY_PAGE = {items: [], nextCursor: null};
+
+async function scrollToHeading(app: TestApp, name: string): Promise<void> {
+    const heading = app.screen.getByRole('heading', {name, exact: true});
+    await heading.evaluate(element => element.scrollIntoView({block: 'center'}));
+}
+
+/** The first dishes are the newest, which have few duels. */
+async function openOwnDish(app: TestApp): Promise<void> {
+    await app.selectTab('Profile');
+    await app.screen.getByRole('button', {name: /\d+-\d+/}).nth(2).click();
+}
+
+test.beforeEach(async ({app, server}) => {
+    await app.signInAs(await server.createSession('cook@cloche.test'));
+});
+
+test('want to cook', async ({app, screenshots}) => {
+    await app.page.addInitScript(() =>
+        Object.keys(localStorage)
+            .filter(key => key.includes('bookmarks'))
+            .forEach(key => localStorage.removeItem(key)),
+    );
+    await screenshots.captureStates('bookmarks', {
+        openScreen: () => openFromProfile(app, 'Want to cook'),
+        requestPath: '/me/bookmarks',
+        emptyResponse: EMPTY_PAGE,
+    });
+});
+
+test('recipe', async ({app, screenshots}) => {
+    await openFromProfile(app, 'Want to cook');
+    await app.getButton(/, Recipe, /).first().click();
+    await screenshots.captureScreen('bookmarked-dish');
+    await scrollToHeading(app, 'Method');
+    await screenshots.captureScreen('recipe');
+});
+
+test('recipe in Post dish', async ({app, screenshots}) => {
+    await app.getButton('Post dish').click();
+    await app.getButton(/^Add a recipe/).click();
+    await app.getField('Ingredients').fill('• 4 eggs\n• 2 lb ripe tomatoes');
+    await screenshots.captureScreen('recipe-fields');
+});
+
+test('judging history', async ({app, screenshots}) => {
+    await screenshots.captureStates('vote-history', {
+        openScreen: () => openFromProfile(app, 'Judging history'),
+        requestPath: '/me/votes',
+        emptyResponse: EMPTY_PAGE,
+    });
+});
+
+test('compliments', async ({app, screenshots}) => {
+    await openFromProfile(app, 'Judging history');
+    await app.getButton(/^Your compliment/).first().click();
+    await screenshots.captureScreen('reaction-presets');
+    await app.getButton('Cancel').click();
+    await app.getButton(/, your pick$/).first().click();
+    await app.screen.getByRole('checkbox', {checked: false}).first().click();
+    await screenshots.captureScreen('reactions');
+});
+
+test('duels', async ({app, screenshots}) => {
+    await openOwnDish(app);
+    await expect(app.getButton('See all duels')).toBeVisible();
+    await scrollToHeading(app, 'Duels');
+    await screenshots.captureScreen('matchup-history-section');
+    await app.getButton('See all duels').click();
+    await screenshots.captureScreen('matchup-history');
+});

@@ -1,0 +1,29 @@
+import {unwrapData} from '../../src/services/api/apiClient';
+import type {TestApp} from './TestApp';
+import type {TestServer, TestUser} from './TestServer';
+
+/** Creates saffron's Shakshuka, which has a recipe, nonna's Lasagna, and a user who has not voted yet. */
+export async function createPair(server: TestServer) {
+    const owner = await server.createUser({displayName: 'saffron'});
+    const dish = await server.createDish(owner, {title: 'Shakshuka'});
+    await server.createDish(await server.createUser({displayName: 'nonna'}), {title: 'Lasagna'});
+    const params = {path: {id: dish.id}};
+    const recipe = {ingredients: '4 eggs\n6 tomatoes', method: 'Simmer the tomatoes.\nCrack in the eggs.'};
+    await owner.api.PATCH('/dishes/{id}', {params, body: {recipe}});
+    return {owner, params, voter: await server.createUser({displayName: 'quiet_judge'})};
+}
+
+export async function voteForDish({api}: TestUser, title: string): Promise<void> {
+    const {matchup} = await unwrapData(api.GET('/matchups/next'));
+    await api.POST('/votes', {body: {matchupId: matchup!.id, choice: matchup!.left.title === title ? 'left' : 'right'}});
+}
+
+/** Presses a row or a dish in the Profile tab. */
+export async function openFromProfile(app: TestApp, buttonName: string | RegExp): Promise<void> {
+    await app.selectTab('Profile');
+    await app.getButton(buttonName).first().click();
+}
+
+export function getRecipeItems(app: TestApp, listName: 'Ingredients' | 'Method') {
+    return app.screen.getByRole('list', {name: listName}).getByRole('listitem');
+}
