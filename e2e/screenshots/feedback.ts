@@ -13,7 +13,10 @@ async function scrollToHeading(app: TestApp, name: string): Promise<void> {
 /** The first dishes are the newest, which have few duels. */
 async function openOwnDish(app: TestApp): Promise<void> {
     await app.selectTab('Profile');
-    await app.screen.getByRole('button', {name: /\d+-\d+/}).nth(2).click();
+    await app.screen
+        .getByRole('button', {name: /\d+-\d+/})
+        .nth(2)
+        .click();
 }
 
 test.beforeEach(async ({app, server}) => {
@@ -35,7 +38,10 @@ test('want to cook', async ({app, screenshots}) => {
 
 test('recipe', async ({app, screenshots}) => {
     await openFromProfile(app, 'Want to cook');
-    await app.getButton(/, Recipe, /).first().click();
+    await app
+        .getButton(/, Recipe, /)
+        .first()
+        .click();
     await screenshots.captureScreen('bookmarked-dish');
     await scrollToHeading(app, 'Method');
     await screenshots.captureScreen('recipe');
@@ -58,10 +64,16 @@ test('judging history', async ({app, screenshots}) => {
 
 test('compliments', async ({app, screenshots}) => {
     await openFromProfile(app, 'Judging history');
-    await app.getButton(/^Your compliment/).first().click();
+    await app
+        .getButton(/^Your compliment/)
+        .first()
+        .click();
     await screenshots.captureScreen('reaction-presets');
     await app.getButton('Cancel').click();
-    await app.getButton(/, your pick$/).first().click();
+    await app
+        .getButton(/, your pick$/)
+        .first()
+        .click();
     await app.screen.getByRole('checkbox', {checked: false}).first().click();
     await screenshots.captureScreen('reactions');
 });

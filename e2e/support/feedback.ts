@@ -15,7 +15,9 @@ export async function createPair(server: TestServer) {
 
 export async function voteForDish({api}: TestUser, title: string): Promise<void> {
     const {matchup} = await unwrapData(api.GET('/matchups/next'));
-    await api.POST('/votes', {body: {matchupId: matchup!.id, choice: matchup!.left.title === title ? 'left' : 'right'}});
+    await api.POST('/votes', {
+        body: {matchupId: matchup!.id, choice: matchup!.left.title === title ? 'left' : 'right'},
+    });
 }
 
 /** Presses a row or a dish in the Profile tab. */

@@ -1,6 +1,7 @@
 import {Injectable} from '@nestjs/common';
 import sql, {empty, raw, type Sql} from 'sql-template-tag';
 import {Database} from '../database/database.js';
+import {selectRecipeText} from '../recipes/recipes.sql.js';
 import {selectMedia, selectUserSummary, type StoredMedia, type StoredUserSummary} from '../summaries/summaries.sql.js';
 import type {UserRole} from '../users/user.entity.js';
 import type {TargetType} from './moderation-case.entity.js';
@@ -44,7 +45,10 @@ const TARGET_COLUMNS = sql`
     cases.target_type, ${selectUserSummary('cases.owner_id')} AS owner, owner.role AS owner_role,
     ${selectDish('cases.target_id')} AS dish,
     CASE cases.target_type
-        WHEN 'dish' THEN (SELECT story FROM dishes WHERE id = cases.target_id)
+        WHEN 'dish' THEN (
+            SELECT concat_ws(E'\n\n', nullif(story, ''), ${selectRecipeText('dishes.id')})
+            FROM dishes WHERE id = cases.target_id
+        )
         WHEN 'user' THEN owner.bio
         ELSE cases.message_body
     END AS text`;

@@ -70,6 +70,23 @@ describe('the abusive text flag', () => {
         expect(await listFlaggedCases()).toHaveLength(1);
     });
 
+    it.each(['ingredients', 'method'])('queues a dish for the %s of its recipe', async field => {
+        const recipe = {ingredients: '', method: '', [field]: 'Shit on a plate'};
+
+        await postPhotoDish(await createClient(server), undefined, {recipe});
+
+        expect(await listFlaggedCases()).toHaveLength(1);
+    });
+
+    it('shows an edited recipe after the story', async () => {
+        const api = await createClient(server);
+        const {body: dish} = await postPhotoDish(api, undefined, {story: 'For Sundays.'});
+
+        await api.patch(`/dishes/${dish.id}`, {recipe: {ingredients: '2 eggs', method: 'Shit on a plate'}});
+
+        expect(await listFlaggedCases()).toMatchObject([{target: {text: 'For Sundays.\n\n2 eggs\nShit on a plate'}}]);
+    });
+
     it.each(['displayName', 'bio'])('queues a member for their %s', async field => {
         await (await createClient(server)).patch('/me', {[field]: 'shit_cook'});
 

@@ -1,6 +1,7 @@
 import {Injectable} from '@nestjs/common';
 import sql from 'sql-template-tag';
 import {Database} from '../../database/database.js';
+import {selectRecipeText} from '../../recipes/recipes.sql.js';
 import {listNeighborSegments, MAX_HAMMING_DISTANCE} from './hash-segments.js';
 
 interface HashedDish {
@@ -21,7 +22,7 @@ export class FlagsRepository {
 
     async getDishText(dishId: string): Promise<string> {
         const {text} = await this.database.queryRow<{text: string}>(sql`
-            SELECT concat_ws(E'\n', title, story) AS text FROM dishes WHERE id = ${dishId}`);
+            SELECT concat_ws(E'\n', title, story, ${selectRecipeText('dishes.id')}) AS text FROM dishes WHERE id = ${dishId}`);
         return text;
     }
 
