@@ -5,9 +5,6 @@ import {findChromium} from './support/findChromium';
 export default defineConfig({
     testMatch: '*.spec.ts',
     outputDir: '../test-results',
-    globalSetup: './support/startServers.ts',
-    // The tests share one server, whose database is emptied before each of them.
-    workers: 1,
     retries: 0,
     forbidOnly: Boolean(process.env.CI),
     timeout: 60_000,

@@ -1,5 +1,6 @@
 import {test as baseTest, expect} from '@playwright/test';
 
+import {startServers, STARTUP_TIMEOUT_MS} from './startServers';
 import {TestApp} from './TestApp';
 import {TestServer} from './TestServer';
 
@@ -10,7 +11,15 @@ interface Fixtures {
     secondApp: TestApp;
 }
 
-export const test = baseTest.extend<Fixtures>({
+export const test = baseTest.extend<Fixtures, {workerServers: void}>({
+    workerServers: [
+        async ({}, use, {config}) => {
+            const stopServers = await startServers(config.metadata.isSeeded === true);
+            await use();
+            await stopServers();
+        },
+        {scope: 'worker', auto: true, timeout: STARTUP_TIMEOUT_MS},
+    ],
     server: [
         async ({}, use, {config}) => {
             const server = new TestServer();

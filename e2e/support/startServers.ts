@@ -1,4 +1,3 @@
-import type {FullConfig} from '@playwright/test';
 import {type ChildProcess, spawn} from 'node:child_process';
 import {once} from 'node:events';
 import {mkdtemp, rm} from 'node:fs/promises';
@@ -9,7 +8,7 @@ import {setTimeout} from 'node:timers/promises';
 import {build, preview} from 'vite';
 
 const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
-const STARTUP_TIMEOUT_MS = 240_000;
+export const STARTUP_TIMEOUT_MS = 240_000;
 const POLL_INTERVAL_MS = 100;
 
 async function findFreePorts(count: number): Promise<string[]> {
@@ -37,10 +36,10 @@ async function waitUntilHealthy(server: ChildProcess, healthUrl: string): Promis
 }
 
 /**
- * Starts the development server on a temporary database, and serves a build of the preview. All ports are chosen per
- * run, so that several checkouts can run at once; the workers read them from the environment.
+ * Starts the development server on a temporary database, and serves a build of the preview. Puts their free ports in
+ * this worker's environment, and returns the function that stops them.
  */
-export default async function startServers({metadata}: FullConfig): Promise<() => Promise<void>> {
+export async function startServers(isSeeded: boolean): Promise<() => Promise<void>> {
     const [PORT, CONTROL_PORT, PREVIEW_PORT] = await findFreePorts(3);
     Object.assign(process.env, {PORT, CONTROL_PORT, PREVIEW_PORT});
 
@@ -51,7 +50,7 @@ export default async function startServers({metadata}: FullConfig): Promise<() =
             LOG_LEVEL: 'error',
             ...process.env,
             EPHEMERAL_DATABASE: 'true',
-            SEED: String(metadata.isSeeded === true && process.env.SEED !== 'false'),
+            SEED: String(isSeeded && process.env.SEED !== 'false'),
         },
         stdio: 'inherit',
     });
