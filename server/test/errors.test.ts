@@ -32,3 +32,11 @@ it('returns unsupported_media_type for an unknown content type', async () => {
         code: 'unsupported_media_type',
     });
 });
+
+it.each([
+    ['an invalid percent-encoding', '/dishes/%zz'],
+    ['a path parameter above 100 characters', `/dishes/${'a'.repeat(200)}`],
+    ['a URL above the header limit', `/discover/search?q=${'a'.repeat(20_000)}`],
+])('returns invalid_request for %s', async (_, path) => {
+    expect((await server.getClient().get(path)).body).toMatchObject({statusCode: 400, code: 'invalid_request'});
+});
