@@ -38,16 +38,15 @@ export class EmailCodesService implements OnModuleInit {
     async sendCode(email: string): Promise<void> {
         await this.rateLimiter.countRequest(EMAIL_CODES_PER_ADDRESS, email);
         const code = String(randomInt(1_000_000)).padStart(6, '0');
+        try {
+            await this.mailCode({email, code});
+        } catch (error) {
+            await this.rateLimiter.refundRequest(EMAIL_CODES_PER_ADDRESS, email);
+            throw error;
+        }
+        // Stored last, so that a failed mail neither replaces the previous code nor grants new attempts.
         const expiresAt = new Date(this.clock.getNow().getTime() + CODE_LIFETIME_MINUTES * 60_000);
         await this.emailCodesRepository.replaceCode(email, this.hashCode({email, code}), expiresAt);
-        await this.mailer.sendMail({
-            to: email,
-            subject: `${code} is your Cloche code`,
-            text:
-                `Your Cloche code is ${code}.\n\n` +
-                `It works once, for the next ${CODE_LIFETIME_MINUTES} minutes. Never share it with anyone.\n` +
-                "If you didn't ask for it, you can ignore this email.\n",
-        });
     }
 
     /** Call outside a transaction: a rollback would return the counted attempt. */
@@ -59,6 +58,17 @@ export class EmailCodesService implements OnModuleInit {
         if (!(await this.emailCodesRepository.deleteMatchingCode(email, this.hashCode(credentials)))) {
             throw new ApiException('email_code_incorrect', 'code does not match the latest code sent to email');
         }
+    }
+
+    private async mailCode({email, code}: EmailCredentials): Promise<void> {
+        await this.mailer.sendMail({
+            to: email,
+            subject: `${code} is your Cloche code`,
+            text:
+                `Your Cloche code is ${code}.\n\n` +
+                `It works once, for the next ${CODE_LIFETIME_MINUTES} minutes. Never share it with anyone.\n` +
+                "If you didn't ask for it, you can ignore this email.\n",
+        });
     }
 
     private hashCode({email, code}: EmailCredentials): string {

@@ -35,7 +35,7 @@ export class RateLimiter implements OnModuleInit {
     /** Counts one request of `subject`, and throws `rate_limited` when it exceeds the rule. */
     async countRequest({name, maxRequestCount, windowSeconds}: RateLimitRule, subject: string): Promise<void> {
         const now = this.clock.getNow();
-        const key = calculateKeyedHash(this.config, `rate-limit:${name}`, subject);
+        const key = this.calculateKey(name, subject);
         const {requestCount, expiresAt} = await this.database.queryRow<RateLimitWindow>(sql`
             INSERT INTO rate_limit_windows AS stored (key, request_count, expires_at)
             VALUES (${key}, 1, ${new Date(now.getTime() + windowSeconds * 1000)})
@@ -52,6 +52,17 @@ export class RateLimiter implements OnModuleInit {
                 {'Retry-After': String(retryAfterSeconds)},
             );
         }
+    }
+
+    /** Reverses `countRequest`, for a request that failed through no fault of `subject`. */
+    async refundRequest({name}: RateLimitRule, subject: string): Promise<void> {
+        await this.database.execute(sql`
+            UPDATE rate_limit_windows SET request_count = request_count - 1
+            WHERE key = ${this.calculateKey(name, subject)} AND request_count > 0`);
+    }
+
+    private calculateKey(ruleName: string, subject: string): string {
+        return calculateKeyedHash(this.config, `rate-limit:${ruleName}`, subject);
     }
 
     private async deleteExpiredWindows(): Promise<void> {
