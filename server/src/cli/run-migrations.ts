@@ -5,5 +5,10 @@ if (!databaseUrl) {
     console.error('DATABASE_URL is not set');
     process.exit(1);
 }
-const migrationNames = await migrateDatabase(databaseUrl);
-console.log(`Applied ${migrationNames.length} migrations`);
+try {
+    const migrationNames = await migrateDatabase(databaseUrl);
+    console.log(`Applied ${migrationNames.length} migrations`);
+} catch (error) {
+    console.error(`Cannot migrate: ${(error as Error).message}`);
+    process.exitCode = 1;
+}

@@ -4,6 +4,8 @@ import {Config} from '../config/config.js';
 import {Database} from '../database/database.js';
 
 const RETRY_OPTIONS = {retryLimit: 10, retryDelay: 5, retryBackoff: true};
+/** How often pg-boss looks for timed-out jobs, such as those of an instance that died. */
+const MAINTENANCE_INTERVAL_SECONDS = 10;
 const SHUTDOWN_TIMEOUT_MS = 20_000;
 
 export interface JobDefinition<Data> {
@@ -28,15 +30,15 @@ export class Jobs implements OnApplicationBootstrap, BeforeApplicationShutdown {
         private readonly database: Database,
     ) {
         const {DATABASE_URL, RUN_JOBS} = config.env;
-        this.boss = new PgBoss({connectionString: DATABASE_URL, max: 3, schedule: RUN_JOBS, supervise: RUN_JOBS});
+        this.boss = new PgBoss({connectionString: DATABASE_URL, max: 3, schedule: RUN_JOBS, supervise: RUN_JOBS, maintenanceIntervalSeconds: MAINTENANCE_INTERVAL_SECONDS});
         this.boss.on('error', error => this.logger.error(error));
     }
 
     async onApplicationBootstrap(): Promise<void> {
-        await this.boss.start();
-        // Instances that start together would deadlock on the tables that `createQueue` adds.
+        // Instances that start together would deadlock on the tables that `start` and `createQueue` add.
         await this.database.runInTransaction(async () => {
             await this.database.acquireLocks(['job-queues']);
+            await this.boss.start();
             for (const {name, cron, timeoutSeconds = 900} of this.definitions.values()) {
                 const policy = cron ? 'short' : 'standard';
                 await this.boss.createQueue(name, {name, policy, expireInSeconds: timeoutSeconds, ...RETRY_OPTIONS});
