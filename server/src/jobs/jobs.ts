@@ -30,7 +30,13 @@ export class Jobs implements OnApplicationBootstrap, BeforeApplicationShutdown {
         private readonly database: Database,
     ) {
         const {DATABASE_URL, RUN_JOBS} = config.env;
-        this.boss = new PgBoss({connectionString: DATABASE_URL, max: 3, schedule: RUN_JOBS, supervise: RUN_JOBS, maintenanceIntervalSeconds: MAINTENANCE_INTERVAL_SECONDS});
+        this.boss = new PgBoss({
+            connectionString: DATABASE_URL,
+            max: 3,
+            schedule: RUN_JOBS,
+            supervise: RUN_JOBS,
+            maintenanceIntervalSeconds: MAINTENANCE_INTERVAL_SECONDS,
+        });
         this.boss.on('error', error => this.logger.error(error));
     }
 

@@ -7,39 +7,43 @@ import type {TestServer} from './test-server.js';
 
 const START_TIMEOUT_MS = 50_000;
 
-/**
- * Runs `src/main.ts` as a child process on the test server's database, until the test ends.
- * The process uses the real time, so call `server.clock.resetTime()` before creating users.
- */
-export async function startServerProcess(server: TestServer, variables: Record<string, string> = {}) {
-    const port = variables.PORT ?? String(await getPort({host: '127.0.0.1'}));
-    const url = `http://127.0.0.1:${port}`;
-    const {env} = createDevelopmentConfig({...server.variables, PORT: port, PUBLIC_URL: url});
-    const {JWT_SECRET, MAIL_FROM, SUPPORT_EMAIL, HOST, PUBLIC_URL} = env;
-    const child = spawn(process.execPath, ['--import', '@oxc-node/core/register', 'src/main.ts'], {
-        env: {
-            PATH: process.env.PATH,
-            JWT_SECRET,
-            MAIL_FROM,
-            SUPPORT_EMAIL,
-            HOST,
-            PUBLIC_URL,
-            PORT: port,
-            ...server.variables,
-            ...variables,
-        },
-        stdio: ['ignore', 'pipe', 'inherit'],
+type Variables = Record<string, string>;
+
+/** Runs a file of `src/` as a child process with the test server's variables, until it exits or the test ends. */
+export function spawnEntryPoint(server: TestServer, path: string, variables: Variables = {}) {
+    const {JWT_SECRET, MAIL_FROM, SUPPORT_EMAIL, HOST, PUBLIC_URL} = createDevelopmentConfig().env;
+    const defaults = {PATH: process.env.PATH, JWT_SECRET, MAIL_FROM, SUPPORT_EMAIL, HOST, PUBLIC_URL, PORT: '0'};
+    const child = spawn(process.execPath, ['--no-warnings', '--import', '@oxc-node/core/register', path], {
+        env: {...defaults, ...server.variables, ...variables},
+        stdio: ['ignore', 'pipe', 'pipe'],
     });
     let output = '';
     child.stdout.on('data', chunk => (output += chunk));
-    const exit = once(child, 'close');
+    child.stderr.on('data', chunk => (output += chunk));
+    const exitCode = once(child, 'close').then(([code]) => code);
 
     async function stopProcess(signal: NodeJS.Signals) {
         child.kill(signal);
-        await exit;
+        await exitCode;
     }
 
     onTestFinished(() => stopProcess('SIGKILL'));
-    await vi.waitFor(() => fetch(`${url}/health`), {timeout: START_TIMEOUT_MS, interval: 100});
-    return {url, port, stopProcess, getOutput: () => output};
+    return {exitCode, stopProcess, getOutput: () => output};
+}
+
+/**
+ * Runs `src/main.ts` on the test server's database, and resolves when it listens.
+ * The process uses the real time, so call `server.clock.resetTime()` before creating users.
+ */
+export async function startServerProcess(server: TestServer, variables: Variables = {}) {
+    const port = String(await getPort({host: '127.0.0.1'}));
+    const url = `http://127.0.0.1:${port}`;
+    const child = spawnEntryPoint(server, 'src/main.ts', {PORT: port, PUBLIC_URL: url, ...variables});
+    await Promise.race([
+        vi.waitFor(() => fetch(`${url}/health`), {timeout: START_TIMEOUT_MS, interval: 100}),
+        child.exitCode.then(code => {
+            throw new Error(`the server exited with code ${code}: ${child.getOutput()}`);
+        }),
+    ]);
+    return {url, ...child};
 }

@@ -29,7 +29,7 @@ export class TestServer {
     url: string;
     database: Database;
     factories: Factories;
-    private readonly apps: NestFastifyApplication[] = [];
+    private readonly apps = new Set<NestFastifyApplication>();
 
     async start(variables: Variables) {
         this.variables = {
@@ -52,7 +52,8 @@ export class TestServer {
         const config = createDevelopmentConfig({PUBLIC_URL: url, ...this.variables, ...variables});
         const app = await createApp({config, clock: this.clock});
         await app.listen(port, '127.0.0.1');
-        this.apps.push(app);
+        this.apps.add(app);
+        app.getHttpServer().on('close', () => this.apps.delete(app));
         return {app, url};
     }
 
@@ -63,7 +64,7 @@ export class TestServer {
     }
 
     async stop() {
-        await Promise.all(this.apps.map(app => app.close()));
+        await Promise.all([...this.apps].map(app => app.close()));
         await this.mail.stop();
         await dropDatabase(this.variables.DATABASE_URL);
         await rm(this.variables.MEDIA_DIRECTORY, {recursive: true, force: true});
