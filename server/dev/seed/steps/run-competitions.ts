@@ -1,0 +1,60 @@
+import {range} from 'es-toolkit';
+import {Clock} from '../../../src/common/clock.js';
+import {CompetitionEditorService} from '../../../src/competitions/competition-editor.service.js';
+import {competitionInputSchema, type CompetitionResponse} from '../../../src/competitions/competitions.schemas.js';
+import {CompetitionsService} from '../../../src/competitions/competitions.service.js';
+import {EntrySubmissionService} from '../../../src/entries/entry-submission.service.js';
+import {Jobs} from '../../../src/jobs/jobs.js';
+import competitionData from '../data/competitions.json' with {type: 'json'};
+import {getSeededUser, type SeedContext, type SeededUser, TEST_COOK_EMAIL} from '../seed-context.js';
+import {castVotes} from './cast-votes.js';
+
+const ADMIN_EMAIL = 'admin@cloche.test';
+const DAILY_VOTER_COUNT = 4;
+const VOTES_PER_VOTER = 4;
+const DAY_MS = 24 * 60 * 60 * 1000;
+
+export async function createCompetitions(context: SeedContext): Promise<void> {
+    const admin = getSeededUser(context, ADMIN_EMAIL);
+    for (const {daysAgo, ...fields} of competitionData) {
+        const start = context.endsAt.minus({days: daysAgo}).startOf('hour');
+        const input = competitionInputSchema.parse({
+            ...fields,
+            scope: fields.regionIds ? 'regional' : 'worldwide',
+            opensAt: start.toISO(),
+            votingEndsAt: start.plus({weeks: 1}).toISO(),
+        });
+        await context.app.get(CompetitionEditorService).createCompetition(admin.id, input);
+    }
+}
+
+async function listRunningCompetitions({app}: SeedContext, viewer: SeededUser): Promise<CompetitionResponse[]> {
+    const query = {filter: 'running', limit: competitionData.length} as const;
+    return (await app.get(CompetitionsService).listCompetitions(viewer.id, query)).items;
+}
+
+/** The test cook enters one competition per dish, which leaves an open one to try. */
+async function enterNewDishes(context: SeedContext): Promise<void> {
+    const {app, dishes} = context;
+    const nowMs = app.get(Clock).getNow().getTime();
+    for (const {id, owner, postedAt} of dishes.filter(dish => nowMs - dish.postedAt.getTime() < DAY_MS)) {
+        const competitions = (await listRunningCompetitions(context, owner))
+            .filter(({refusalCode, opensAt}) => refusalCode === null && opensAt <= postedAt)
+            .slice(0, owner.email === TEST_COOK_EMAIL ? 1 : undefined);
+        for (const competition of competitions) {
+            await app.get(EntrySubmissionService).enterDish(owner.id, competition.id, id);
+        }
+    }
+}
+
+export async function runCompetitionDay(context: SeedContext): Promise<void> {
+    const {app, random, users} = context;
+    await app.get(Jobs).runJob('advance-competitions');
+    await enterNewDishes(context);
+    const possibleVoters = users.filter(user => user.email !== TEST_COOK_EMAIL);
+    for (const {id} of await listRunningCompetitions(context, getSeededUser(context, ADMIN_EMAIL))) {
+        const voters = new Set(range(DAILY_VOTER_COUNT).map(() => random.pickItem(possibleVoters)));
+        await Promise.all([...voters].map(voter => castVotes(context, voter, id, VOTES_PER_VOTER)));
+    }
+    await app.get(Jobs).runJob('send-rank-alerts');
+}
