@@ -4,17 +4,6 @@ import {DAY_MS, HOUR_MS, setUpCompetitionTests} from './competition-test-server.
 const {server, createCompetition, createClient, createCook, createEntrants, listEntries, listRanks} =
     setUpCompetitionTests();
 
-async function listAllPages(api, path: string) {
-    const items: any[] = [];
-    let cursor = '';
-    do {
-        const {body} = await api.get(`${path}&limit=2${cursor && `&cursor=${cursor}`}`);
-        items.push(...body.items);
-        cursor = body.nextCursor;
-    } while (cursor);
-    return items;
-}
-
 describe('state', () => {
     test.each([
         ['1 second before the start', -1000, 'upcoming', 'open'],
@@ -46,7 +35,7 @@ describe('GET /competitions', () => {
         await createCompetition({title: 'Later', votingEndsAt: endIn(6)});
         await createCompetition({title: 'Sooner', votingEndsAt: endIn(5)});
 
-        const items = await listAllPages(await createClient(), '/competitions?filter=open');
+        const items = await (await createClient()).getAllItems('/competitions?filter=open&limit=2');
 
         expect(items.map(({title}) => title)).toEqual(['Sooner', 'Later', 'Upcoming']);
     });
@@ -57,7 +46,7 @@ describe('GET /competitions', () => {
             server.clock.advanceTime(HOUR_MS);
         }
 
-        const items = await listAllPages(await createClient(), '/competitions?filter=closed');
+        const items = await (await createClient()).getAllItems('/competitions?filter=closed&limit=2');
 
         expect(items.map(({title}) => title)).toEqual(['Third', 'Second', 'First']);
     });
@@ -123,7 +112,7 @@ describe('GET /competitions/:id/entries', () => {
             records.map((record, index) => ({...record, createdAt: new Date(opensAt.getTime() + index)})),
         );
 
-        const items = await listAllPages(await createClient(), `/competitions/${id}/entries?sort=${sort}`);
+        const items = await (await createClient()).getAllItems(`/competitions/${id}/entries?sort=${sort}&limit=2`);
 
         expect(items.map(({rank}) => rank)).toEqual(expectedRanks);
     });

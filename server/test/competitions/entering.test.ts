@@ -1,3 +1,4 @@
+import {rm} from 'node:fs/promises';
 import {describe, expect, test} from 'vitest';
 import {generateVideo} from '../media/generate-media.js';
 import {postDish, postPhotoDish, uploadContent} from '../media/upload-media.js';
@@ -219,6 +220,19 @@ describe('POST /dishes with competitionIds', () => {
         await postDish(api, dish.id, {competitionIds});
 
         expect((await api.get(`/dishes/${dish.id}/entries`)).body).toMatchObject({entries: [{rank: 1}], refusals: []});
+    });
+
+    test('lets the user enter another dish after a video failed', async () => {
+        const {id} = await createCompetition();
+        const cook = await createCook();
+        const {body: video} = await postVideo(cook.api, id, await generateVideo());
+        await rm(server.variables.MEDIA_DIRECTORY, {recursive: true});
+        server.clock.advanceTime(DAY_MS);
+
+        await server.runQueuedJobs();
+
+        expect((await cook.api.get(`/dishes/${video.id}`)).body.status).toBe('failed');
+        expect((await enterDish(cook, id)).status).toBe(201);
     });
 
     test('ranks a video once it is live, even if entries closed during processing', async () => {

@@ -9,11 +9,15 @@ import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {type Competition, formatEntryCount, formatScope} from '../../entities/Competition';
 import {useNavigation} from '../../navigation/useNavigation';
+import {usePlatform} from '../../platform/PlatformContext';
+import {mediaGradientColors} from '../../styles/colors';
 import {radii, spacing} from '../../styles/metrics';
 import {useCountdown} from './useCountdown';
 
 const useStyles = makeStyles(({colors}) => ({
     cover: {minHeight: 216, justifyContent: 'space-between', gap: spacing.md, padding: spacing.md + 2},
+    // Higher than the gradient of DishImage, because the text can fill half of the card.
+    gradient: {position: 'absolute', top: '20%', right: 0, bottom: 0, left: 0},
     artworkCover: {borderRadius: radii.card, backgroundColor: colors.primaryMuted},
     artwork: {alignItems: 'center'},
     badge: {alignSelf: 'flex-start'},
@@ -22,6 +26,7 @@ const useStyles = makeStyles(({colors}) => ({
 
 export function CompetitionCard({competition}: {competition: Competition}): ReactElement {
     const styles = useStyles();
+    const {Gradient} = usePlatform().views;
     const navigation = useNavigation();
     const countdown = useCountdown(competition);
     const {id, title, state, cover, entryCount, prizeText} = competition;
@@ -58,7 +63,8 @@ export function CompetitionCard({competition}: {competition: Competition}): Reac
             aria-label={`${title}, ${countdown.label}, ${summary}`}
             onPress={() => navigation.push('Competitions/CompetitionDetail', {competitionId: id})}>
             {cover ? (
-                <DishImage media={cover} hasGradient style={styles.cover}>
+                <DishImage media={cover} style={styles.cover}>
+<Gradient colors={mediaGradientColors} style={styles.gradient} />
                     {badge}
                     {texts}
                 </DishImage>

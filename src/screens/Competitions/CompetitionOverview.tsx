@@ -34,8 +34,8 @@ export function CompetitionOverview({competition}: {competition: CompetitionDeta
             <RowGroup>
                 <ListRow
                     leading={<Icon name="gift" color="primary" />}
-                    title="Prize"
-                    subtitle={prizeText}
+                    title={prizeText}
+                    subtitle="Prize"
                     numberOfLines={0}
                 />
                 <CompetitionSchedule competition={competition} />

@@ -10,8 +10,8 @@ import {useCountdown} from './useCountdown';
 
 const styles = StyleSheet.create({
     schedule: {gap: spacing.sm, padding: spacing.md + 2},
-    dates: {flexDirection: 'row', gap: spacing.xs},
-    date: {flex: 1},
+    dates: {flexDirection: 'row', justifyContent: 'space-between', gap: spacing.xs},
+    date: {flexShrink: 1},
 });
 
 export function CompetitionSchedule({competition}: {competition: Competition}): ReactElement {

@@ -1,4 +1,4 @@
-import {range} from 'es-toolkit';
+import {range, sortBy} from 'es-toolkit';
 import {Clock} from '../../../src/common/clock.js';
 import {CompetitionEditorService} from '../../../src/competitions/competition-editor.service.js';
 import {competitionInputSchema, type CompetitionResponse} from '../../../src/competitions/competitions.schemas.js';
@@ -6,12 +6,13 @@ import {CompetitionsService} from '../../../src/competitions/competitions.servic
 import {EntrySubmissionService} from '../../../src/entries/entry-submission.service.js';
 import {Jobs} from '../../../src/jobs/jobs.js';
 import competitionData from '../data/competitions.json' with {type: 'json'};
-import {getSeededUser, type SeedContext, type SeededUser, TEST_COOK_EMAIL} from '../seed-context.js';
+import {getSeededUser, type SeedContext, type SeededDish, type SeededUser, TEST_COOK_EMAIL} from '../seed-context.js';
 import {castVotes} from './cast-votes.js';
 
 const ADMIN_EMAIL = 'admin@cloche.test';
 const DAILY_VOTER_COUNT = 4;
 const VOTES_PER_VOTER = 4;
+const MIN_LEADER_QUALITY = 1600;
 const DAY_MS = 24 * 60 * 60 * 1000;
 
 export async function createCompetitions(context: SeedContext): Promise<void> {
@@ -33,16 +34,22 @@ async function listRunningCompetitions({app}: SeedContext, viewer: SeededUser): 
     return (await app.get(CompetitionsService).listCompetitions(viewer.id, query)).items;
 }
 
-/** The test cook enters one competition per dish, which leaves an open one to try. */
+/** The test cook leaves an open competition to try. A likely leader enters only one, so that the covers differ. */
+function selectCompetitions({owner, quality}: SeededDish, eligible: CompetitionResponse[]): CompetitionResponse[] {
+    if (owner.email === TEST_COOK_EMAIL) {
+        return eligible.slice(0, 1);
+    }
+    return quality > MIN_LEADER_QUALITY ? sortBy(eligible, ['entryCount']).slice(0, 1) : eligible;
+}
+
 async function enterNewDishes(context: SeedContext): Promise<void> {
     const {app, dishes} = context;
     const nowMs = app.get(Clock).getNow().getTime();
-    for (const {id, owner, postedAt} of dishes.filter(dish => nowMs - dish.postedAt.getTime() < DAY_MS)) {
-        const competitions = (await listRunningCompetitions(context, owner))
-            .filter(({refusalCode, opensAt}) => refusalCode === null && opensAt <= postedAt)
-            .slice(0, owner.email === TEST_COOK_EMAIL ? 1 : undefined);
-        for (const competition of competitions) {
-            await app.get(EntrySubmissionService).enterDish(owner.id, competition.id, id);
+    for (const dish of dishes.filter(({postedAt}) => nowMs - postedAt.getTime() < DAY_MS)) {
+        const running = await listRunningCompetitions(context, dish.owner);
+        const eligible = running.filter(({refusalCode, opensAt}) => refusalCode === null && opensAt <= dish.postedAt);
+        for (const {id} of selectCompetitions(dish, eligible)) {
+            await app.get(EntrySubmissionService).enterDish(dish.owner.id, id, dish.id);
         }
     }
 }
