@@ -48,7 +48,9 @@ test('runs a whole competition, from the editor to the trophy', async ({app, ser
         await expect(app.screen.getByRole('radio', {name: 'Soup Week'})).toBeChecked();
         for (let voteCount = 0; voteCount < 3; voteCount++) {
             await expect(app.getButton(/^Vote for /)).toHaveCount(2);
-            await app.getButton(`Vote for ${(await app.getButton('Vote for Pho').count()) > 0 ? 'Pho' : 'Borscht'}`).click();
+            await app
+                .getButton(`Vote for ${(await app.getButton('Vote for Pho').count()) > 0 ? 'Pho' : 'Borscht'}`)
+                .click();
             await expect(app.screen.getByText('Lids off!')).toBeVisible();
         }
     }
@@ -130,7 +132,10 @@ test.describe('across the start of daylight saving time', () => {
     test.use({timezoneId: 'America/Los_Angeles'});
 
     test('keeps the local time of day when repeating next week', async ({app, server}) => {
-        await createCompetition(server, {opensAt: '2099-03-02T09:00:00-08:00', votingEndsAt: '2099-03-06T21:00:00-08:00'});
+        await createCompetition(server, {
+            opensAt: '2099-03-02T09:00:00-08:00',
+            votingEndsAt: '2099-03-06T21:00:00-08:00',
+        });
         const admin = await server.createUser({role: 'admin'});
         await app.signInAs(admin);
 

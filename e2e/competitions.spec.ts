@@ -21,7 +21,10 @@ test.describe('Competition entry limit', () => {
         await expect(app.getButton('Enter Borscht')).toHaveCount(0);
     });
 
-    test('refuses a second dish with the explanation when the first came from another device', async ({app, server}) => {
+    test('refuses a second dish with the explanation when the first came from another device', async ({
+        app,
+        server,
+    }) => {
         const {id} = await createCompetition(server);
         const user = await server.createUser();
         const firstDish = await server.createDish(user, {title: 'Pho'});
@@ -153,7 +156,10 @@ test.describe('Browsing', () => {
         await openCompetition(app);
         await expect(app.getButton(/^Pho, #1/)).toBeVisible();
 
-        const {violations} = await new AxeBuilder({page: app.page}).withTags(['wcag2a', 'wcag2aa']).include('[data-testid="visible-screen"]').analyze();
+        const {violations} = await new AxeBuilder({page: app.page})
+            .withTags(['wcag2a', 'wcag2aa'])
+            .include('[data-testid="visible-screen"]')
+            .analyze();
 
         expect(violations).toEqual([]);
     });

@@ -2,7 +2,13 @@ import {DateTime, Settings} from 'luxon';
 
 import {ApiError} from '../../src/entities/ApiError';
 import type {Competition} from '../../src/entities/Competition';
-import {createDefaultValues, createRepeatedValues, getCompetitionErrors, toCompetitionInput, validateCompetition} from '../../src/entities/competitionForm';
+import {
+    createDefaultValues,
+    createRepeatedValues,
+    getCompetitionErrors,
+    toCompetitionInput,
+    validateCompetition,
+} from '../../src/entities/competitionForm';
 
 const OREGON = {id: 'US.OR', name: 'Oregon', country: 'United States'};
 const TEXTS = {title: 'Soup Week', theme: 'Anything in a bowl.', rules: '', prizeText: 'A ladle'};

@@ -55,7 +55,12 @@ test.describe('as a cook', () => {
     test('longest texts', async ({app, server, screenshots}) => {
         const title = 'The Grand Midwinter Championship of Slowly Braised Leftovers';
         const regionIds = ['US.OR', 'US.VT', 'US.WA'];
-        await createCompetition(server, {title, prizeText: 'A very large copper pot. '.repeat(5).slice(0, 120), scope: 'regional', regionIds});
+        await createCompetition(server, {
+            title,
+            prizeText: 'A very large copper pot. '.repeat(5).slice(0, 120),
+            scope: 'regional',
+            regionIds,
+        });
         await app.selectTab('Competitions');
         await app.screen.getByText(title).scrollIntoViewIfNeeded();
         await screenshots.captureScreen('competitions-longest');
@@ -80,6 +85,9 @@ test('competition editor', async ({app, server, screenshots}) => {
     await app.screen.getByText('Pantry Raid').click();
     await app.overlay.getByText('Manage entries').click();
     await screenshots.captureScreen('competition-editor-entries');
-    await app.getButton(/^Disqualify /).first().click();
+    await app
+        .getButton(/^Disqualify /)
+        .first()
+        .click();
     await screenshots.captureScreen('competition-editor-disqualify');
 });

@@ -8,7 +8,10 @@ export function getTimeInDays(dayCount: number): Date {
 }
 
 /** By default, a worldwide competition that opened a day ago. */
-export async function createCompetition(server: TestServer, overrides: Partial<CompetitionInput> = {}): Promise<{id: string}> {
+export async function createCompetition(
+    server: TestServer,
+    overrides: Partial<CompetitionInput> = {},
+): Promise<{id: string}> {
     const admin = await server.createUser({role: 'admin'});
     const body: CompetitionInput = {
         title: 'Soup Week',
@@ -23,7 +26,12 @@ export async function createCompetition(server: TestServer, overrides: Partial<C
 }
 
 /** Creates a user who has entered a new dish. */
-export async function createEntrant(server: TestServer, competitionId: string, title: string, displayName?: string): Promise<TestUser> {
+export async function createEntrant(
+    server: TestServer,
+    competitionId: string,
+    title: string,
+    displayName?: string,
+): Promise<TestUser> {
     const user = await server.createUser({displayName});
     const dish = await server.createDish(user, {title});
     await user.api.POST('/competitions/{id}/entries', {params: {path: {id: competitionId}}, body: {dishId: dish.id}});

@@ -64,7 +64,7 @@ export function CompetitionCard({competition}: {competition: Competition}): Reac
             onPress={() => navigation.push('Competitions/CompetitionDetail', {competitionId: id})}>
             {cover ? (
                 <DishImage media={cover} style={styles.cover}>
-<Gradient colors={mediaGradientColors} style={styles.gradient} />
+                    <Gradient colors={mediaGradientColors} style={styles.gradient} />
                     {badge}
                     {texts}
                 </DishImage>
