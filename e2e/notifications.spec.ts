@@ -1,3 +1,5 @@
+import {DateTime} from 'luxon';
+
 import {unwrapData} from '../src/services/api/apiClient';
 import {expect, test} from './support/fixtures';
 import type {TestServer} from './support/TestServer';
@@ -102,4 +104,28 @@ test('without the permission there is no banner, and the list still works', asyn
     expect(await app.screen.getByRole('alert').count()).toBe(0);
     await app.getButton('Notifications, unread').click();
     await expect(app.getButton(/got its first vote/)).toBeVisible();
+});
+
+test("a competition's notice opens the competition", async ({app, server}) => {
+    const user = await server.createUser();
+    const admin = await server.createUser({role: 'admin'});
+    await admin.api.POST('/admin/competitions', {
+        body: {
+            title: 'Soup Week',
+            theme: 'Anything served with a ladle.',
+            rules: '',
+            prizeText: 'A ladle',
+            scope: 'worldwide',
+            regionIds: [],
+            opensAt: new Date().toISOString(),
+            votingEndsAt: DateTime.utc().plus({days: 7}).toISO(),
+        },
+    });
+    await server.runJob('advance-competitions');
+    await app.signInAs(user);
+    await app.getButton('Notifications, unread').click();
+
+    await app.getButton(/^New\. Soup Week has started/).click();
+
+    await app.expectScreen('Competitions/CompetitionDetail');
 });

@@ -47,7 +47,7 @@ export class SocketEventListener implements OnModuleDestroy {
         while (!signal.aborted) {
             await this.listenUntilDisconnected(handlers).catch((error: Error) => {
                 if (!signal.aborted) {
-                    this.logger.warn(`LISTEN connection lost: ${String(error.cause ?? error)}`);
+                    this.logger.warn({err: error}, 'LISTEN connection lost');
                 }
             });
             await setTimeout(RECONNECT_DELAY_MS, undefined, {signal}).catch(() => undefined);

@@ -1,9 +1,9 @@
 import {range} from 'es-toolkit';
 import sql from 'sql-template-tag';
 import {describe, expect, it} from 'vitest';
+import {CompetitionFactories} from '../../dev/competition-factories.js';
 import {DomainEvents} from '../../src/common/domain-events.js';
 import {NOTICE_BATCH_SIZE} from '../../src/notifications/competition-notices.service.js';
-import {SeasonsRepository} from '../../src/seasons/seasons.repository.js';
 import {BURLINGTON_VERMONT, PORTLAND_OREGON} from '../support/cities.js';
 import {createMessagingPair} from '../support/messaging.js';
 import {connectSocket} from '../support/socket-client.js';
@@ -26,19 +26,12 @@ async function listNotifications(user) {
 async function createEntrant() {
     const user = await server.factories.createUser({cityId: PORTLAND_OREGON});
     const dish = await server.factories.createDish({ownerId: user.id, title: 'Soup'});
-    const now = server.clock.getNow();
-    const season = await server.app.get(SeasonsRepository).findOrCreateSeason(now);
-    const {competitionId} = await server.database.queryRow<{competitionId: string}>(sql`
-        WITH competition AS (
-            INSERT INTO competitions (title, theme, prize_text, scope, region_ids, opens_at, voting_ends_at, season_id)
-            SELECT 'Soup Week', 'Soup', 'A ladle', 'regional', ARRAY[region_id], ${now}, '2031-01-01', ${season.id}
-            FROM users WHERE id = ${user.id}
-            RETURNING id
-        )
-        INSERT INTO entries (competition_id, dish_id, owner_id, created_at)
-        SELECT id, ${dish.id}, ${user.id}, ${now} FROM competition
-        RETURNING competition_id`);
-    return {user, dish, api: server.getClient(user), entry: {competitionId, dishId: dish.id, ownerId: user.id}};
+    const api = server.getClient(user);
+    const factories = new CompetitionFactories(server.app);
+    const regionIds = [(await api.get('/me')).body.region.id];
+    const {id: competitionId} = await factories.createCompetition({title: 'Soup Week', regionIds});
+    await factories.createEntry({competitionId, dish});
+    return {user, dish, api, entry: {competitionId, dishId: dish.id, ownerId: user.id}};
 }
 
 type Entrant = Awaited<ReturnType<typeof createEntrant>>;
@@ -170,6 +163,21 @@ describe('repeated events', () => {
 });
 
 describe('competition notices', () => {
+    it('follow from the scheduled job, once at the start and once at the end', async () => {
+        const {user} = await createEntrant();
+
+        for (const dayCount of [0, 1, 7, 1]) {
+            server.clock.advanceTime(dayCount * DAY_MS);
+            await server.runJob('advance-competitions');
+            await server.runQueuedJobs();
+        }
+
+        expect(await listNotifications(user)).toMatchObject([
+            {type: 'competition_closed'},
+            {type: 'competition_opened'},
+        ]);
+    });
+
     it('announce the start only in the eligible regions', async () => {
         const {entry} = await createEntrant();
         const neighbor = await server.factories.createUser({cityId: PORTLAND_OREGON});

@@ -96,10 +96,13 @@ export class SocketClient implements AccountService {
     private disconnect(): void {
         timeoutManager.clearTimeout(this.timer);
         this.isAwaitingAnswer = false;
-        if (this.socket !== null) {
-            this.socket.onmessage = null;
-            this.socket.onclose = null;
-            this.socket.close();
+        const {socket} = this;
+        if (socket !== null) {
+            socket.onmessage = null;
+            socket.onclose = null;
+            // Android ignores `close` while a socket is still connecting.
+            socket.onopen = () => socket.close();
+            socket.close();
             this.socket = null;
         }
     }
