@@ -7,6 +7,7 @@ import {
     TIMELINE_DAY_COUNT,
 } from './schedules.js';
 import type {SeedContext} from './seed-context.js';
+import {addBookmarkedRecipes, addReactions} from './steps/add-feedback.js';
 import {fileOpenReports, resolveEarlierReports} from './steps/file-reports.js';
 import {postDueDishes} from './steps/post-due-dishes.js';
 import {castDailyVotes} from './steps/cast-votes.js';
@@ -34,9 +35,11 @@ export const TIMELINE: SeedStep[] = [
     {schedule: scheduleDaily(0), run: finalizeSeasons},
     {schedule: scheduleMondays(), run: takeSnapshot},
     ...MESSAGE_STEPS,
+    {schedule: scheduleDaysAgo(4), run: addBookmarkedRecipes},
     {schedule: scheduleDaysAgo(3), run: markNotificationsRead},
     {schedule: scheduleDaysAgo(3), run: resolveEarlierReports},
     {schedule: endsAt => [endsAt.minus({minutes: 90})], run: fileOpenReports},
     // Ranks have moved since the latest snapshot, even on a Monday.
     {schedule: scheduleAtEnd(), run: castDailyVotes},
+    {schedule: scheduleAtEnd(), run: addReactions},
 ];

@@ -30,7 +30,7 @@ async function addBookmarks(context: SeedContext, dishes: SeededDish[]): Promise
     }
 }
 
-async function addReactions({app, random, users}: SeedContext): Promise<void> {
+export async function addReactions({app, random, users}: SeedContext): Promise<void> {
     for (const voter of users) {
         const {items} = await app.get(HistoryService).listVoteHistory(voter.id, {limit: 30});
         for (const {winner} of items.filter(() => random.nextNumber() < REACTION_PROBABILITY)) {
@@ -39,7 +39,6 @@ async function addReactions({app, random, users}: SeedContext): Promise<void> {
     }
 }
 
-export async function addFeedback(context: SeedContext): Promise<void> {
+export async function addBookmarkedRecipes(context: SeedContext): Promise<void> {
     await addBookmarks(context, await addRecipes(context));
-    await addReactions(context);
 }
