@@ -1,5 +1,19 @@
 const FOUNDATION_LAYERS = ['./src/platform', './src/entities', './src/styles', './src/utils'];
 
+/** tsconfig.json declares the DOM and Node for the preview and the tests, but the phone has neither. */
+const MISSING_GLOBALS = [
+    'Buffer', 'crypto', 'document', 'DOMException', 'indexedDB', 'localStorage', 'location', 'navigator', 'process', 'ReadableStream',
+    'sessionStorage', 'structuredClone', 'TextDecoder', 'window',
+];
+const MISSING_PROPERTIES = [
+    ...['any', 'timeout'].map(property => ({object: 'AbortSignal', property})),
+    ...['DisplayNames', 'ListFormat', 'Locale', 'PluralRules', 'RelativeTimeFormat', 'Segmenter'].map(property => ({object: 'Intl', property})),
+    {object: 'Response', property: 'json'},
+    // The last two are luxon's, and need Intl.RelativeTimeFormat outside English.
+    ...['formatRange', 'throwIfAborted', 'toSorted', 'toRelative', 'toRelativeCalendar'].map(property => ({property})),
+];
+const MISSING_API_MESSAGE = 'Hermes and React Native do not reliably provide it.';
+
 module.exports = {
     root: true,
     extends: ['@react-native', 'plugin:import/typescript'],
@@ -41,6 +55,13 @@ module.exports = {
             rules: {
                 '@typescript-eslint/explicit-function-return-type': ['error', {allowExpressions: true}],
                 '@typescript-eslint/no-explicit-any': 'error',
+            },
+        },
+        {
+            files: ['src/**/*.{ts,tsx}'],
+            rules: {
+                'no-restricted-globals': ['error', ...MISSING_GLOBALS.map(name => ({name, message: MISSING_API_MESSAGE}))],
+                'no-restricted-properties': ['error', ...MISSING_PROPERTIES.map(entry => ({...entry, message: MISSING_API_MESSAGE}))],
             },
         },
         {

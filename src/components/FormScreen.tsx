@@ -4,7 +4,8 @@ import {View} from 'react-native';
 import {KeyboardAwareScrollView, KeyboardStickyView} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {sizes, spacing} from '../styles/metrics';
-import {Screen, type ScreenProps} from './Screen';
+import {IS_KEYBOARD_AVOIDANCE_ENABLED, KeyboardScreen} from './KeyboardScreen';
+import type {ScreenProps} from './Screen';
 
 interface Props extends ScreenProps {
     /** Holds the submit button, and stays above the keyboard. */
@@ -31,20 +32,20 @@ export function FormScreen({offlineDetail, footer, children}: PropsWithChildren<
     const [footerHeight, setFooterHeight] = useState(0);
 
     return (
-        <Screen offlineDetail={offlineDetail}>
-            <KeyboardAwareScrollView
+        <KeyboardScreen offlineDetail={offlineDetail}>
+            <KeyboardAwareScrollView enabled={IS_KEYBOARD_AVOIDANCE_ENABLED}
                 bottomOffset={footerHeight - insets.bottom + CARET_CLEARANCE}
                 keyboardShouldPersistTaps="handled"
                 contentContainerStyle={styles.content}>
                 {children}
             </KeyboardAwareScrollView>
-            <KeyboardStickyView offset={{opened: insets.bottom}}>
+            <KeyboardStickyView enabled={IS_KEYBOARD_AVOIDANCE_ENABLED} offset={{opened: insets.bottom}}>
                 <View
                     onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
                     style={[styles.footer, {paddingBottom: insets.bottom + spacing.md}]}>
                     {footer}
                 </View>
             </KeyboardStickyView>
-        </Screen>
+        </KeyboardScreen>
     );
 }

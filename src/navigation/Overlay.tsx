@@ -1,5 +1,5 @@
 import {type ReactElement, type ReactNode, useCallback, useEffect, useRef} from 'react';
-import {BackHandler, Keyboard, Platform, StyleSheet, View} from 'react-native';
+import {Keyboard, StyleSheet, View} from 'react-native';
 
 import type {Navigator} from '../platform/Navigator';
 import {usePlatform} from '../platform/PlatformContext';
@@ -7,7 +7,7 @@ import type {Services} from '../services/Services';
 import {RootProviders} from './RootProviders';
 
 interface OverlayContent {
-    /** A modal overlay blocks the screen beneath it, and Android's back gesture dismisses it. */
+    /** A modal overlay blocks the screen beneath it. */
     isModal: boolean;
     renderContent(dismissOverlay: () => void): ReactNode;
     onDismiss?(): void;
@@ -26,7 +26,7 @@ const styles = StyleSheet.create({
     passiveContent: {position: 'absolute', right: 0, bottom: 0, left: 0, height: 400},
 });
 
-function Overlay({componentId, isModal, renderContent, onDismiss}: Props): ReactNode {
+function Overlay({componentId, renderContent, onDismiss}: Props): ReactNode {
     const {navigator} = usePlatform();
     const isDismissedRef = useRef(false);
 
@@ -39,16 +39,6 @@ function Overlay({componentId, isModal, renderContent, onDismiss}: Props): React
 
     useEffect(() => onDismiss, [onDismiss]);
 
-    useEffect(() => {
-        if (!isModal || Platform.OS !== 'android') {
-            return undefined;
-        }
-        const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-            dismissOverlay();
-            return true;
-        });
-        return () => subscription.remove();
-    }, [isModal, dismissOverlay]);
 
     return renderContent(dismissOverlay);
 }

@@ -1,7 +1,6 @@
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
-import {KeyboardProvider} from 'react-native-keyboard-controller';
 
 import type {Services} from '../services/Services';
 import {ServicesProvider} from '../services/ServicesContext';
@@ -24,12 +23,7 @@ export function RootProviders({services, children}: Props): ReactElement {
         <ServicesProvider services={services}>
             <AppThemeProvider>
                 <GestureHandlerRootView style={styles.root}>
-                    <SafeAreaProvider>
-                        {/* MainActivity enables edge-to-edge, which the library cannot detect. */}
-                        <KeyboardProvider statusBarTranslucent navigationBarTranslucent preserveEdgeToEdge>
-                            {children}
-                        </KeyboardProvider>
-                    </SafeAreaProvider>
+                    <SafeAreaProvider>{children}</SafeAreaProvider>
                 </GestureHandlerRootView>
             </AppThemeProvider>
         </ServicesProvider>

@@ -18,7 +18,8 @@ const BACK_BUTTON_IDS = ['RNN.back', 'RNN.hardwareBackButton'];
 /** Connects one screen to its native events: visibility, the close button and guarded back navigation. */
 export function ScreenHost({componentId, presenterId, isModalRoot, children}: Props): ReactElement {
     const {navigator, crashReporter} = usePlatform();
-    const [lastEvent, setLastEvent] = useState<'appear' | 'disappear'>();
+    // A screen mounts when it is first shown. Its first `appear` can precede this component, which waits for the insets.
+    const [isOnTop, setIsOnTop] = useState(true);
     const exitGuardRef = useRef<ExitGuard>(null);
     const screen = useMemo(
         () => ({componentId, presenterId, isModalRoot, exitGuardRef}),
@@ -33,7 +34,7 @@ export function ScreenHost({componentId, presenterId, isModalRoot, children}: Pr
 
     useComponentListener(componentId, event => {
         if (event.type !== 'buttonPress') {
-            setLastEvent(event.type);
+            setIsOnTop(event.type === 'appear');
             return;
         }
         // Without a guard, the native stack has already handled a back press.
@@ -47,8 +48,8 @@ export function ScreenHost({componentId, presenterId, isModalRoot, children}: Pr
     // requests, and refetches its stale queries when it appears again.
     return (
         <ScreenContext value={screen}>
-            <IsScreenOnTopContext value={lastEvent === 'appear'}>
-                <IsRestoringProvider value={lastEvent === 'disappear'}>
+            <IsScreenOnTopContext value={isOnTop}>
+                <IsRestoringProvider value={!isOnTop}>
                     <ErrorBoundary crashReporter={crashReporter}>{children}</ErrorBoundary>
                 </IsRestoringProvider>
             </IsScreenOnTopContext>

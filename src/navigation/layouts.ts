@@ -36,7 +36,9 @@ function createTabsLayout(): Layout {
             options: {bottomTab: {text: name, icon, testID: getTabStackId(name)}},
         },
     }));
-    return {bottomTabs: {id: TABS_LAYOUT_ID, children}};
+    // Android does not read this option from the default options.
+    const options: Options = {hardwareBackButton: {bottomTabsOnPress: 'first'}};
+    return {bottomTabs: {id: TABS_LAYOUT_ID, children, options}};
 }
 
 export function createRootLayout(status: SessionState['status']): Layout {

@@ -1,4 +1,4 @@
-import type {Color, Options} from 'react-native-navigation';
+import type {Color, Options, OptionsTopBarBackButton} from 'react-native-navigation';
 
 import {barIcons} from '../../assets/icons';
 import {type ColorName, darkColors, lightColors} from '../styles/colors';
@@ -36,22 +36,23 @@ function createColorOptions(backgroundName: ColorName, foregroundName: ColorName
     };
 }
 
+export function createBackButtonOptions(): OptionsTopBarBackButton {
+    return {icon: barIcons.chevronLeft, color: getBarColor('text'), showTitle: false, accessibilityLabel: 'Back'};
+}
+
 export function createDefaultOptions(): Options {
-    const {layout, topBar, ...systemBars} = createColorOptions('background', 'text');
+    const {layout, topBar, statusBar, navigationBar} = createColorOptions('background', 'text');
     return {
-        ...systemBars,
+        statusBar,
+        // Screens apply the bottom inset themselves. Android would otherwise add it twice on a screen pushed in a tab.
+        navigationBar: {...navigationBar, drawBehind: true},
         layout: {...layout, orientation: ['portrait']},
         topBar: {
             ...topBar,
             noBorder: true,
             elevation: 0,
             title: {...topBar?.title, fontFamily: headingFontFamily, fontSize: typography.heading.fontSize},
-            backButton: {
-                ...topBar?.backButton,
-                icon: barIcons.chevronLeft,
-                showTitle: false,
-                accessibilityLabel: 'Back',
-            },
+            backButton: createBackButtonOptions(),
             rightButtonDisabledColor: getBarColor('textMuted'),
         },
         bottomTabs: {

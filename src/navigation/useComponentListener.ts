@@ -4,7 +4,7 @@ import {usePlatform} from '../platform/PlatformContext';
 
 type ComponentEvent = {type: 'appear' | 'disappear'} | {type: 'buttonPress'; buttonId: string};
 
-/** Subscribes to a screen's native events. A layout effect is early enough to receive the first `appear`. */
+/** Subscribes to a screen's native events. */
 export function useComponentListener(componentId: string, listener: (event: ComponentEvent) => void): void {
     const {navigator} = usePlatform();
     const notifyListener = useEffectEvent(listener);

@@ -1,6 +1,7 @@
 import {useEffect} from 'react';
 
 import {usePlatform} from '../platform/PlatformContext';
+import {createBackButtonOptions} from './options';
 import {useScreenInstance} from './ScreenContext';
 import {useOverlays} from './useOverlays';
 
@@ -27,7 +28,8 @@ export function useDiscardConfirmation(hasUnsavedInput: boolean, message = "Your
         navigator.mergeOptions(componentId, {
             popGesture: canLeave,
             hardwareBackButton: {dismissModalOnPress: canLeave, popStackOnPress: canLeave},
-            topBar: {backButton: {popStackOnPress: canLeave}},
+            // Android rebuilds the button from these options alone, without the default icon and color.
+            topBar: {backButton: {...createBackButtonOptions(), popStackOnPress: canLeave}},
         });
         return () => {
             exitGuardRef.current = null;

@@ -4,7 +4,7 @@ import {KeyboardAwareScrollView} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {Button} from '../../components/Button';
-import {Screen} from '../../components/Screen';
+import {IS_KEYBOARD_AVOIDANCE_ENABLED, KeyboardScreen} from '../../components/KeyboardScreen';
 import {Text} from '../../components/Text';
 import {TextField} from '../../components/TextField';
 import {Touchable} from '../../components/Touchable';
@@ -59,8 +59,8 @@ export default function SignIn(): ReactElement {
     }
 
     return (
-        <Screen>
-            <KeyboardAwareScrollView
+        <KeyboardScreen>
+            <KeyboardAwareScrollView enabled={IS_KEYBOARD_AVOIDANCE_ENABLED}
                 bottomOffset={KEYBOARD_CLEARANCE}
                 keyboardShouldPersistTaps="handled"
                 contentContainerStyle={[styles.content, {paddingBottom: Math.max(insets.bottom, spacing.sm)}]}>
@@ -102,7 +102,7 @@ export default function SignIn(): ReactElement {
                     </Text>
                 </Touchable>
             </KeyboardAwareScrollView>
-        </Screen>
+        </KeyboardScreen>
     );
 }
 

@@ -4,8 +4,8 @@ import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {EmptyState} from '../../components/EmptyState';
+import {IS_KEYBOARD_AVOIDANCE_ENABLED, KeyboardScreen} from '../../components/KeyboardScreen';
 import {QueryFallback} from '../../components/QueryFallback';
-import {Screen} from '../../components/Screen';
 import {hasErrorCode} from '../../entities/ApiError';
 import {createTimeline, type TimelineEntry} from '../../entities/threadTimeline';
 import {createScreenOptions} from '../../navigation/options';
@@ -71,9 +71,9 @@ export default function Thread({peer: initialPeer}: ScreenProps<'Messages/Thread
     }
 
     return (
-        <Screen offlineDetail="messages will send later">
+        <KeyboardScreen offlineDetail="messages will send later">
             {/* The keyboard covers the bottom inset, which the composer already includes. */}
-            <KeyboardAvoidingView
+            <KeyboardAvoidingView enabled={IS_KEYBOARD_AVOIDANCE_ENABLED}
                 behavior="padding"
                 automaticOffset
                 keyboardVerticalOffset={-insets.bottom}
@@ -83,7 +83,7 @@ export default function Thread({peer: initialPeer}: ScreenProps<'Messages/Thread
                     <Composer peerId={peer.id} onSend={() => listRef.current?.scrollToOffset({offset: 0})} />
                 )}
             </KeyboardAvoidingView>
-        </Screen>
+        </KeyboardScreen>
     );
 }
 

@@ -6,9 +6,9 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {EmptyState} from '../../components/EmptyState';
 import {ErrorState} from '../../components/ErrorState';
+import {IS_KEYBOARD_AVOIDANCE_ENABLED, KeyboardScreen} from '../../components/KeyboardScreen';
 import {ListRow} from '../../components/ListRow';
 import {RowGroup} from '../../components/RowGroup';
-import {Screen} from '../../components/Screen';
 import {SearchField} from '../../components/SearchField';
 import {RowsSkeleton} from '../../components/Skeleton';
 import {Text} from '../../components/Text';
@@ -92,11 +92,11 @@ export default function CityPicker({onSelect}: ScreenProps<'Profile/CityPicker'>
     }
 
     return (
-        <Screen>
+        <KeyboardScreen>
             <View style={styles.search}>
                 <SearchField autoFocus label="Search for a city" value={searchText} onChangeText={setSearchText} />
             </View>
-            <KeyboardAwareScrollView
+            <KeyboardAwareScrollView enabled={IS_KEYBOARD_AVOIDANCE_ENABLED}
                 keyboardShouldPersistTaps="handled"
                 contentContainerStyle={[styles.content, {paddingBottom: insets.bottom + spacing.lg}]}>
                 {renderResults()}
@@ -104,7 +104,7 @@ export default function CityPicker({onSelect}: ScreenProps<'Profile/CityPicker'>
                     City data from GeoNames, CC BY 4.0
                 </Text>
             </KeyboardAwareScrollView>
-        </Screen>
+        </KeyboardScreen>
     );
 }
 

@@ -1,6 +1,8 @@
 import {useMutation, useMutationState} from '@tanstack/react-query';
 
+import {discoverQueryKey} from '../discover/useDiscoverResults';
 import {useAccount} from '../ServicesContext';
+import {profilesQueryKey} from './useProfile';
 
 interface Follow {
     isFollowing: boolean;
@@ -20,7 +22,7 @@ export function useFollow(userId: string, isFollowingOnServer: boolean, onError:
             await sendRequest('/users/{id}/follow', {params: {path: {id: userId}}});
         },
         // Profiles, follow lists and search results all have the flag. The change stays pending until they reload.
-        onSuccess: () => queryClient.invalidateQueries(),
+        onSuccess: () => Promise.all([profilesQueryKey, discoverQueryKey].map(queryKey => queryClient.invalidateQueries({queryKey}))),
         onError,
     });
     const pendingChanges = useMutationState({

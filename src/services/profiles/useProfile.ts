@@ -6,10 +6,12 @@ import {unwrapData} from '../api/apiClient';
 import {type PagedQuery, usePagedQuery} from '../query/usePagedQuery';
 import {useApi} from '../ServicesContext';
 
+export const profilesQueryKey = ['profiles'];
+
 export function useProfile(userId: string): UseQueryResult<PublicProfile> {
     const api = useApi();
     return useQuery({
-        queryKey: ['profiles', userId],
+        queryKey: [...profilesQueryKey, userId],
         queryFn: () => unwrapData(api.GET('/users/{id}', {params: {path: {id: userId}}})),
         meta: {persist: true},
     });
@@ -18,7 +20,7 @@ export function useProfile(userId: string): UseQueryResult<PublicProfile> {
 export function useProfileDishes(userId: string): PagedQuery<DishSummary> {
     const api = useApi();
     return usePagedQuery({
-        queryKey: ['profiles', userId, 'dishes'],
+        queryKey: [...profilesQueryKey, userId, 'dishes'],
         fetchPage: cursor => unwrapData(api.GET('/users/{id}/dishes', {params: {path: {id: userId}, query: {cursor}}})),
         meta: {persist: true},
     });
@@ -27,7 +29,7 @@ export function useProfileDishes(userId: string): PagedQuery<DishSummary> {
 export function useFollowList(userId: string, direction: FollowDirection): PagedQuery<FollowListItem> {
     const api = useApi();
     return usePagedQuery({
-        queryKey: ['profiles', userId, direction],
+        queryKey: [...profilesQueryKey, userId, direction],
         fetchPage: cursor =>
             unwrapData(api.GET(`/users/{id}/${direction}`, {params: {path: {id: userId}, query: {cursor}}})),
     });

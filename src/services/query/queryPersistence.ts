@@ -1,8 +1,9 @@
 import {createAsyncStoragePersister} from '@tanstack/query-async-storage-persister';
-import type {InfiniteData, QueryClient} from '@tanstack/react-query';
+import type {QueryClient} from '@tanstack/react-query';
 import {type PersistedClient, persistQueryClient} from '@tanstack/react-query-persist-client';
 
 import type {AccountStorage} from '../account/AccountStorage';
+import {isLongList, keepFirstPages} from './longLists';
 
 declare module '@tanstack/react-query' {
     interface Register {
@@ -20,21 +21,6 @@ const CACHE_FORMAT_VERSION = '1';
 /** Android cannot read a stored value above 2 MB, and a UTF-16 code unit takes up to 3 bytes. */
 const MAX_CACHE_LENGTH = 600_000;
 
-/** A list that was scrolled far would otherwise exceed `MAX_CACHE_LENGTH`, and not be stored at all. */
-const MAX_STORED_PAGE_COUNT = 3;
-
-function isPagedData(data: unknown): data is InfiniteData<unknown> {
-    return typeof data === 'object' && data !== null && 'pages' in data && 'pageParams' in data;
-}
-
-function keepFirstPages(data: unknown): unknown {
-    return isPagedData(data)
-        ? {
-              pages: data.pages.slice(0, MAX_STORED_PAGE_COUNT),
-              pageParams: data.pageParams.slice(0, MAX_STORED_PAGE_COUNT),
-          }
-        : data;
-}
 
 /** Keeps the most recently updated queries that fit in `MAX_CACHE_LENGTH`, without the errors of failed refetches. */
 function serializeCache(client: PersistedClient): string {
@@ -44,7 +30,8 @@ function serializeCache(client: PersistedClient): string {
     const queries: typeof newestFirst = [];
     let remainingLength = MAX_CACHE_LENGTH;
     for (const query of newestFirst) {
-        const data = keepFirstPages(query.state.data);
+        // A list that was scrolled far would otherwise exceed `MAX_CACHE_LENGTH`, and not be stored at all.
+        const data = isLongList(query.state.data) ? keepFirstPages(query.state.data) : query.state.data;
         const state = {...query.state, data, status: 'success' as const, error: null, fetchFailureReason: null};
         const storedQuery = {...query, state};
         const {length} = JSON.stringify(storedQuery);
