@@ -2,12 +2,27 @@ const FOUNDATION_LAYERS = ['./src/platform', './src/entities', './src/styles', '
 
 /** tsconfig.json declares the DOM and Node for the preview and the tests, but the phone has neither. */
 const MISSING_GLOBALS = [
-    'Buffer', 'crypto', 'document', 'DOMException', 'indexedDB', 'localStorage', 'location', 'navigator', 'process', 'ReadableStream',
-    'sessionStorage', 'structuredClone', 'TextDecoder', 'window',
+    'Buffer',
+    'crypto',
+    'document',
+    'DOMException',
+    'indexedDB',
+    'localStorage',
+    'location',
+    'navigator',
+    'process',
+    'ReadableStream',
+    'sessionStorage',
+    'structuredClone',
+    'TextDecoder',
+    'window',
 ];
 const MISSING_PROPERTIES = [
     ...['any', 'timeout'].map(property => ({object: 'AbortSignal', property})),
-    ...['DisplayNames', 'ListFormat', 'Locale', 'PluralRules', 'RelativeTimeFormat', 'Segmenter'].map(property => ({object: 'Intl', property})),
+    ...['DisplayNames', 'ListFormat', 'Locale', 'PluralRules', 'RelativeTimeFormat', 'Segmenter'].map(property => ({
+        object: 'Intl',
+        property,
+    })),
     {object: 'Response', property: 'json'},
     // The last two are luxon's, and need Intl.RelativeTimeFormat outside English.
     ...['formatRange', 'throwIfAborted', 'toSorted', 'toRelative', 'toRelativeCalendar'].map(property => ({property})),
@@ -60,8 +75,14 @@ module.exports = {
         {
             files: ['src/**/*.{ts,tsx}'],
             rules: {
-                'no-restricted-globals': ['error', ...MISSING_GLOBALS.map(name => ({name, message: MISSING_API_MESSAGE}))],
-                'no-restricted-properties': ['error', ...MISSING_PROPERTIES.map(entry => ({...entry, message: MISSING_API_MESSAGE}))],
+                'no-restricted-globals': [
+                    'error',
+                    ...MISSING_GLOBALS.map(name => ({name, message: MISSING_API_MESSAGE})),
+                ],
+                'no-restricted-properties': [
+                    'error',
+                    ...MISSING_PROPERTIES.map(entry => ({...entry, message: MISSING_API_MESSAGE})),
+                ],
             },
         },
         {

@@ -31,6 +31,10 @@ export class FakeApi {
         this.setHandler(route, () => Response.json(body));
     }
 
+    setResponses(bodyByRoute: Record<string, unknown>) {
+        Object.entries(bodyByRoute).forEach(([route, body]) => this.setResponse(route, body));
+    }
+
     setError(route: string, statusCode: number, code: ApiErrorBody['code'], details?: ApiErrorBody['details']) {
         this.setHandler(route, () => Response.json({statusCode, code, message: code, details}, {status: statusCode}));
     }

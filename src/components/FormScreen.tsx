@@ -33,7 +33,8 @@ export function FormScreen({offlineDetail, footer, children}: PropsWithChildren<
 
     return (
         <KeyboardScreen offlineDetail={offlineDetail}>
-            <KeyboardAwareScrollView enabled={IS_KEYBOARD_AVOIDANCE_ENABLED}
+            <KeyboardAwareScrollView
+                enabled={IS_KEYBOARD_AVOIDANCE_ENABLED}
                 bottomOffset={footerHeight - insets.bottom + CARET_CLEARANCE}
                 keyboardShouldPersistTaps="handled"
                 contentContainerStyle={styles.content}>

@@ -39,7 +39,6 @@ function Overlay({componentId, renderContent, onDismiss}: Props): ReactNode {
 
     useEffect(() => onDismiss, [onDismiss]);
 
-
     return renderContent(dismissOverlay);
 }
 

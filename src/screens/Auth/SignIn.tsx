@@ -60,7 +60,8 @@ export default function SignIn(): ReactElement {
 
     return (
         <KeyboardScreen>
-            <KeyboardAwareScrollView enabled={IS_KEYBOARD_AVOIDANCE_ENABLED}
+            <KeyboardAwareScrollView
+                enabled={IS_KEYBOARD_AVOIDANCE_ENABLED}
                 bottomOffset={KEYBOARD_CLEARANCE}
                 keyboardShouldPersistTaps="handled"
                 contentContainerStyle={[styles.content, {paddingBottom: Math.max(insets.bottom, spacing.sm)}]}>

@@ -73,7 +73,8 @@ export default function Thread({peer: initialPeer}: ScreenProps<'Messages/Thread
     return (
         <KeyboardScreen offlineDetail="messages will send later">
             {/* The keyboard covers the bottom inset, which the composer already includes. */}
-            <KeyboardAvoidingView enabled={IS_KEYBOARD_AVOIDANCE_ENABLED}
+            <KeyboardAvoidingView
+                enabled={IS_KEYBOARD_AVOIDANCE_ENABLED}
                 behavior="padding"
                 automaticOffset
                 keyboardVerticalOffset={-insets.bottom}

@@ -96,7 +96,8 @@ export default function CityPicker({onSelect}: ScreenProps<'Profile/CityPicker'>
             <View style={styles.search}>
                 <SearchField autoFocus label="Search for a city" value={searchText} onChangeText={setSearchText} />
             </View>
-            <KeyboardAwareScrollView enabled={IS_KEYBOARD_AVOIDANCE_ENABLED}
+            <KeyboardAwareScrollView
+                enabled={IS_KEYBOARD_AVOIDANCE_ENABLED}
                 keyboardShouldPersistTaps="handled"
                 contentContainerStyle={[styles.content, {paddingBottom: insets.bottom + spacing.lg}]}>
                 {renderResults()}

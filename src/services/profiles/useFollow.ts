@@ -22,7 +22,10 @@ export function useFollow(userId: string, isFollowingOnServer: boolean, onError:
             await sendRequest('/users/{id}/follow', {params: {path: {id: userId}}});
         },
         // Profiles, follow lists and search results all have the flag. The change stays pending until they reload.
-        onSuccess: () => Promise.all([profilesQueryKey, discoverQueryKey].map(queryKey => queryClient.invalidateQueries({queryKey}))),
+        onSuccess: () =>
+            Promise.all(
+                [profilesQueryKey, discoverQueryKey].map(queryKey => queryClient.invalidateQueries({queryKey})),
+            ),
         onError,
     });
     const pendingChanges = useMutationState({

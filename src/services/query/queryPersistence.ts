@@ -21,7 +21,6 @@ const CACHE_FORMAT_VERSION = '1';
 /** Android cannot read a stored value above 2 MB, and a UTF-16 code unit takes up to 3 bytes. */
 const MAX_CACHE_LENGTH = 600_000;
 
-
 /** Keeps the most recently updated queries that fit in `MAX_CACHE_LENGTH`, without the errors of failed refetches. */
 function serializeCache(client: PersistedClient): string {
     const newestFirst = [...client.clientState.queries].sort(
