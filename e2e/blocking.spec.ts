@@ -1,5 +1,5 @@
 import {expect, test} from './support/fixtures';
-import {chooseMenuAction, confirmDialog, openChefProfile, openSettingsRow} from './support/safety';
+import {chooseMenuAction, confirmDialog, openChefProfile, openSettingsRow, sendReport} from './support/safety';
 import type {TestApp} from './support/TestApp';
 import type {TestUser} from './support/TestServer';
 
@@ -94,4 +94,18 @@ test('unblocks from the blocked list', async ({app}) => {
     await confirmDialog(app, /Unblock ben_bakes\?/, 'Unblock');
 
     await expect(app.screen.getByText("You haven't blocked anyone")).toBeVisible();
+});
+
+test('reports a message from a member who is already blocked', async ({app, server}) => {
+    await server.sendMessages(ben, ada, ['Buy my knives']);
+    await ada.api.PUT('/users/{id}/block', {params: {path: {id: ben.id}}});
+    await app.signInAs(ada);
+    await openSettingsRow(app, 'Blocked members');
+
+    await app.getButton(/^ben_bakes/).click();
+    await app.getButton(/^Buy my knives/).click();
+    await sendReport(app, /Spam/);
+
+    const {api} = await server.createUser({role: 'moderator'});
+    expect((await api.GET('/moderation/cases')).data?.items).toMatchObject([{target: {text: 'Buy my knives'}}]);
 });

@@ -57,6 +57,13 @@ for (const [name, title] of Object.entries({
     });
 }
 
+test('report a blocked member', async ({app, server, screenshots}) => {
+    await app.signInAs(await server.createSession('cook@cloche.test'));
+    await openSettingsRow(app, 'Blocked members');
+    await app.getButton(/^votes4votes/).click();
+    await screenshots.captureScreen('report-blocked-member');
+});
+
 test('suspended', async ({app, server, screenshots}) => {
     await app.signInAs(await server.createSession('suspended@cloche.test'));
     await app.selectTab('Profile');

@@ -1,6 +1,7 @@
-import type {paths} from '../definitions/api';
+import type {components, paths} from '../definitions/api';
 import type {MatchupSide} from './Matchup';
 
+export type BlockedMessage = components['schemas']['BlockedMessage'];
 export type NewReport = paths['/reports']['post']['requestBody']['content']['application/json'];
 export type ReportReason = NewReport['reason'];
 

@@ -37,6 +37,7 @@ export class AccountDeletionService implements OnModuleInit {
             }
             await this.accountDeletionRepository.deleteCredentials(userId, account.email);
             await this.accountDeletionRepository.markUserDeleted(userId);
+            await this.accountDeletionRepository.clearReportNotes(userId);
             await this.events.emit('userDeleted', {userId});
             await this.purgeService.schedulePurge(userId);
         });

@@ -34,6 +34,7 @@ export class PurgeService implements OnModuleInit {
 
     /** The user's row goes last, because it marks the purge as unfinished. */
     private async purgeUser(userId: string): Promise<void> {
+        // Again, for a report that was in flight during the deletion.
         await this.accountDeletionRepository.clearReportNotes(userId);
         await this.ratingsService.changeListing(userId, () => this.accountDeletionRepository.deleteDishes(userId));
         await this.mediaCleanupService.deleteFilesOfOwner(userId);

@@ -3,7 +3,7 @@ import {CurrentUser} from '../auth/access.decorators.js';
 import type {AuthenticatedUser} from '../auth/authenticated-user.js';
 import {IdParam, RespondEmpty, RespondWith} from '../common/http.decorators.js';
 import {RateLimit} from '../rate-limits/rate-limit.guard.js';
-import {type BlockPage, type BlockPageQuery, blockPageQuerySchema, blockPageSchema} from './blocks.schemas.js';
+import {type BlockedMessagePage, type BlockedMessagePageQuery, blockedMessagePageQuerySchema, blockedMessagePageSchema, type BlockPage, type BlockPageQuery, blockPageQuerySchema, blockPageSchema} from './blocks.schemas.js';
 import {BlocksService} from './blocks.service.js';
 
 @Controller()
@@ -30,5 +30,15 @@ export class BlocksController {
         @Query({schema: blockPageQuerySchema}) query: BlockPageQuery,
     ): Promise<BlockPage> {
         return this.blocksService.listBlockedUsers(viewer.id, query);
+    }
+
+    @Get('me/blocks/:id/messages')
+    @RespondWith(blockedMessagePageSchema)
+    listReceivedMessages(
+        @CurrentUser() viewer: AuthenticatedUser,
+        @IdParam() userId: string,
+        @Query({schema: blockedMessagePageQuerySchema}) query: BlockedMessagePageQuery,
+    ): Promise<BlockedMessagePage> {
+        return this.blocksService.listReceivedMessages(viewer.id, userId, query);
     }
 }

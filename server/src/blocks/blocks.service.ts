@@ -6,7 +6,7 @@ import {createPage} from '../common/pagination.js';
 import {Database} from '../database/database.js';
 import {SummaryPresenter} from '../summaries/summary-presenter.js';
 import {BlocksRepository} from './blocks.repository.js';
-import type {BlockPage, BlockPageQuery} from './blocks.schemas.js';
+import type {BlockedMessagePage, BlockedMessagePageQuery, BlockPage, BlockPageQuery} from './blocks.schemas.js';
 
 @Injectable()
 export class BlocksService {
@@ -44,6 +44,16 @@ export class BlocksService {
             query.limit,
             ({createdAt, user}) => [createdAt, user.id],
             ({user}) => this.presenter.toUserSummary(user),
+        );
+    }
+
+    /** Lets the blocker report messages although the thread is gone. Empty for a user who is not on their list. */
+    async listReceivedMessages(blockerId: string, blockedId: string, query: BlockedMessagePageQuery): Promise<BlockedMessagePage> {
+        return createPage(
+            await this.blocksRepository.findReceivedMessages(blockerId, blockedId, query),
+            query.limit,
+            ({sequence}) => [sequence],
+            message => message,
         );
     }
 }

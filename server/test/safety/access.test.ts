@@ -73,6 +73,7 @@ const ACCESS_LEVELS = [
 'GET /me',
 'PATCH /me',
 'GET /me/blocks',
+'GET /me/blocks/{id}/messages',
 'GET /me/bookmarks',
 'GET /me/entries',
 'GET /me/notification-preferences',

@@ -1,5 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {describe, expect, it} from 'vitest';
+import {createMessagingPair} from '../support/messaging.js';
 import {setUpTestServer} from '../support/test-server.js';
 
 const server = setUpTestServer();
@@ -73,5 +74,18 @@ describe('GET /me/blocks', () => {
         await blockerApi.put(`/users/${(await server.factories.createUser()).id}/block`);
 
         expect(await blockerApi.getAllItems('/me/blocks?limit=1')).toHaveLength(2);
+    });
+});
+
+describe('GET /me/blocks/:id/messages', () => {
+    it('pages through the messages that the blocked user sent, newest first', async () => {
+        const {socket, sender, recipient, recipientApi} = await createMessagingPair(server);
+        await socket.sendMessage(recipient, 'First');
+        await socket.sendMessage(recipient, 'Second');
+        await recipientApi.put(`/users/${sender.id}/block`);
+
+        const messages = await recipientApi.getAllItems(`/me/blocks/${sender.id}/messages?limit=1`);
+
+        expect(messages).toMatchObject([{body: 'Second'}, {body: 'First'}]);
     });
 });

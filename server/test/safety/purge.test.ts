@@ -49,7 +49,7 @@ async function getOtherResults() {
     const rows = (await Promise.all(lists.map(path => viewer.api.getAllItems(path)))).flat();
     const dishes = await Promise.all([viewerDish, bystanderDish].map(({id}) => viewer.api.get(`/dishes/${id}`)));
     return {
-        rows: rows.filter(row => (row.dish?.owner ?? row.chef ?? subject).id !== subject.id),
+        rows: rows.filter(row => (row.owner ?? row.chef).id !== subject.id),
         dishes: dishes.map(({body}) => body),
         votes: await server.database.queryRows(sql`SELECT matchup_id, winner_dish_id FROM votes ORDER BY matchup_id`),
     };

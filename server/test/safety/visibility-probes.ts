@@ -102,6 +102,7 @@ export const PROBES: Probe[] = [
     createDishProbe('DELETE /dishes/{id}'),
     createUserProbe('PUT /users/{id}/block', {exceptions: ['blockedByViewer']}),
     createUserProbe('GET /me/blocks', {exceptions: ['blockedByViewer']}),
+    createUserProbe('GET /me/blocks/{id}/messages', {exceptions: ['blockedByViewer']}),
 ];
 
 /** Routes whose response holds no member or dish other than the caller's own. */

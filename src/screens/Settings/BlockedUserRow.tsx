@@ -5,11 +5,13 @@ import {Button} from '../../components/Button';
 import {ListRow} from '../../components/ListRow';
 import {getErrorMessage} from '../../entities/errorMessages';
 import type {UserSummary} from '../../entities/User';
+import {useNavigation} from '../../navigation/useNavigation';
 import {useOverlays} from '../../navigation/useOverlays';
 import {useIsOffline} from '../../platform/useIsOffline';
 import {useUnblockUser} from '../../services/blocks/useBlocks';
 
 export function BlockedUserRow({user}: {user: UserSummary}): ReactElement {
+    const navigation = useNavigation();
     const {requestConfirmation, showToast} = useOverlays();
     const isOffline = useIsOffline();
     const unblock = useUnblockUser(user.id);
@@ -29,6 +31,7 @@ export function BlockedUserRow({user}: {user: UserSummary}): ReactElement {
         <ListRow
             leading={<Avatar user={user} />}
             title={user.displayName}
+ subtitle="Tap to report" onPress={() => navigation.push('Moderation/ReportBlockedUser', {user})}
             action={
                 <Button
                     title="Unblock"

@@ -1,5 +1,6 @@
 import {useMutation, type UseMutationResult, useQueryClient} from '@tanstack/react-query';
 
+import type {BlockedMessage} from '../../entities/Report';
 import type {UserSummary} from '../../entities/User';
 import {unwrapData} from '../api/apiClient';
 import {type PagedQuery, usePagedQuery} from '../query/usePagedQuery';
@@ -10,6 +11,14 @@ export function useBlockedUsers(): PagedQuery<UserSummary> {
     return usePagedQuery({
         queryKey: ['blockedUsers'],
         fetchPage: cursor => unwrapData(api.GET('/me/blocks', {params: {query: {cursor}}})),
+    });
+}
+
+export function useBlockedMessages(id: string): PagedQuery<BlockedMessage> {
+    const api = useApi();
+    return usePagedQuery({
+        queryKey: ['blockedUsers', id, 'messages'],
+        fetchPage: cursor => unwrapData(api.GET('/me/blocks/{id}/messages', {params: {path: {id}, query: {cursor}}})),
     });
 }
 

@@ -46,15 +46,17 @@ export async function resolveEarlierReports(context: SeedContext): Promise<void>
     await resolveCase(context, dish.owner.id, {type: 'dismiss'});
 
     const cook = getSeededUser(context, TEST_COOK_EMAIL);
-    const {id: offenderId} = await createOffender(context, {
+    const offender = await createOffender(context, {
         email: 'suspended@cloche.test',
         displayName: 'votes4votes',
         bio: 'Vote for my dishes and I vote for yours.',
     });
-    const report = {targetType: 'user', targetId: offenderId, reason: 'spam', note: 'Offers to trade votes.'} as const;
+    const body = 'Pick my lasagna whenever you see it, and I will do the same for you.';
+    await context.app.get(MessagesService).sendMessage(offender, {clientId: randomUUID(), recipientId: cook.id, body});
+    const report = {targetType: 'user', targetId: offender.id, reason: 'spam', note: 'Offers to trade votes.'} as const;
     await context.app.get(ReportsService).createReport(cook.id, report);
-    await context.app.get(BlocksService).blockUser(cook.id, offenderId);
-    await resolveCase(context, offenderId, {type: 'suspend', reason: 'Trading votes with other members.'});
+    await context.app.get(BlocksService).blockUser(cook.id, offender.id);
+    await resolveCase(context, offender.id, {type: 'suspend', reason: 'Trading votes with other members.'});
 }
 
 /** Leaves an auto-hidden dish, a copied photo and a spam message in the moderation queue. */
