@@ -24,7 +24,7 @@ export function PhotoComparison({dish, matchedDish}: Props): ReactElement {
     const navigation = useNavigation();
 
     function renderColumn(label: string, {media, owner, createdAt}: ModeratedDish): ReactElement | null {
-        const caption = `${owner.displayName} · ${formatDate(createdAt)}`;
+        const caption = `${owner.displayName}\n${formatDate(createdAt)}`;
         return (
             media && (
                 <Touchable

@@ -42,8 +42,9 @@ export function TargetSummary({target, detail}: Props): ReactElement {
                     {title}
                 </Text>
                 <Text variant="caption" color="textMuted">
-                    {[describeTargetType(target), detail].filter(Boolean).join(' · ')}
+                    {describeTargetType(target)}
                 </Text>
+                {detail !== undefined && <Text variant="caption" color="textMuted">{detail}</Text>}
             </View>
         </View>
     );
