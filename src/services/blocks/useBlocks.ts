@@ -28,7 +28,9 @@ export function useBlockUser(): UseMutationResult<unknown, Error, string> {
     return useMutation({
         mutationFn: id => api.PUT('/users/{id}/block', {params: {path: {id}}}),
         // Any cached response can hold the user, even without their id, as a blind pair does.
-        onSuccess: () => void queryClient.resetQueries(),
+        onSuccess() {
+            void queryClient.resetQueries();
+        },
     });
 }
 
