@@ -9,6 +9,7 @@ import type {Peer} from '../entities/Message';
 import type {FollowDirection} from '../entities/PublicProfile';
 import type {Recipe} from '../entities/Recipe';
 import type {ReportTarget} from '../entities/Report';
+import type {UserSummary} from '../entities/User';
 import type {LocalMedia, LocalMediaType} from '../platform/LocalMedia';
 import type {City} from '../services/cities/searchCities';
 import type {Competition, Region} from '../entities/Competition';
@@ -48,6 +49,7 @@ export interface RouteParams {
     'Notifications/Notifications': undefined;
     'Moderation/ModerationQueue': undefined;
     'Moderation/Report': {target: ReportTarget};
+    'Moderation/ReportBlockedUser': {user: UserSummary};
     'Moderation/SuspendUser': {caseId: string; displayName: string};
     'Profile/CityPicker': {onSelect(city: City): void};
     'Profile/EditProfile': undefined;

@@ -26,6 +26,7 @@ import MatchupHistory from './Dishes/MatchupHistory';
 import PostDish from './Dishes/PostDish';
 import ModerationQueue from './Moderation/ModerationQueue';
 import Report from './Moderation/Report';
+import ReportBlockedUser from './Moderation/ReportBlockedUser';
 import SuspendUser from './Moderation/SuspendUser';
 import Bookmarks from './Profile/Bookmarks';
 import Messages from './Messages/Messages';
@@ -78,6 +79,7 @@ const SCREENS: {[Name in RouteName]: () => ScreenComponent<ScreenProps<Name>>} =
     'Notifications/Notifications': () => Notifications,
     'Moderation/ModerationQueue': () => ModerationQueue,
     'Moderation/Report': () => Report,
+    'Moderation/ReportBlockedUser': () => ReportBlockedUser,
     'Moderation/SuspendUser': () => SuspendUser,
     'Profile/CityPicker': () => CityPicker,
     'Profile/EditProfile': () => EditProfile,

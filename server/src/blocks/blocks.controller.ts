@@ -3,7 +3,16 @@ import {CurrentUser} from '../auth/access.decorators.js';
 import type {AuthenticatedUser} from '../auth/authenticated-user.js';
 import {IdParam, RespondEmpty, RespondWith} from '../common/http.decorators.js';
 import {RateLimit} from '../rate-limits/rate-limit.guard.js';
-import {type BlockedMessagePage, type BlockedMessagePageQuery, blockedMessagePageQuerySchema, blockedMessagePageSchema, type BlockPage, type BlockPageQuery, blockPageQuerySchema, blockPageSchema} from './blocks.schemas.js';
+import {
+    type BlockedMessagePage,
+    type BlockedMessagePageQuery,
+    blockedMessagePageQuerySchema,
+    blockedMessagePageSchema,
+    type BlockPage,
+    type BlockPageQuery,
+    blockPageQuerySchema,
+    blockPageSchema,
+} from './blocks.schemas.js';
 import {BlocksService} from './blocks.service.js';
 
 @Controller()

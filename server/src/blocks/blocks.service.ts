@@ -48,7 +48,11 @@ export class BlocksService {
     }
 
     /** Lets the blocker report messages although the thread is gone. Empty for a user who is not on their list. */
-    async listReceivedMessages(blockerId: string, blockedId: string, query: BlockedMessagePageQuery): Promise<BlockedMessagePage> {
+    async listReceivedMessages(
+        blockerId: string,
+        blockedId: string,
+        query: BlockedMessagePageQuery,
+    ): Promise<BlockedMessagePage> {
         return createPage(
             await this.blocksRepository.findReceivedMessages(blockerId, blockedId, query),
             query.limit,

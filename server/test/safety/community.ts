@@ -6,7 +6,14 @@ import {SessionsService} from '../../src/auth/sessions.service.js';
 import {MessagesService} from '../../src/messages/messages.service.js';
 import {TAKE_SNAPSHOT_JOB} from '../../src/rankings/snapshots.service.js';
 import {FINALIZE_SEASONS_JOB} from '../../src/seasons/seasons.service.js';
-import {createUpload, generatePhoto, getMediaKey, postPhotoDish, putChunk, uploadContent} from '../media/upload-media.js';
+import {
+    createUpload,
+    generatePhoto,
+    getMediaKey,
+    postPhotoDish,
+    putChunk,
+    uploadContent,
+} from '../media/upload-media.js';
 import type {ApiClient} from '../support/api-client.js';
 import {PORTLAND_OREGON} from '../support/cities.js';
 import type {TestServer} from '../support/test-server.js';
@@ -66,7 +73,11 @@ export async function createCommunity(server: TestServer) {
     await server.database.execute(sql`UPDATE regions SET min_members = 1 WHERE id = 'US.OR'`);
     const subjectProfile = {email: `${USER_MARKER}@cloche.test`, displayName: USER_MARKER, bio: `${USER_MARKER} bio`};
     const subject = await createMember(server, subjectProfile);
-    const [viewer, bystander, voter] = [await createMember(server), await createMember(server), await createMember(server)];
+    const [viewer, bystander, voter] = [
+        await createMember(server),
+        await createMember(server),
+        await createMember(server),
+    ];
     const admin = await createMember(server, {role: 'admin'});
     const avatarUploadId = await uploadContent(subject.api, await generatePhoto());
     const {avatarUrl} = (await subject.api.patch('/me', {avatarUploadId})).body;

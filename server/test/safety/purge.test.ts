@@ -59,7 +59,9 @@ describe('the scans', () => {
     it('find the rows and files of an account that is not deleted', async () => {
         const expectedTables = ['users', 'dishes', 'recipes', 'messages', 'reports', 'search_terms'];
 
-        expect(await findTablesWithTraces()).toEqual(expect.arrayContaining(expectedTables.map(name => `public.${name}`)));
+        expect(await findTablesWithTraces()).toEqual(
+            expect.arrayContaining(expectedTables.map(name => `public.${name}`)),
+        );
         expect(await findStoredFiles()).toEqual(
             expect.arrayContaining([expect.stringMatching(/^uploads/), expect.stringMatching(/^media/)]),
         );

@@ -54,7 +54,10 @@ export const PROBES: Probe[] = [
     createDishProbe('GET /dishes/{id}/rankings'),
     createDishProbe('GET /dishes/{id}/entries'),
     createDishProbe('GET /dishes/{id}/reactions'),
-    {route: 'GET /dishes/{id}/matchups', listPaths: ({viewerDish, oldDish}) => [viewerDish, oldDish].map(({id}) => `/dishes/${id}/matchups`)},
+    {
+        route: 'GET /dishes/{id}/matchups',
+        listPaths: ({viewerDish, oldDish}) => [viewerDish, oldDish].map(({id}) => `/dishes/${id}/matchups`),
+    },
     // Public URLs have no viewer to whom a block could apply.
     createDishProbe('GET /share/dishes/{id}', {exceptions: BLOCK_STATES}),
     {route: 'GET /media/{key}/{name}', listPaths: ({oldDish}) => [oldDish.media.url], exceptions: BLOCK_STATES},
@@ -81,7 +84,9 @@ export const PROBES: Probe[] = [
         listPaths: ({closedCompetitionId}) => [`/admin/competitions/${closedCompetitionId}/entries?status=active`],
         ...STAFF_SCREEN,
     },
-    createUserProbe('POST /votes', {createBody: ({pendingMatchupId}) => ({matchupId: pendingMatchupId, choice: 'left'})}),
+    createUserProbe('POST /votes', {
+        createBody: ({pendingMatchupId}) => ({matchupId: pendingMatchupId, choice: 'left'}),
+    }),
     {
         route: 'POST /matchups/nearby/{id}/serve',
         listPaths: ({unjudgedMatchupId}) => [`/matchups/nearby/${unjudgedMatchupId}/serve`],
@@ -92,8 +97,14 @@ export const PROBES: Probe[] = [
             [runningCompetitionId, 'worldwide', 'regional'].map(pool => `/matchups/next?pool=${pool}`),
     },
     createUserProbe('POST /threads', {createBody: ({subject}) => ({peerId: subject.id})}),
-    {route: 'PUT /threads/{id}/read', listPaths: ({message}) => [`/threads/${message.threadId}/read`], createBody: () => ({sequence: 1})},
-    createUserProbe('POST /reports', {createBody: ({oldDish}) => ({targetType: 'dish', targetId: oldDish.id, reason: 'spam'})}),
+    {
+        route: 'PUT /threads/{id}/read',
+        listPaths: ({message}) => [`/threads/${message.threadId}/read`],
+        createBody: () => ({sequence: 1}),
+    },
+    createUserProbe('POST /reports', {
+        createBody: ({oldDish}) => ({targetType: 'dish', targetId: oldDish.id, reason: 'spam'}),
+    }),
     createUserProbe('PUT /users/{id}/follow'),
     createDishProbe('PUT /dishes/{id}/bookmark'),
     createDishProbe('PUT /dishes/{id}/reaction', {createBody: () => ({type: 'beautiful_plating'})}),

@@ -68,7 +68,9 @@ async function sendProbe(probe: Probe, request: string) {
 async function findTraces(probe: Probe, path: string, isDishOnly = false) {
     const ids = [...community.dishIdentifiers, ...(isDishOnly ? [] : community.userIdentifiers)];
     const request = JSON.stringify([path, probe.createBody?.(community)]);
-    const replacements = ids.filter(id => request.includes(id)).map((id): [string, string] => [id, createUnknownId(id)]);
+    const replacements = ids
+        .filter(id => request.includes(id))
+        .map((id): [string, string] => [id, createUnknownId(id)]);
 
     const response = replaceAll(await sendProbe(probe, request), replacements);
     const traces = [...ids, DISH_MARKER, ...(isDishOnly ? [] : [USER_MARKER])].filter(text => response.includes(text));

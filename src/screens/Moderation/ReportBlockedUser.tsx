@@ -43,11 +43,20 @@ export default function ReportBlockedUser({user}: ScreenProps<'Moderation/Report
                         subtitle={formatRelativeTime(createdAt)}
                         numberOfLines={0}
                         hasChevron
-                        onPress={() => navigation.showModal('Moderation/Report', {target: {targetType: 'message', targetId: id}})}
+                        onPress={() =>
+                            navigation.showModal('Moderation/Report', {target: {targetType: 'message', targetId: id}})
+                        }
                     />
                 )}
                 skeleton={<RowsSkeleton count={3} />}
-                empty={<EmptyState isCompact icon="message-circle" title="No messages" message="This member never wrote to you." />}
+                empty={
+                    <EmptyState
+                        isCompact
+                        icon="message-circle"
+                        title="No messages"
+                        message="This member never wrote to you."
+                    />
+                }
             />
         </Screen>
     );

@@ -44,7 +44,11 @@ export function TargetSummary({target, detail}: Props): ReactElement {
                 <Text variant="caption" color="textMuted">
                     {describeTargetType(target)}
                 </Text>
-                {detail !== undefined && <Text variant="caption" color="textMuted">{detail}</Text>}
+                {detail !== undefined && (
+                    <Text variant="caption" color="textMuted">
+                        {detail}
+                    </Text>
+                )}
             </View>
         </View>
     );

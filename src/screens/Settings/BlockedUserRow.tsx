@@ -31,7 +31,8 @@ export function BlockedUserRow({user}: {user: UserSummary}): ReactElement {
         <ListRow
             leading={<Avatar user={user} />}
             title={user.displayName}
- subtitle="Tap to report" onPress={() => navigation.push('Moderation/ReportBlockedUser', {user})}
+            subtitle="Tap to report"
+            onPress={() => navigation.push('Moderation/ReportBlockedUser', {user})}
             action={
                 <Button
                     title="Unblock"

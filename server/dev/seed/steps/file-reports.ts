@@ -52,7 +52,9 @@ export async function resolveEarlierReports(context: SeedContext): Promise<void>
         bio: 'Vote for my dishes and I vote for yours.',
     });
     const body = 'Pick my lasagna whenever you see it, and I will do the same for you.';
-    const {id: targetId} = await context.app.get(MessagesService).sendMessage(offender, {clientId: randomUUID(), recipientId: cook.id, body});
+    const {id: targetId} = await context.app
+        .get(MessagesService)
+        .sendMessage(offender, {clientId: randomUUID(), recipientId: cook.id, body});
     const report = {targetType: 'message', targetId, reason: 'spam', note: 'Offers to trade votes.'} as const;
     await context.app.get(ReportsService).createReport(cook.id, report);
     await context.app.get(BlocksService).blockUser(cook.id, offender.id);
