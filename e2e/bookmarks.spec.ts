@@ -1,5 +1,6 @@
-import {createPair, getRecipeItems, openFromProfile, voteForDish} from './support/feedback';
+import {createPair, getRecipeItems, openFromProfile} from './support/feedback';
 import {expect, test} from './support/fixtures';
+import {voteForDish} from './support/rankings';
 
 const SAVE_LABEL = 'Save Shakshuka to Want to cook';
 const REMOVE_LABEL = 'Remove Shakshuka from Want to cook';

@@ -1,5 +1,6 @@
-import {createPair, openFromProfile, voteForDish} from './support/feedback';
+import {createPair, openFromProfile} from './support/feedback';
 import {expect, test} from './support/fixtures';
+import {voteForDish} from './support/rankings';
 
 test.describe('Judging history', () => {
     test('shows a vote with both chefs revealed', async ({app, server}) => {

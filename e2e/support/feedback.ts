@@ -1,6 +1,5 @@
-import {unwrapData} from '../../src/services/api/apiClient';
 import type {TestApp} from './TestApp';
-import type {TestServer, TestUser} from './TestServer';
+import type {TestServer} from './TestServer';
 
 /** Creates saffron's Shakshuka, which has a recipe, nonna's Lasagna, and a user who has not voted yet. */
 export async function createPair(server: TestServer) {
@@ -11,13 +10,6 @@ export async function createPair(server: TestServer) {
     const recipe = {ingredients: '4 eggs\n6 tomatoes', method: 'Simmer the tomatoes.\nCrack in the eggs.'};
     await owner.api.PATCH('/dishes/{id}', {params, body: {recipe}});
     return {owner, params, voter: await server.createUser({displayName: 'quiet_judge'})};
-}
-
-export async function voteForDish({api}: TestUser, title: string): Promise<void> {
-    const {matchup} = await unwrapData(api.GET('/matchups/next'));
-    await api.POST('/votes', {
-        body: {matchupId: matchup!.id, choice: matchup!.left.title === title ? 'left' : 'right'},
-    });
 }
 
 /** Presses a row or a dish in the Profile tab. */

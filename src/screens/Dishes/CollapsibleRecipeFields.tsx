@@ -23,7 +23,7 @@ export function CollapsibleRecipeFields({text, error, onChange}: Props): ReactEl
                 <ListRow
                     icon="notebook-pen"
                     title={text ? 'Your recipe' : 'Add a recipe'}
-                    subtitle="Optional. Never shown in a duel."
+                    subtitle="Optional, hidden in duels"
                     trailing={<Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={18} color="textMuted" />}
                     aria-expanded={isExpanded}
                     onPress={() => setIsExpanded(!isExpanded)}

@@ -21,7 +21,7 @@ export default function MatchupHistory({dishId}: ScreenProps<'Dishes/MatchupHist
                 renderItem={item => <MatchupHistoryRow item={item} />}
                 header={
                     <Text variant="caption" color="textMuted">
-                        Only you see this list. Judges are never named.
+                        Private to you. Judges are never named.
                     </Text>
                 }
                 skeleton={<RowsSkeleton />}

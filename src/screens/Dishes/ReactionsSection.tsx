@@ -42,7 +42,7 @@ function ReactionTotals({dishId, isOwner, reactions}: Props & {reactions: DishRe
         <>
             <Text variant="caption" color="textMuted">
                 {isPickedByViewer
-                    ? 'You picked this dish, so you can give it one. It stays anonymous.'
+                    ? 'You picked this dish. Give it one, anonymously.'
                     : 'From the judges who picked this dish.'}
             </Text>
             <View style={styles.tiles}>

@@ -29,7 +29,6 @@ export function RecipeFields({text, onChange}: Props): ReactElement {
                     maxGraphemes={MAX_RECIPE_LENGTHS[name]}
                     error={validateRecipeField(text, name)}
                     multiline
-                    numberOfLines={8}
                     onChangeText={value => onChange({...text, [name]: value})}
                 />
             ))}

@@ -31,7 +31,7 @@ export default function Bookmarks(): ReactElement {
 
     const header = Boolean(query.data?.length) && (
         <Text variant="caption" color="textMuted">
-            Only you see this list. Its recipes open offline too.
+            Private to you, and available offline.
         </Text>
     );
     const empty = (
