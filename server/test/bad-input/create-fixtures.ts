@@ -44,6 +44,8 @@ export async function createFixtures(server: TestServer) {
             await competitions.createEntry({competitionId, dish, wins: 1});
         }
     }
+    const {id: enteredCompetitionId} = await competitions.createCompetition();
+    await competitions.createEntry({competitionId: enteredCompetitionId, dish: {...ownDish, ownerId: admin.id}});
 
     await voteOnNextMatchup(api);
     await voteOnNextMatchup(memberApi);
