@@ -1,5 +1,5 @@
 import {type ReactElement, type ReactNode, useEffect, useMemo, useRef} from 'react';
-import {type FlatList, StyleSheet} from 'react-native';
+import {type FlatList, StyleSheet, View} from 'react-native';
 import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
@@ -80,7 +80,9 @@ export default function Thread({peer: initialPeer}: ScreenProps<'Messages/Thread
                 keyboardVerticalOffset={-insets.bottom}
                 style={styles.content}>
                 <MessageList ref={listRef} peer={peer} entries={entries} threadStart={renderThreadStart()} />
-                {!isUnavailable && (
+                {isUnavailable ? (
+                    <View style={{height: insets.bottom}} />
+                ) : (
                     <Composer peerId={peer.id} onSend={() => listRef.current?.scrollToOffset({offset: 0})} />
                 )}
             </KeyboardAvoidingView>
