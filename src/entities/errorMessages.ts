@@ -30,7 +30,7 @@ const MESSAGE_BY_ERROR_CODE: Record<ErrorCode, string> = {
     upload_offset_mismatch: FALLBACK_MESSAGE,
     upload_incomplete: "The upload didn't finish. Please try again.",
     upload_already_used: FALLBACK_MESSAGE,
-    upload_limit_reached: 'You have 10 unfinished uploads. Finish or discard a draft first.',
+    upload_limit_reached: 'You have 10 unfinished uploads. Finish or discard a draft, or try again in an hour.',
     photo_too_large: 'Photos must be 25 MB or smaller.',
     video_too_large: 'Videos must be 300 MB or smaller.',
     media_too_many_pixels: 'That picture is over 100 megapixels. Choose a smaller one.',

@@ -65,6 +65,17 @@ describe('POST /media/uploads', () => {
         expect(responses.filter(({body}) => body.code === 'upload_limit_reached')).toHaveLength(4);
     });
 
+    it('replaces the oldest of 10 unfinished uploads once it is an hour old', async () => {
+        const uploadIds = [await createUpload(api, 10)];
+        server.clock.advanceTime(3_600_000);
+        uploadIds.push(...(await Promise.all(range(9).map(() => createUpload(api, 10)))));
+
+        uploadIds.push(await createUpload(api, 10));
+
+        const responses = await Promise.all(uploadIds.map(id => api.head(`/media/uploads/${id}`)));
+        expect(responses.map(({status}) => status)).toEqual([404, ...range(10).map(() => 200)]);
+    });
+
     it('does not count posted, refused and canceled uploads as unfinished', async () => {
         await Promise.all(range(9).map(() => requestUpload()));
         await postPhotoDish(api);

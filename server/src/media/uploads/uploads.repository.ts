@@ -17,6 +17,12 @@ export class UploadsRepository {
         return count;
     }
 
+    findOldestUnfinishedUpload(ownerId: string, now: Date): Promise<Pick<Upload, 'id' | 'expiresAt'> | undefined> {
+        return this.database.queryOptionalRow(sql`
+            SELECT id, expires_at FROM uploads WHERE owner_id = ${ownerId} AND ${IS_UNFINISHED} AND expires_at > ${now}
+            ORDER BY expires_at LIMIT 1`);
+    }
+
     insertUpload(ownerId: string, {mediaType, byteLength}: NewUpload, expiresAt: Date): Promise<CreatedUpload> {
         return this.database.queryRow(sql`
             INSERT INTO uploads (owner_id, media_type, byte_length, expires_at)

@@ -11,7 +11,7 @@ import {ApiException} from '../../common/api-error.js';
 import {Clock} from '../../common/clock.js';
 import type {ErrorCode} from '../../common/error-codes.js';
 import {Database} from '../../database/database.js';
-import {MAX_CHUNK_COUNT, MAX_UNFINISHED_UPLOAD_COUNT, MAX_UPLOAD_BYTES, UPLOAD_LIFETIME_MS} from '../media-limits.js';
+import {MAX_CHUNK_COUNT, MAX_UNFINISHED_UPLOAD_COUNT, MAX_UPLOAD_BYTES, MIN_EVICTED_UPLOAD_AGE_MS, UPLOAD_LIFETIME_MS} from '../media-limits.js';
 import {MediaStorage} from '../storage/media-storage.js';
 import {runStorageOperation} from '../storage/run-storage-operation.js';
 import {getChunkKey, getUploadPrefix} from '../storage/storage-keys.js';
@@ -61,7 +61,7 @@ export class UploadsService {
         return this.database.runInTransaction(async () => {
             await this.database.acquireLocks([`uploads:${ownerId}`]);
             const unfinishedCount = await this.uploadsRepository.countUnfinishedUploads(ownerId, this.clock.getNow());
-            if (unfinishedCount >= MAX_UNFINISHED_UPLOAD_COUNT) {
+            if (unfinishedCount >= MAX_UNFINISHED_UPLOAD_COUNT && !(await this.evictOldestUpload(ownerId))) {
                 throw new ApiException(
                     'upload_limit_reached',
                     `user ${ownerId} has ${unfinishedCount} unfinished uploads`,
@@ -135,6 +135,17 @@ export class UploadsService {
         } finally {
             await rm(directory, {recursive: true, force: true});
         }
+    }
+
+    /**
+     * A sign-out or a reinstall leaves uploads that no draft refers to, and that the user therefore cannot cancel.
+     * An evicted upload that still has a draft starts again from the device's copy.
+     */
+    private async evictOldestUpload(ownerId: string): Promise<boolean> {
+        const now = this.clock.getNow();
+        const latestExpiry = new Date(this.calculateExpiry().getTime() - MIN_EVICTED_UPLOAD_AGE_MS);
+        const upload = await this.uploadsRepository.findOldestUnfinishedUpload(ownerId, now);
+        return upload !== undefined && upload.expiresAt <= latestExpiry && this.uploadsRepository.cancelUpload(upload.id, now);
     }
 
     private async *streamContent({id, chunkIds}: Upload): AsyncGenerator<Buffer> {
