@@ -149,12 +149,13 @@ export class MatchupsService {
         activity: VoterActivity,
     ): Promise<StoredBlindMatchup | undefined> {
         for (const {id, poolKey, dishIds} of activity.pendingMatchups) {
-            if (
-                poolKey !== null &&
-                poolKey !== pool.key &&
-                (await this.pairingRepository.isPairInPool(voterId, pool, dishIds))
-            ) {
-                await this.matchupsRepository.moveMatchupToPool(id, pool);
+            // A pair that the voter chose stays outside every pool, because it must never update entries.
+            const isChosenByVoter = poolKey === null;
+            const isAdoptable = isChosenByVoter ? pool.competitionId === null : poolKey !== pool.key;
+            if (isAdoptable && (await this.pairingRepository.isPairInPool(voterId, pool, dishIds))) {
+                if (!isChosenByVoter) {
+                    await this.matchupsRepository.moveMatchupToPool(id, pool);
+                }
                 return this.matchupsRepository.getBlindMatchup(id);
             }
         }

@@ -154,6 +154,14 @@ describe('voting to reveal', () => {
         expect(await getNearby(api)).toMatchObject([{id}]);
     });
 
+    it('leaves a pair that was opened and not answered to a pool that has no other', async () => {
+        const {api} = await createDecidedPair();
+
+        const {matchup} = (await serveNearby(api)).body;
+
+        expect(await getMatchup(api)).toEqual(matchup);
+    });
+
     it('counts toward the daily limit', async () => {
         const {api} = await createDecidedPair();
 
