@@ -4,6 +4,8 @@ import {z} from 'zod';
 /** Fits the longest emoji sequence, and bounds text that stacks combining marks on one grapheme. */
 const MAX_BYTES_PER_GRAPHEME = 40;
 
+export const INVISIBLE_CHARACTERS = /[\p{Default_Ignorable_Code_Point}\p{Cc}\u2800]/gu;
+
 export const idSchema = z.uuid().toLowerCase();
 
 /** A response field: the service returns a Date and the client receives ISO 8601. */
@@ -36,7 +38,8 @@ export function createTextSchema({minLength = 0, maxLength, isMultiline = false}
         .refine(text => !text.includes('\0'), 'must not contain NUL')
         .superRefine((text, context) => {
             const graphemeCount = countGraphemes(text);
-            if (graphemeCount < minLength) {
+            const isBlank = text.replace(INVISIBLE_CHARACTERS, '').trim() === '';
+            if ((isBlank ? 0 : graphemeCount) < minLength) {
                 context.addIssue({code: 'too_small', origin: 'string', minimum: minLength});
             }
             if (graphemeCount > maxLength || Buffer.byteLength(text) > maxLength * MAX_BYTES_PER_GRAPHEME) {

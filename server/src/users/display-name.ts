@@ -1,8 +1,7 @@
 import {countGraphemes} from 'unicode-segmenter/grapheme';
-import {createTextSchema} from '../common/schemas.js';
+import {createTextSchema, INVISIBLE_CHARACTERS} from '../common/schemas.js';
 
 const MIN_LENGTH = 3;
-const INVISIBLE_CHARACTERS = /[\p{Default_Ignorable_Code_Point}\p{Cc}\u2800]/gu;
 const BIDIRECTIONAL_OVERRIDES = /[\u202a-\u202e\u2066-\u2069]/;
 
 /** The form in which names must be unique: without case, Unicode variants, invisible characters or repeated spaces. */

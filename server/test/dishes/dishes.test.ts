@@ -90,6 +90,7 @@ describe('POST /dishes', () => {
 
     it.each([
         ['a blank title', {title: '  '}, {title: 'too_short'}],
+        ['a title of invisible characters', {title: '\u200b \u3164'}, {title: 'too_short'}],
         ['a title of 61 characters', {title: 'a'.repeat(61)}, {title: 'too_long'}],
         ['a story of 501 characters', {story: 'a'.repeat(501)}, {story: 'too_long'}],
         ['4 tags', {tags: ['thai', 'vegan', 'baking', 'brunch']}, {tags: 'too_long'}],
