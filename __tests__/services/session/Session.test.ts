@@ -187,3 +187,14 @@ describe('after a rejected token', () => {
         expect(await getAccount(session).storage.getItem('note')).toBeNull();
     });
 });
+
+test('removes the data of an account that was deleted elsewhere', async () => {
+    const session = await launchSession(createTestToken());
+    const account = getAccount(session);
+    await account.storage.setItem('note', 'text');
+    api.setError('GET /me', 401, 'unauthenticated', {isAccountDeleted: true});
+
+    await account.api.GET('/me').catch(() => undefined);
+
+    await waitFor(async () => expect(await account.storage.getItem('note')).toBeNull());
+});

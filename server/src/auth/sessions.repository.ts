@@ -20,6 +20,10 @@ export class SessionsRepository {
             WHERE sessions.id = ${sessionId} AND status <> 'deleted'`);
     }
 
+    async hasAccount(userId: string): Promise<boolean> {
+        return (await this.database.execute(sql`SELECT FROM users WHERE id = ${userId} AND status <> 'deleted'`)) === 1;
+    }
+
     async extendSession(sessionId: string, expiresAt: Date): Promise<void> {
         await this.database.execute(sql`UPDATE sessions SET expires_at = ${expiresAt} WHERE id = ${sessionId}`);
     }

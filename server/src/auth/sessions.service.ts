@@ -15,6 +15,12 @@ import {SessionsRepository} from './sessions.repository.js';
 
 const TOKEN_LIFETIME_MS = 30 * 24 * 60 * 60 * 1000;
 
+/** The ids of the user and the session. */
+interface TokenClaims {
+    sub: string;
+    sid: string;
+}
+
 function toSeconds(instant: Date): number {
     return Math.floor(instant.getTime() / 1000);
 }
@@ -68,12 +74,15 @@ export class SessionsService implements OnModuleInit {
     }
 
     async authenticateToken(token: string): Promise<AuthenticatedUser> {
-        const sessionId = this.verifyToken(token);
-        const user = sessionId && (await this.sessionsRepository.findSessionUser(sessionId));
-        if (!user) {
-            throw new ApiException('unauthenticated', 'the token is missing, invalid, expired or revoked');
+        const claims = this.verifyToken(token);
+        const user = claims && (await this.sessionsRepository.findSessionUser(claims.sid));
+        if (user) {
+            return user;
         }
-        return user;
+        if (claims && !(await this.sessionsRepository.hasAccount(claims.sub))) {
+            throw new ApiException('unauthenticated', `user ${claims.sub} is deleted`, {isAccountDeleted: true});
+        }
+        throw new ApiException('unauthenticated', 'the token is missing, invalid, expired or revoked');
     }
 
     private calculateExpiry(): Date {
@@ -85,11 +94,11 @@ export class SessionsService implements OnModuleInit {
         return {token: jwt.sign(claims, this.signingKey, {algorithm: 'HS256'})};
     }
 
-    /** Returns the session id. Synchronous, because Web Crypto would queue in the thread pool behind image processing. */
-    private verifyToken(token: string): string | undefined {
+    /** Synchronous, because Web Crypto would queue in the thread pool behind image processing. */
+    private verifyToken(token: string): TokenClaims | undefined {
         try {
             const clockTimestamp = toSeconds(this.clock.getNow());
-            return (jwt.verify(token, this.signingKey, {algorithms: ['HS256'], clockTimestamp}) as {sid: string}).sid;
+            return jwt.verify(token, this.signingKey, {algorithms: ['HS256'], clockTimestamp}) as TokenClaims;
         } catch {
             return undefined;
         }

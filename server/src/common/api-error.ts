@@ -16,6 +16,7 @@ export const apiErrorSchema = z
                 fields: z.record(z.string(), fieldErrorSchema).optional(),
                 reason: z.string().optional(),
                 retryAfterSeconds: z.int().optional(),
+                isAccountDeleted: z.boolean().optional(),
             })
             .optional(),
     })

@@ -26,6 +26,24 @@ describe('DELETE /me', () => {
         expect((await otherDevice.get('/me')).status).toBe(401);
     });
 
+    it('tells another device that the account is deleted, also after the purge', async () => {
+        const user = await server.factories.createUser();
+        const otherDevice = await signInByEmail(server, user.email);
+
+        await server.getClient(user).delete('/me');
+        await server.runQueuedJobs();
+
+        expect((await otherDevice.get('/me')).body.details).toEqual({isAccountDeleted: true});
+    });
+
+    it('is not implied by the 401 after a sign-out', async () => {
+        const api = server.getClient(await server.factories.createUser());
+
+        await api.delete('/auth/sessions/current');
+
+        expect((await api.get('/me')).body.details).toBeUndefined();
+    });
+
     it('frees the address and the name at once, for an account that the purge leaves alone', async () => {
         const {user, api} = await signUpAgain('active');
 

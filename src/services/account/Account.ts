@@ -1,5 +1,6 @@
 import {focusManager, onlineManager, type QueryClient} from '@tanstack/react-query';
 
+import type {ApiError} from '../../entities/ApiError';
 import type {Platform} from '../../platform/Platform';
 import {type ApiClient, createApiClient, unwrapData} from '../api/apiClient';
 import {createQueryClient} from '../query/queryClient';
@@ -22,7 +23,7 @@ export class Account implements AccountContext {
     constructor(
         readonly platform: Platform,
         token: string,
-        onUnauthorized: () => void,
+        onUnauthorized: (error: ApiError) => void,
     ) {
         this.token = token;
         this.userId = readUserId(token);

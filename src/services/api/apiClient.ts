@@ -9,7 +9,7 @@ export type ApiClient = Client<paths>;
 interface Credentials {
     getToken(): string | null;
     /** Called when the server rejects the token that `getToken` currently returns. */
-    onUnauthorized(): void;
+    onUnauthorized(error: ApiError): void;
 }
 
 async function readApiError(response: Response): Promise<ApiError> {
@@ -34,12 +34,13 @@ export function createApiClient(baseUrl: string, credentials?: Credentials): Api
             if (response.ok) {
                 return;
             }
+            const error = await readApiError(response);
             // A late response to an earlier token must not end the current session.
             const hasCurrentToken = request.headers.get('Authorization') === `Bearer ${credentials?.getToken()}`;
             if (response.status === 401 && hasCurrentToken) {
-                credentials?.onUnauthorized();
+                credentials?.onUnauthorized(error);
             }
-            throw await readApiError(response);
+            throw error;
         },
     });
     return client;

@@ -56,7 +56,7 @@ export class Session {
     }
 
     private async openAccount(token: string): Promise<void> {
-        const account: Account = new Account(this.platform, token, () => this.closeAccount(account));
+        const account: Account = new Account(this.platform, token, error => this.handleRejectedToken(account, error));
         try {
             await account.start();
             // One service's first request can receive a 401 while the others are still starting.
@@ -71,6 +71,14 @@ export class Session {
         account.services.currentUser.subscribe(user => {
             this.store.setState({status: user.displayName === null ? 'profileRequired' : 'signedIn', account}, true);
         });
+    }
+
+    /** Drafts wait for the user's next sign-in, unless the account was deleted, on this device or elsewhere. */
+    private async handleRejectedToken(account: Account, {details}: ApiError): Promise<void> {
+        await this.closeAccount(account);
+        if (details?.isAccountDeleted) {
+            await account.clearDeviceData();
+        }
     }
 
     private async closeAccount(account: Account): Promise<void> {
