@@ -26,12 +26,10 @@ test.beforeEach(async ({server}) => {
 test.describe('Acceptance check 8: Blocking', () => {
     test("A's profile is unavailable to B", async ({app, secondApp}) => {
         await secondApp.signInAs(ben);
-        await secondApp.selectTab('Discover');
-        await secondApp.screen.getByRole('searchbox').fill('ada_cooks');
-        await expect(secondApp.getButton(/^ada_cooks/)).toBeVisible();
-        await blockBen(app);
+        await openChefProfile(secondApp, 'ada_cooks');
+        await expect(secondApp.screen.getByRole('heading', {name: 'ada_cooks'})).toBeVisible();
 
-        await secondApp.getButton(/^ada_cooks/).click();
+        await blockBen(app);
 
         await expect(secondApp.screen.getByText("This profile isn't available")).toBeVisible();
     });
@@ -72,6 +70,19 @@ test('removes a blocked member from the stored cache', async ({app, server}) => 
     await blockFromMenu(app);
 
     await expect.poll(() => app.page.evaluate(() => Object.values(localStorage).join())).not.toMatch(/ben_bakes|Laksa/);
+});
+
+test('removes the blocker from the stored cache of a phone that was offline during the block', async ({app}) => {
+    await app.signInAs(ben);
+    await openChefProfile(app, 'ada_cooks');
+    await app.waitUntilStored('ada_cooks');
+    await app.setOffline(true);
+    await ada.api.PUT('/users/{id}/block', {params: {path: {id: ben.id}}});
+    await app.launch();
+
+    await app.setOffline(false);
+
+    await expect.poll(() => app.page.evaluate(() => Object.values(localStorage).join())).not.toContain('ada_cooks');
 });
 
 test('blocks from a thread, and leaves it', async ({app}) => {

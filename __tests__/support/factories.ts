@@ -16,6 +16,7 @@ export function createTestUser(overrides: Partial<CurrentUser> = {}): CurrentUse
         status: 'active',
         suspensionReason: null,
         isProfileHidden: false,
+        cacheVersion: 0,
         ...overrides,
     };
 }

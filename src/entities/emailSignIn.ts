@@ -4,7 +4,11 @@ const DIGIT = /\p{Nd}/u;
 
 /** Also repairs an address that was typed in full-width characters, or pasted with invisible ones. */
 export function normalizeEmail(input: string): string {
-    return input.normalize('NFKC').replace(/\p{Cf}/gu, '').trim().toLowerCase();
+    return input
+        .normalize('NFKC')
+        .replace(/\p{Cf}/gu, '')
+        .trim()
+        .toLowerCase();
 }
 
 /** Catches typing mistakes before a request. The server decides which addresses are valid. */
@@ -24,5 +28,9 @@ function getDigitValue(digit: string): number {
 
 /** Reads a code from typed or pasted text, such as "123 456" or the whole line of the email, in the digits of any script. */
 export function extractEmailCode(input: string): string {
-    return [...input].filter(character => DIGIT.test(character)).slice(0, EMAIL_CODE_LENGTH).map(getDigitValue).join('');
+    return [...input]
+        .filter(character => DIGIT.test(character))
+        .slice(0, EMAIL_CODE_LENGTH)
+        .map(getDigitValue)
+        .join('');
 }

@@ -57,6 +57,10 @@ export class User {
     @Column('boolean', {default: false})
     isProfileHidden: boolean;
 
+    /** Incremented when the user's devices may hold responses that the user can no longer see. */
+    @Column('int', {default: 0})
+    cacheVersion: number;
+
     @InstantColumn()
     rulesAcceptedAt: Date;
 

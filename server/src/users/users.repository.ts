@@ -26,7 +26,7 @@ export class UsersRepository {
     getMe(userId: string): Promise<StoredMe> {
         return this.database.queryRow(sql`
             SELECT users.id, email, display_name, bio, avatar_key, city_id, cities.name AS city_name,
-                to_json(regions) AS region, role, status, suspension_reason, is_profile_hidden
+                to_json(regions) AS region, role, status, suspension_reason, is_profile_hidden, cache_version
             FROM users
             LEFT JOIN cities ON cities.id = users.city_id
             LEFT JOIN regions ON regions.id = users.region_id
@@ -55,5 +55,21 @@ export class UsersRepository {
         await this.database.execute(sql`
             UPDATE users SET city_id = ${cityId}, region_id = (SELECT region_id FROM cities WHERE id = ${cityId})
             WHERE id = ${userId}`);
+    }
+
+    async incrementCacheVersions(userIds: string[]): Promise<void> {
+        await this.database.execute(sql`
+            UPDATE users SET cache_version = cache_version + 1
+            WHERE id = ANY (array(SELECT id FROM users WHERE id = ANY (${userIds}) ORDER BY id FOR NO KEY UPDATE))`);
+    }
+
+    /** The caller may hold the user's row, so waiting for a peer's could deadlock. A skipped peer's cache expires. */
+    async incrementCacheVersionsOfPeers(userId: string): Promise<void> {
+        await this.database.execute(sql`
+            UPDATE users SET cache_version = cache_version + 1
+            WHERE id = ANY (array(
+                SELECT id FROM users WHERE id = ANY (array(SELECT peer_id FROM thread_members WHERE user_id = ${userId}))
+                FOR NO KEY UPDATE SKIP LOCKED
+            ))`);
     }
 }

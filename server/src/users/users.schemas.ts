@@ -18,6 +18,7 @@ export const meSchema = z
         status: z.enum(USER_STATUSES),
         suspensionReason: z.string().nullable(),
         isProfileHidden: z.boolean(),
+        cacheVersion: z.int().describe('When it changes, the client discards its cached responses'),
     })
     .meta({id: 'Me'});
 export type Me = z.input<typeof meSchema>;

@@ -51,7 +51,18 @@ export class CurrentUserCache implements AccountService {
 
     private saveUser(user: CurrentUser): void {
         const {platform, storage} = this.context;
+        const isCacheOutdated = this.user !== null && this.user.cacheVersion !== user.cacheVersion;
         this.user = user;
+        if (isCacheOutdated) {
+            this.discardCachedResponses();
+        }
         storage.setItem(STORAGE_KEY, JSON.stringify(user)).catch(error => platform.crashReporter.recordError(error));
+    }
+
+    /** Visible screens keep their data until it has reloaded, so that nothing flickers. */
+    private discardCachedResponses(): void {
+        const {queryClient} = this.context;
+        void queryClient.resetQueries({type: 'inactive'});
+        void queryClient.invalidateQueries();
     }
 }

@@ -11,7 +11,13 @@ import {ApiException} from '../../common/api-error.js';
 import {Clock} from '../../common/clock.js';
 import type {ErrorCode} from '../../common/error-codes.js';
 import {Database} from '../../database/database.js';
-import {MAX_CHUNK_COUNT, MAX_UNFINISHED_UPLOAD_COUNT, MAX_UPLOAD_BYTES, MIN_EVICTED_UPLOAD_AGE_MS, UPLOAD_LIFETIME_MS} from '../media-limits.js';
+import {
+    MAX_CHUNK_COUNT,
+    MAX_UNFINISHED_UPLOAD_COUNT,
+    MAX_UPLOAD_BYTES,
+    MIN_EVICTED_UPLOAD_AGE_MS,
+    UPLOAD_LIFETIME_MS,
+} from '../media-limits.js';
 import {MediaStorage} from '../storage/media-storage.js';
 import {runStorageOperation} from '../storage/run-storage-operation.js';
 import {getChunkKey, getUploadPrefix} from '../storage/storage-keys.js';
@@ -145,7 +151,11 @@ export class UploadsService {
         const now = this.clock.getNow();
         const latestExpiry = new Date(this.calculateExpiry().getTime() - MIN_EVICTED_UPLOAD_AGE_MS);
         const upload = await this.uploadsRepository.findOldestUnfinishedUpload(ownerId, now);
-        return upload !== undefined && upload.expiresAt <= latestExpiry && this.uploadsRepository.cancelUpload(upload.id, now);
+        return (
+            upload !== undefined &&
+            upload.expiresAt <= latestExpiry &&
+            this.uploadsRepository.cancelUpload(upload.id, now)
+        );
     }
 
     private async *streamContent({id, chunkIds}: Upload): AsyncGenerator<Buffer> {
