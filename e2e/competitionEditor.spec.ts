@@ -57,6 +57,7 @@ test('runs a whole competition, from the editor to the trophy', async ({app, ser
 
     await server.setClock(getTimeInDays(9));
     await server.runJob('advance-competitions');
+    await app.launch();
     await openCompetition(app, 'Soup Week', 'Closed');
     await expect(app.getButton('Podium, rank 2, Borscht by Borscht cook')).toBeVisible();
     await app.getButton('Podium, rank 1, Pho by Pho cook').click();
