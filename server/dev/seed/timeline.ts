@@ -13,6 +13,7 @@ import {postDueDishes} from './steps/post-due-dishes.js';
 import {castDailyVotes} from './steps/cast-votes.js';
 import {createUsers} from './steps/create-users.js';
 import {followChefs} from './steps/follow-chefs.js';
+import {createCompetitions, runCompetitionDay} from './steps/run-competitions.js';
 import {finalizeSeasons, takeSnapshot} from './steps/run-ranking-jobs.js';
 import {markNotificationsRead, MESSAGE_STEPS} from './steps/send-messages.js';
 
@@ -31,6 +32,8 @@ export const TIMELINE: SeedStep[] = [
     {schedule: scheduleDaysAgo(TIMELINE_DAY_COUNT), run: postDueDishes},
     {schedule: scheduleDaily(3), run: castDailyVotes},
     {schedule: scheduleDaily(2), run: postDueDishes},
+    {schedule: scheduleDaysAgo(TIMELINE_DAY_COUNT), run: createCompetitions},
+    {schedule: scheduleDaily(1), run: runCompetitionDay},
     {schedule: scheduleDaily(1), run: followChefs},
     {schedule: scheduleDaily(0), run: finalizeSeasons},
     {schedule: scheduleMondays(), run: takeSnapshot},
