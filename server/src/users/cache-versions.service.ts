@@ -15,7 +15,9 @@ export class CacheVersionsService implements OnModuleInit {
             this.usersRepository.incrementCacheVersions([blockerId, blockedId]),
         );
         for (const name of ['userModerated', 'userDeleted'] as const) {
-            this.events.addListener(name, ({userId}) => this.usersRepository.incrementCacheVersionsOfPeers(userId));
+            this.events.addListener(name, async ({userId}) =>
+                this.usersRepository.incrementCacheVersions(await this.usersRepository.lockThreadPeers(userId)),
+            );
         }
     }
 }

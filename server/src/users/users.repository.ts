@@ -58,18 +58,17 @@ export class UsersRepository {
     }
 
     async incrementCacheVersions(userIds: string[]): Promise<void> {
-        await this.database.execute(sql`
-            UPDATE users SET cache_version = cache_version + 1
-            WHERE id = ANY (array(SELECT id FROM users WHERE id = ANY (${userIds}) ORDER BY id FOR NO KEY UPDATE))`);
+        await this.database.execute(sql`SELECT FROM users WHERE id = ANY (${userIds}) ORDER BY id FOR NO KEY UPDATE`);
+        await this.database.execute(
+            sql`UPDATE users SET cache_version = cache_version + 1 WHERE id = ANY (${userIds})`,
+        );
     }
 
-    /** The caller may hold the user's row, so waiting for a peer's could deadlock. A skipped peer's cache expires. */
-    async incrementCacheVersionsOfPeers(userId: string): Promise<void> {
-        await this.database.execute(sql`
-            UPDATE users SET cache_version = cache_version + 1
-            WHERE id = ANY (array(
-                SELECT id FROM users WHERE id = ANY (array(SELECT peer_id FROM thread_members WHERE user_id = ${userId}))
-                FOR NO KEY UPDATE SKIP LOCKED
-            ))`);
+    /** Skips locked rows: the caller may hold the user's own row, so waiting for a peer's could deadlock. */
+    async lockThreadPeers(userId: string): Promise<string[]> {
+        const peers = await this.database.queryRows<{id: string}>(sql`
+            SELECT id FROM users WHERE id = ANY (array(SELECT peer_id FROM thread_members WHERE user_id = ${userId}))
+            FOR NO KEY UPDATE SKIP LOCKED`);
+        return peers.map(({id}) => id);
     }
 }

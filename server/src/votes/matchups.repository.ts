@@ -84,16 +84,25 @@ export class MatchupsRepository {
         return this.database.queryRow(sql`SELECT ${BLIND_MATCHUP_COLUMNS} FROM matchups WHERE id = ${matchupId}`);
     }
 
-    /** Also counts the exposure of both dishes, which it locks in id order. */
-    insertMatchup({voterId, poolKey, competitionId, dishIds, createdAt}: NewMatchup): Promise<StoredBlindMatchup> {
-        return this.database.queryRow(sql`
-            WITH exposure AS (
-                UPDATE dishes SET serve_count = serve_count + 1
-                WHERE id IN (SELECT id FROM dishes WHERE id IN (${join(dishIds)}) ORDER BY id FOR NO KEY UPDATE)
-            )
-            INSERT INTO matchups (voter_id, pool_key, competition_id, left_dish_id, right_dish_id, created_at)
-            VALUES (${voterId}, ${poolKey}, ${competitionId}, ${dishIds[0]}, ${dishIds[1]}, ${createdAt})
-            RETURNING ${BLIND_MATCHUP_COLUMNS}`);
+    /** Also counts the exposure of both dishes. */
+    async insertMatchup({
+        voterId,
+        poolKey,
+        competitionId,
+        dishIds,
+        createdAt,
+    }: NewMatchup): Promise<StoredBlindMatchup> {
+        // A separate statement locks the rows. An UPDATE whose snapshot predates the locks would queue again on
+        // the outdated row versions, and could deadlock there.
+        const [, matchup] = await Promise.all([
+            this.database.execute(sql`SELECT FROM dishes WHERE id IN (${join(dishIds)}) ORDER BY id FOR NO KEY UPDATE`),
+            this.database.queryRow<StoredBlindMatchup>(sql`
+                WITH exposure AS (UPDATE dishes SET serve_count = serve_count + 1 WHERE id IN (${join(dishIds)}))
+                INSERT INTO matchups (voter_id, pool_key, competition_id, left_dish_id, right_dish_id, created_at)
+                VALUES (${voterId}, ${poolKey}, ${competitionId}, ${dishIds[0]}, ${dishIds[1]}, ${createdAt})
+                RETURNING ${BLIND_MATCHUP_COLUMNS}`),
+        ]);
+        return matchup;
     }
 
     async countEntryExposure(competitionId: string, dishIds: DishPair): Promise<void> {
