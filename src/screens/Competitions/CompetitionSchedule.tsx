@@ -21,7 +21,7 @@ export function CompetitionSchedule({competition}: {competition: Competition}): 
     const dates = [
         {label: state === 'upcoming' ? 'Opens' : 'Opened', instant: opensAt, align: undefined},
         {label: hasEntryDeadlinePassed ? 'Entries closed' : 'Entries close', instant: entriesCloseAt, align: 'center'},
-        {label: state === 'closed' ? 'Voting ended' : 'Voting ends', instant: votingEndsAt, align: 'right'},
+        {label: state === 'closed' ? 'Ended' : 'Voting ends', instant: votingEndsAt, align: 'right'},
     ] as const;
 
     return (
