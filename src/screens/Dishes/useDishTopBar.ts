@@ -28,7 +28,7 @@ export function useDishTopBar(dishId: string, dish: Dish | undefined): void {
     async function deleteDish(): Promise<void> {
         const isConfirmed = await requestConfirmation({
             title: 'Delete this dish?',
-            message: "Its picture, story, record and competition entries go with it. This can't be undone.",
+            message: "Its picture, story, recipe, record and competition entries go with it. This can't be undone.",
             confirmTitle: 'Delete',
             isDestructive: true,
         });

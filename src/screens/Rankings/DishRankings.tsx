@@ -2,9 +2,9 @@ import {type ComponentProps, type ReactElement, useState} from 'react';
 
 import {Card} from '../../components/Card';
 import {ListRow} from '../../components/ListRow';
-import {QueryFallback} from '../../components/QueryFallback';
 import {RankMovement} from '../../components/RankMovement';
 import {RowGroup} from '../../components/RowGroup';
+import {SectionFallback} from '../../components/SectionFallback';
 import {SectionHeader} from '../../components/SectionHeader';
 import {RowsSkeleton} from '../../components/Skeleton';
 import {Text} from '../../components/Text';
@@ -85,7 +85,7 @@ export function DishRankings({dishId}: {dishId: string}): ReactElement | null {
 
     if (query.data === undefined) {
         return hasErrorCode(query.error, 'not_found') ? null : (
-            <QueryFallback query={query} skeleton={<RowsSkeleton count={2} />} isCompact />
+            <SectionFallback query={query} skeleton={<RowsSkeleton count={2} />} />
         );
     }
     const {leagues, isProvisional} = query.data;
