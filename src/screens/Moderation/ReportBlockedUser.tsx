@@ -54,7 +54,7 @@ export default function ReportBlockedUser({user}: ScreenProps<'Moderation/Report
                         isCompact
                         icon="message-circle"
                         title="No messages"
-                        message="This member never wrote to you."
+                        message="There is no message from this member to report."
                     />
                 }
             />
