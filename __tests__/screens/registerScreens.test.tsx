@@ -52,6 +52,7 @@ const SCREEN_CASES: {[Name in RouteName]: ScreenCase<RouteParams[Name]>} = {
     'Messages/Thread': {params: {peer: chef}, text: 'Message 1'},
     'Moderation/ModerationQueue': {text: /Posted three times/},
     'Moderation/Report': {params: {target: {targetType: 'dish', targetId: dishId}}, text: /Spam/},
+    'Moderation/ReportBlockedUser': {params: {user: chef}, text: 'Buy my knives'},
     'Moderation/SuspendUser': {params: {caseId: 'case-1', displayName: chef.displayName}, text: /saffron/},
     'Notifications/Notifications': {text: /saffron/},
     'Profile/Bookmarks': {text: dish.title},

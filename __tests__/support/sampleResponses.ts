@@ -101,6 +101,11 @@ export const SAMPLE_RESPONSES: Record<string, unknown> = {
     ...createProfileResponses({id: 'user-1', displayName: 'ada_cooks', avatarUrl: null}),
     'GET /me': createTestUser({role: 'admin', cityId: 5746545, cityName: 'Portland', region}),
     'GET /me/blocks': createPage(chef),
+    [`GET /me/blocks/${chef.id}/messages`]: createPage<Schemas['BlockedMessage']>({
+        id: 'message-1',
+        body: 'Buy my knives',
+        createdAt: '2030-05-15T12:00:00.000Z',
+    }),
     'GET /me/bookmarks': createPage(dish),
     'GET /me/entries': createPage(entry),
     'GET /me/votes': createPage<Schemas['VoteHistoryItem']>({
