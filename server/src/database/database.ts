@@ -6,6 +6,7 @@ import sql, {type Sql} from 'sql-template-tag';
 import {Config} from '../config/config.js';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+const KEEP_ALIVE_DELAY_MS = 30_000;
 const UNIQUE_VIOLATION = '23505';
 
 /** JIT compilation starts from a plan's estimated cost, and then takes far longer than any request's query. */
@@ -44,6 +45,9 @@ export class Database implements OnApplicationShutdown {
             connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
             // Prepared statements and their plans live as long as the connection.
             idleTimeoutMillis: 0,
+            // Keeps a firewall from discarding an idle connection, and detects a host that stopped answering.
+            keepAlive: true,
+            keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
         });
         // A dropped connection emits `error` on its client, and on the pool if it was idle. Unhandled, either would
         // end the process. The pool opens a replacement on demand.
