@@ -11,12 +11,13 @@ export function listRankKey(alias: string): Sql {
     return raw(`-${alias}.rating, -${alias}.wins, ${alias}.created_at, ${alias}.id`);
 }
 
-/** The number of active entries whose rounded rating satisfies `condition`, from the counts that a trigger keeps. */
-export function selectEntryCount(competitionIdColumn: string, condition: Sql = sql`true`): Sql {
-    return sql`(
-        SELECT coalesce(sum(count), 0)::int FROM rating_counts
-        WHERE subject_type = 'entry' AND league_key = 'competition:' || ${raw(competitionIdColumn)} AND ${condition}
-    )`;
+/** True for the rows of `rating_counts` in which a trigger counts the competition's active entries. */
+export function isEntryCountOf(competitionIdColumn: string): Sql {
+    return raw(`subject_type = 'entry' AND league_key = 'competition:' || ${competitionIdColumn}`);
+}
+
+export function selectEntryCount(competitionIdColumn: string): Sql {
+    return sql`(SELECT coalesce(sum(count), 0)::int FROM rating_counts WHERE ${isEntryCountOf(competitionIdColumn)})`;
 }
 
 /** True for one of the three best entries, if it has a win. It is an award once the competition is closed. */

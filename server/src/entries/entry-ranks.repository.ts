@@ -2,7 +2,7 @@ import {Injectable} from '@nestjs/common';
 import sql from 'sql-template-tag';
 import type {DomainEvent} from '../common/domain-events.js';
 import {Database} from '../database/database.js';
-import {listRankKey, selectEntryCount} from './entries.sql.js';
+import {isEntryCountOf, listRankKey} from './entries.sql.js';
 
 interface RankAlertCriteria {
     minRankChange: number;
@@ -16,19 +16,25 @@ export class EntryRanksRepository {
 
     /**
      * Maps the id of each active entry to its rank. Entries with a higher rounded rating come from `rating_counts`,
-     * so only those with the same rounded rating are scanned, once for all of `entryIds`.
+     * so only those with the same rounded rating are scanned. Both are read once for all of `entryIds`.
      */
     async findRanks(entryIds: string[]): Promise<Map<string, number>> {
-        const higherCount = selectEntryCount('lowest.competition_id', sql`rounded_rating > lowest.rounded`);
         const rows = await this.database.queryRows<{id: string; rank: number}>(sql`
-            WITH bucket AS MATERIALIZED (
-                SELECT lowest.*, ${higherCount} AS higher_count
-                FROM (
-                    SELECT DISTINCT ON (competition_id, rounded)
-                        id, competition_id, rating, wins, created_at, round_rating(rating) AS rounded
-                    FROM entries WHERE id = ANY (${entryIds}) AND status = 'active'
-                    ORDER BY competition_id, rounded, (${listRankKey('entries')}) DESC
-                ) lowest
+            WITH lowest AS MATERIALIZED (
+                SELECT DISTINCT ON (competition_id, rounded)
+                    id, competition_id, rating, wins, created_at, round_rating(rating) AS rounded
+                FROM entries WHERE id = ANY (${entryIds}) AND status = 'active'
+                ORDER BY competition_id, rounded, (${listRankKey('entries')}) DESC
+            ), bucket AS MATERIALIZED (
+                SELECT lowest.*, counted.higher_count
+                FROM (SELECT competition_id, min(rounded) AS min_rounded FROM lowest GROUP BY competition_id) competition
+                CROSS JOIN LATERAL (
+                    SELECT rounded_rating, sum(sum(count)) OVER (ORDER BY rounded_rating DESC) - sum(count) AS higher_count
+                    FROM rating_counts
+                    WHERE ${isEntryCountOf('competition.competition_id')} AND rounded_rating >= min_rounded
+                    GROUP BY rounded_rating
+                ) counted
+                JOIN lowest ON lowest.competition_id = competition.competition_id AND lowest.rounded = counted.rounded_rating
             )
             SELECT ranked.id, (bucket.higher_count + ranked.position)::int AS rank
             FROM bucket, LATERAL (

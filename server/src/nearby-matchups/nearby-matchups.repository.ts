@@ -85,9 +85,12 @@ export class NearbyMatchupsRepository {
             ) pair
             ${joinVisibleDish('left_dish', 'pair.left_id', scope)}
             ${joinVisibleDish('right_dish', 'pair.right_id', scope)}
-            LEFT JOIN matchups viewer_matchup ON viewer_matchup.voter_id = ${viewerId}
-                AND least(viewer_matchup.left_dish_id, viewer_matchup.right_dish_id) = pair.left_id
-                AND greatest(viewer_matchup.left_dish_id, viewer_matchup.right_dish_id) = pair.right_id
+            LEFT JOIN LATERAL (
+                SELECT id, status FROM matchups
+                WHERE voter_id = ${viewerId} AND least(left_dish_id, right_dish_id) = pair.left_id
+                    AND greatest(left_dish_id, right_dish_id) = pair.right_id
+                LIMIT 1
+            ) viewer_matchup ON true
             LEFT JOIN votes viewer_vote ON viewer_vote.matchup_id = viewer_matchup.id
             WHERE ${isRevealed} OR (${isOpenToViewer})
             ORDER BY pair.created_at DESC LIMIT ${PAIR_COUNT}`);

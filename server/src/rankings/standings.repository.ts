@@ -96,12 +96,17 @@ export class StandingsRepository {
         subjectType: SubjectType,
         ownerId: string,
     ): Promise<StoredStanding | undefined> {
-        // Materialized, because the planner might otherwise walk the league by rating until it finds this owner.
+        const ownedIds =
+            subjectType === 'dish'
+                ? sql`SELECT id FROM dishes WHERE owner_id = ${ownerId}`
+                : sql`SELECT ${ownerId}::uuid AS id`;
+        // LIMIT 1 keeps each a primary key lookup. Otherwise the planner may read the league's whole index.
         const subjects = sql`
-            WITH owned AS MATERIALIZED (
-                SELECT * FROM ${selectSubjects(league, subjectType)} subject WHERE owner_id = ${ownerId}
-            )
-            SELECT * FROM owned ORDER BY rating DESC, id DESC LIMIT 1`;
+            SELECT subject.*
+            FROM (${ownedIds}) owned, LATERAL (
+                SELECT * FROM ${selectSubjects(league, subjectType)} listed WHERE listed.id = owned.id LIMIT 1
+            ) subject
+            ORDER BY rating DESC, id DESC LIMIT 1`;
         const [standing] = await this.queryStandings(league, subjectType, subjects);
         return standing;
     }

@@ -9,6 +9,7 @@ export type MatchupStatus = (typeof MATCHUP_STATUSES)[number];
 @Index('matchups_voter_pair_key', {synchronize: false})
 @Index('matchups_pending_key', ['voterId', 'poolKey'], {unique: true, where: `status = 'pending'`})
 @Index('matchups_voter_idx', ['voterId', 'createdAt'])
+@Index('matchups_competition_idx', ['competitionId'], {where: 'competition_id IS NOT NULL'})
 export class Matchup {
     @PrimaryGeneratedColumn('uuid')
     id: string;

@@ -32,12 +32,13 @@ export class PairingRepository {
         // Ties are entered at a random id, so that concurrent voters do not all lock the same dish.
         const pivotId = randomUUID();
         const isCandidate = sql`${isEligibleForVoter('dish', voterId)} AND dish.id <> ALL (${excludedDishIds})`;
-        const isOpponent = sql`${isCandidate} AND dish.owner_id <> anchor.owner_id AND NOT EXISTS (
-            SELECT FROM matchups
+        // A scalar subquery, because the planner may turn NOT EXISTS into a join with the voter's whole history.
+        const isOpponent = sql`${isCandidate} AND dish.owner_id <> anchor.owner_id AND (
+            SELECT true FROM matchups
             WHERE voter_id = ${voterId}
                 AND least(left_dish_id, right_dish_id) = least(anchor.id, dish.id)
                 AND greatest(left_dish_id, right_dish_id) = greatest(anchor.id, dish.id)
-        )`;
+        ) IS NOT TRUE`;
         const row = await this.database.queryOptionalRow<{anchorId: string; opponentId: string}>(sql`
             SELECT anchor.id AS anchor_id, opponent.id AS opponent_id
             FROM (
