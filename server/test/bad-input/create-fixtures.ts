@@ -54,6 +54,9 @@ export async function createFixtures(server: TestServer) {
     await memberApi.put(`/users/${admin.id}/follow`);
     await api.put(`/dishes/${memberDish.id}/bookmark`);
     const {message} = await (await connectSocket(server, member)).sendMessage(admin, 'Hello');
+    const blockedMember = await factories.createUser();
+    await (await connectSocket(server, blockedMember)).sendMessage(admin, 'Buy now');
+    await factories.createBlock(admin.id, blockedMember.id);
 
     await api.post('/reports', {targetType: 'message', targetId: message.id, reason: 'spam'});
     await memberApi.post('/reports', {targetType: 'user', targetId: rival.id, reason: 'spam'});

@@ -15,6 +15,7 @@ export type CursorShape = (keyof typeof KEY_PARTS)[];
 /** OpenAPI declares a cursor as an opaque string, so the sort keys inside are listed here. */
 export const CURSOR_SHAPES: CursorShape[] = [
     ['id'],
+    ['number'],
     ['instant', 'id'],
     ['number', 'id'],
     ['boolean', 'instant', 'id'],

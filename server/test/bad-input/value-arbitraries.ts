@@ -70,6 +70,7 @@ const TABLES_BY_FIELD_NAME = {
     recipientId: ['users'],
     avatarUploadId: ['uploads'],
     targetId: ['users', 'dishes', 'messages', 'matchups'],
+    blocks: ['users'],
     nearby: ['matchups'],
     pool: ['competitions'],
 };
