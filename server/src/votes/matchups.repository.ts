@@ -1,5 +1,6 @@
 import {Injectable} from '@nestjs/common';
 import sql, {join, type Sql} from 'sql-template-tag';
+import {isDishListed} from '../common/visibility.js';
 import {Database} from '../database/database.js';
 import {selectMedia, type StoredMedia} from '../summaries/summaries.sql.js';
 import type {Matchup} from './matchup.entity.js';
@@ -28,10 +29,11 @@ interface StoredBlindDish {
     media: StoredMedia;
 }
 
+/** A side is null when its dish has left the pools since the pair was selected. */
 export interface StoredBlindMatchup {
     id: string;
-    left: StoredBlindDish;
-    right: StoredBlindDish;
+    left: StoredBlindDish | null;
+    right: StoredBlindDish | null;
 }
 
 type NewMatchup = Pick<Matchup, 'poolKey' | 'competitionId' | 'createdAt'> & {voterId: string; dishIds: DishPair};
@@ -39,7 +41,7 @@ type NewMatchup = Pick<Matchup, 'poolKey' | 'competitionId' | 'createdAt'> & {vo
 function selectBlindDish(dishIdColumn: Sql): Sql {
     return sql`(
         SELECT json_build_object('title', title, 'story', story, 'media', ${selectMedia('dishes.media_key')})
-        FROM dishes WHERE dishes.id = ${dishIdColumn}
+        FROM dishes WHERE dishes.id = ${dishIdColumn} AND ${isDishListed('dishes')}
     )`;
 }
 

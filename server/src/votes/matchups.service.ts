@@ -62,27 +62,32 @@ export class MatchupsService {
         });
     }
 
-    private serveMatchup(
+    private async serveMatchup(
         voterId: string,
         selectMatchup: (activity: VoterActivity) => Promise<StoredBlindMatchup | undefined>,
     ): Promise<NextMatchup> {
-        return this.database.runInTransaction(async () => {
-            const dayStartMs = Math.floor(this.clock.getNow().getTime() / DAY_MS) * DAY_MS;
-            const [, activity] = await Promise.all([
+        const dayStartMs = Math.floor(this.clock.getNow().getTime() / DAY_MS) * DAY_MS;
+        const {activity, stored} = await this.database.runInTransaction(async () => {
+            const [, voterActivity] = await Promise.all([
                 this.matchupsRepository.lockVoter(voterId),
                 this.matchupsRepository.getVoterActivity(voterId, new Date(dayStartMs)),
             ]);
-            const matchup = await selectMatchup(activity);
-            return {
-                matchup: matchup ? this.toBlindMatchup(matchup) : null,
-                dailyLimit: {
-                    answeredCount: activity.answeredCount,
-                    maxCount: MAX_DAILY_MATCHUP_COUNT,
-                    isReached: !matchup && hasReachedLimit(activity),
-                    resetsAt: new Date(dayStartMs + DAY_MS),
-                },
-            };
+            return {activity: voterActivity, stored: await selectMatchup(voterActivity)};
         });
+        const matchup = stored ? this.toBlindMatchup(stored) : null;
+        if (stored && !matchup) {
+            // A dish was deleted or hidden during the selection. The next one revalidates the matchup.
+            return this.serveMatchup(voterId, selectMatchup);
+        }
+        return {
+            matchup,
+            dailyLimit: {
+                answeredCount: activity.answeredCount,
+                maxCount: MAX_DAILY_MATCHUP_COUNT,
+                isReached: !matchup && hasReachedLimit(activity),
+                resetsAt: new Date(dayStartMs + DAY_MS),
+            },
+        };
     }
 
     /** Returns the pool's pending matchup if it is still valid. Otherwise voids it, and updates `activity`. */
@@ -179,7 +184,10 @@ export class MatchupsService {
         }
     }
 
-    private toBlindMatchup({id, left, right}: StoredBlindMatchup): BlindMatchup {
+    private toBlindMatchup({id, left, right}: StoredBlindMatchup): BlindMatchup | null {
+        if (!left || !right) {
+            return null;
+        }
         return {
             id,
             left: {...left, media: this.presenter.toMedia(left.media)},

@@ -1,5 +1,6 @@
 import sql from 'sql-template-tag';
-import {describe, expect, it} from 'vitest';
+import {describe, expect, it, vi} from 'vitest';
+import {PairingRepository} from '../../src/votes/pairing.repository.js';
 import {BURLINGTON_VERMONT, PORTLAND_OREGON, SALEM_OREGON} from '../support/cities.js';
 import {setUpTestServer} from '../support/test-server.js';
 import {castVote, getMatchup, getTitles, skipMatchup, voteOnNextMatchup} from '../support/voting.js';
@@ -261,4 +262,18 @@ describe('the daily limit', () => {
 
         expect((await api.get('/matchups/next')).body.dailyLimit.isReached).toBe(isReached);
     });
+});
+
+it('serves another pair when a dish is deleted between its selection and the response', async () => {
+    const owner = await server.factories.createUser();
+    const deletedDish = await server.factories.createDish({ownerId: owner.id});
+    const soup = await server.factories.createDish({title: 'Soup'});
+    await server.factories.createDish({title: 'Stew'});
+    const {api} = await createVoter();
+    vi.spyOn(server.app.get(PairingRepository), 'findPair').mockImplementationOnce(async () => {
+        await server.getClient(owner).delete(`/dishes/${deletedDish.id}`);
+        return [deletedDish.id, soup.id];
+    });
+
+    expect(getTitles(await getMatchup(api))).toEqual(['Soup', 'Stew']);
 });
