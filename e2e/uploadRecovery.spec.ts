@@ -1,5 +1,5 @@
 import {expect, test} from './support/fixtures';
-import {fillDishForm, generateVideo, interruptUpload} from './support/posting';
+import {fillDishForm, generatePhoto, generateVideo, interruptUpload} from './support/posting';
 import type {TestUser} from './support/TestServer';
 
 const PROCESSING_TIMEOUT_MS = 45_000;
@@ -67,5 +67,30 @@ test.describe('Acceptance check 9: Upload recovery', () => {
         test('at most one chunk is sent twice', () => {
             expect(countRepeatedChunks()).toBeLessThanOrEqual(1);
         });
+    });
+});
+
+test.describe('when the response to Post is lost', () => {
+    test.beforeEach(async ({app, server}) => {
+        await app.signInAs(await server.createUser());
+        await fillDishForm(app, 'Laksa', generatePhoto());
+        await app.page.route('**/dishes', async route => {
+            await route.fetch();
+            await app.setOffline(true);
+            await route.abort();
+        });
+        await app.getButton('Post').click();
+        await expect(app.screen.getByText('Upload paused at 100%')).toBeVisible();
+    });
+
+    test('the form accepts no edit, which the posted dish would lack', async ({app}) => {
+        await expect(app.getField('Title')).toBeHidden();
+        await expect(app.getButton('Change photo')).toBeHidden();
+    });
+
+    test('the dish opens on reconnection', async ({app}) => {
+        await app.setOffline(false);
+
+        await expect(app.screen.getByRole('heading', {name: 'Laksa'})).toBeVisible();
     });
 });

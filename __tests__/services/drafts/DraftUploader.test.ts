@@ -176,6 +176,33 @@ describe('interruptions', () => {
     });
 });
 
+describe('after POST /dishes got no response', () => {
+    beforeEach(async () => {
+        server.setHandler('POST /dishes', () => Promise.reject(new Error('connection lost')));
+        submitDraft();
+        await waitForStatus('paused');
+    });
+
+    it('removes the draft at the next launch if the dish is live', async () => {
+        server.setResponse('GET /dishes/upload-1', server.dish);
+        await stopAccount();
+
+        await startAccount();
+
+        await waitFor(() => expect(findDraft()).toBeUndefined());
+    });
+
+    it('keeps the draft paused on reconnection if the server has no such dish', async () => {
+        server.setError('GET /dishes/upload-1', 404, 'not_found');
+        onlineManager.setOnline(false);
+
+        onlineManager.setOnline(true);
+
+        await waitFor(() => expect(server.getRequests('GET /dishes/upload-1')).toHaveLength(1));
+        expect(findDraft()?.status).toBe('paused');
+    });
+});
+
 describe('a processing video', () => {
     beforeEach(async () => {
         server.dish = {...server.dish, status: 'processing', media: {...server.dish.media, type: 'video'}};

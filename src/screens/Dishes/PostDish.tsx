@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {FormScreen} from '../../components/FormScreen';
 import {TextField} from '../../components/TextField';
 import {MAX_TITLE_LENGTH} from '../../entities/dishText';
+import {isPostUnconfirmed} from '../../entities/Draft';
 import {createScreenOptions} from '../../navigation/options';
 import type {ScreenProps} from '../../navigation/routes';
 import {opacities, spacing} from '../../styles/metrics';
@@ -24,7 +25,7 @@ const styles = StyleSheet.create({
 export default function PostDish({draftId, competitionId}: ScreenProps<'Dishes/PostDish'>): ReactElement {
     const {draft, changeForm, selectFile, submitDraft, pauseUpload} = useDraftForm(draftId, competitionId);
     const {form, errors} = draft;
-    const isLocked = draft.status === 'uploading' || draft.status === 'processing';
+    const isLocked = draft.status === 'uploading' || draft.status === 'processing' || isPostUnconfirmed(draft);
 
     return (
         <FormScreen

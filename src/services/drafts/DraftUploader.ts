@@ -2,7 +2,7 @@ import {onlineManager} from '@tanstack/react-query';
 
 import {ApiError, hasErrorCode} from '../../entities/ApiError';
 import type {Dish} from '../../entities/Dish';
-import {type Draft, getRefusalErrors, hasErrors, validateDraft} from '../../entities/Draft';
+import {type Draft, getRefusalErrors, hasErrors, isPostUnconfirmed, validateDraft} from '../../entities/Draft';
 import {getErrorMessage} from '../../entities/errorMessages';
 import type {StoredFile} from '../../entities/StoredFile';
 import {EventChannel} from '../../utils/EventChannel';
@@ -27,7 +27,8 @@ export class DraftUploader implements AccountService {
 
     start(): void {
         // A request on a lost connection would otherwise look alive until its timeout.
-        this.unsubscribeFromNetwork = onlineManager.subscribe(isOnline => isOnline || this.pauseAllUploads());
+        this.unsubscribeFromNetwork = onlineManager.subscribe(isOnline => (isOnline ? this.confirmPostedDrafts() : this.pauseAllUploads()));
+        void this.confirmPostedDrafts();
     }
 
     stop(): void {
@@ -72,6 +73,17 @@ export class DraftUploader implements AccountService {
 
     private pauseAllUploads(): void {
         [...this.controllerByDraftId.keys()].forEach(draftId => this.pauseUpload(draftId));
+    }
+
+    /** Finishes the drafts whose dish the server has, without posting any other. A dish has the id of its upload. */
+    private async confirmPostedDrafts(): Promise<void> {
+        for (const draft of this.drafts.listDrafts().filter(isPostUnconfirmed)) {
+            const request = this.context.api.GET('/dishes/{id}', {params: {path: {id: draft.uploadId!}}});
+            const dish = await unwrapData(request).catch(() => undefined);
+            if (dish !== undefined && this.drafts.findDraft(draft.id) === draft) {
+                await this.finishDraft(draft, dish);
+            }
+        }
     }
 
     private async runUpload(draft: Draft, file: StoredFile): Promise<void> {
