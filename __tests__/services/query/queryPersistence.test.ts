@@ -72,6 +72,18 @@ test('keeps a query through a launch in which it is not used', async () => {
     expect(queryClient.getQueryData(['rankings'])).toBe('standings');
 });
 
+test('drops a response after 14 days, although the app is used in between', async () => {
+    await fetchPersistedQuery('profile', () => 'ada');
+
+    for (let launchIndex = 0; launchIndex < 3; launchIndex += 1) {
+        jest.setSystemTime(Date.now() + 5 * 24 * 60 * 60 * 1000);
+        await fetchPersistedQuery('rankings', () => 'standings');
+        await restartClient();
+    }
+
+    expect(queryClient.getQueryData(['profile'])).toBeUndefined();
+});
+
 test('keeps the data of a query whose refetch failed', async () => {
     await fetchPersistedQuery('rankings', () => 'standings');
     await fetchPersistedQuery('rankings', () => Promise.reject(new ApiError('network_unavailable', 'offline')));

@@ -15,6 +15,9 @@ declare module '@tanstack/react-query' {
 export const QUERY_CACHE_KEY = 'queryCache';
 export const MAX_CACHE_AGE_MS = 7 * 24 * 60 * 60 * 1000;
 
+/** Bounds how long a response that is never reloaded, such as a deleted member's profile, stays on the device. */
+const MAX_RESPONSE_AGE_MS = 14 * 24 * 60 * 60 * 1000;
+
 /** Increment when the response of a persisted query changes incompatibly. */
 const CACHE_FORMAT_VERSION = '1';
 
@@ -54,7 +57,7 @@ export async function startQueryPersistence(queryClient: QueryClient, storage: A
         buster: CACHE_FORMAT_VERSION,
         maxAge: MAX_CACHE_AGE_MS,
         dehydrateOptions: {
-            shouldDehydrateQuery: query => query.meta?.persist === true && query.state.data !== undefined,
+            shouldDehydrateQuery: query => query.meta?.persist === true && query.state.data !== undefined && Date.now() - query.state.dataUpdatedAt < MAX_RESPONSE_AGE_MS,
         },
     });
     // The library discards an unreadable cache before it rejects, so the app continues with an empty one.
