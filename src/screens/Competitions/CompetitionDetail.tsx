@@ -13,6 +13,7 @@ import {GridSkeleton, RowsSkeleton} from '../../components/Skeleton';
 import {hasErrorCode} from '../../entities/ApiError';
 import type {Competition} from '../../entities/Competition';
 import type {EntrySort} from '../../entities/Entry';
+import {getEffectiveRole} from '../../entities/User';
 import {createScreenOptions} from '../../navigation/options';
 import type {ScreenProps} from '../../navigation/routes';
 import {useNavigation} from '../../navigation/useNavigation';
@@ -41,7 +42,7 @@ export default function CompetitionDetail({
     competitionId,
 }: ScreenProps<'Competitions/CompetitionDetail'>): ReactElement {
     const navigation = useNavigation();
-    const {role} = useCurrentUser();
+    const role = getEffectiveRole(useCurrentUser());
     const showAdminActions = useAdminActions();
     const [sort, setSort] = useState<EntrySort>('rank');
     const query = useCompetition(competitionId);

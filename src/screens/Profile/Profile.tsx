@@ -5,6 +5,7 @@ import {ListRow} from '../../components/ListRow';
 import {RowGroup} from '../../components/RowGroup';
 import {Screen} from '../../components/Screen';
 import {SectionHeader} from '../../components/SectionHeader';
+import {getEffectiveRole} from '../../entities/User';
 import {createScreenOptions} from '../../navigation/options';
 import {useNavigation} from '../../navigation/useNavigation';
 import {useTabTopBar} from '../../navigation/useTabTopBar';
@@ -23,6 +24,7 @@ export default function Profile(): ReactElement {
     const navigation = useNavigation();
     const isOffline = useIsOffline();
     const user = useCurrentUser();
+    const role = getEffectiveRole(user);
     const profileQuery = useProfile(user.id);
     useTabTopBar();
 
@@ -58,8 +60,8 @@ export default function Profile(): ReactElement {
                         hasChevron
                         onPress={() => navigation.push('Profile/VoteHistory')}
                     />
-                    {user.role !== 'member' && user.status === 'active' && <ModerationQueueRow />}
-                    {user.role === 'admin' && (
+                    {role !== 'member' && <ModerationQueueRow />}
+                    {role === 'admin' && (
                         <ListRow
                             icon="trophy"
                             title="Competition editor"
