@@ -6,7 +6,7 @@ import {chooseMedia, fillDishForm, generatePhoto} from './support/posting';
 
 const ENTRY_LIMIT_MESSAGE = "You already have a dish in this competition. It's one dish per cook.";
 
-test.describe('Competition entry limit', () => {
+test.describe('Acceptance check 6: Competition entry limit', () => {
     test('explains that a second dish cannot enter', async ({app, server}) => {
         const {id} = await createCompetition(server);
         const user = await createEntrant(server, id, 'Pho');

@@ -17,7 +17,7 @@ async function voteAsNewMember(server: TestServer) {
     await api.POST('/votes', {body: {matchupId: matchup!.id, choice: 'left'}});
 }
 
-test.describe('First-vote alert', () => {
+test.describe('Acceptance check 5: First-vote alert', () => {
     test('the owner receives one notification', async ({app, secondApp, server}) => {
         await app.signInAs(await createOwner(server));
         await secondApp.signInAs(await server.createUser());

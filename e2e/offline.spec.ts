@@ -14,7 +14,7 @@ test.beforeEach(async ({app, server}) => {
     await expect(getStanding(app, 1, 'Soup')).toBeVisible();
 });
 
-test.describe('Offline banner', () => {
+test.describe('Acceptance check 12: Offline banner', () => {
     test('reopened Rankings shows the cached standings with the banner', async ({app}) => {
         await app.selectTab('Vote');
 

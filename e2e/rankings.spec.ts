@@ -12,7 +12,7 @@ import {
     voteForDish,
 } from './support/rankings';
 
-test.describe('Regional eligibility', () => {
+test.describe('Acceptance check 7: Regional eligibility', () => {
     test.beforeEach(async ({server}) => {
         await createDishOfNewChef(server, 'ada_cooks', 'Soup');
         await Promise.all(Array.from({length: 17}, () => server.createUser({cityId: PORTLAND_CITY_ID})));

@@ -25,7 +25,7 @@ async function voteAndHold(app: TestApp, card: Locator) {
     await expect(app.screen.getByText('Lids off!')).toBeVisible();
 }
 
-test.describe('Empty start', () => {
+test.describe('Acceptance check 1: Empty start', () => {
     test('shows "You\'ve judged everything for now" when no dish exists', async ({app, server}) => {
         await app.signInAs(await server.createUser());
 
@@ -33,7 +33,7 @@ test.describe('Empty start', () => {
     });
 });
 
-test.describe('Own dishes excluded', () => {
+test.describe('Acceptance check 4: Own dishes excluded', () => {
     test('serves no pair to the owner of the only two dishes', async ({app, server}) => {
         const owner = await server.createUser();
         await server.createDish(owner);
@@ -53,7 +53,7 @@ test.describe('with one pair', () => {
         await expect(app.getButton(/^Vote for/)).toHaveCount(2);
     });
 
-    test.describe('Blind vote', () => {
+    test.describe('Acceptance check 3: Blind vote', () => {
         test('shows no chef name before the tap', async ({app}) => {
             expect(await app.screen.innerHTML()).not.toMatch(/saffron|nonna/);
         });

@@ -27,7 +27,9 @@ export class DraftUploader implements AccountService {
 
     start(): void {
         // A request on a lost connection would otherwise look alive until its timeout.
-        this.unsubscribeFromNetwork = onlineManager.subscribe(isOnline => (isOnline ? this.confirmPostedDrafts() : this.pauseAllUploads()));
+        this.unsubscribeFromNetwork = onlineManager.subscribe(isOnline =>
+            isOnline ? this.confirmPostedDrafts() : this.pauseAllUploads(),
+        );
         void this.confirmPostedDrafts();
     }
 

@@ -57,7 +57,10 @@ export async function startQueryPersistence(queryClient: QueryClient, storage: A
         buster: CACHE_FORMAT_VERSION,
         maxAge: MAX_CACHE_AGE_MS,
         dehydrateOptions: {
-            shouldDehydrateQuery: query => query.meta?.persist === true && query.state.data !== undefined && Date.now() - query.state.dataUpdatedAt < MAX_RESPONSE_AGE_MS,
+            shouldDehydrateQuery: query =>
+                query.meta?.persist === true &&
+                query.state.data !== undefined &&
+                Date.now() - query.state.dataUpdatedAt < MAX_RESPONSE_AGE_MS,
         },
     });
     // The library discards an unreadable cache before it rejects, so the app continues with an empty one.
