@@ -6,7 +6,7 @@ import {Navigation} from 'react-native-navigation';
 import {ApplicationMock, mockNativeComponents} from 'react-native-navigation/Mock';
 
 import {createTestPlatform, type TestPlatform} from '../../dev/fakes/memory/createTestPlatform';
-import {createScreenOptions} from '../../src/navigation/options';
+import {createDefaultOptions, createScreenOptions} from '../../src/navigation/options';
 import {registerOverlay} from '../../src/navigation/Overlay';
 import {useDiscardConfirmation} from '../../src/navigation/useDiscardConfirmation';
 import {useIsScreenVisible} from '../../src/navigation/useIsScreenVisible';
@@ -74,6 +74,18 @@ test('reports a covered screen as not visible', async () => {
     expect(screen.getByText('Hidden')).toBeOnTheScreen();
 });
 
+// On a phone, the safe area provider renders its children only after the screen has appeared.
+test('reports a screen as visible when it mounts after its appear event', async () => {
+    mockNativeComponents();
+    const Screen = Object.assign(createQueryScreen(() => 'value'), {options: createScreenOptions()});
+    const WrappedScreen = wrapScreen(Screen, createServices(createTestPlatform()));
+
+    render(<WrappedScreen componentId="late" />);
+
+    await screen.findByText('value');
+    expect(screen.getByText('Visible')).toBeOnTheScreen();
+});
+
 test("refetches a screen's queries when it appears again", async () => {
     renderScreens(createQueryScreen(jest.fn().mockReturnValueOnce('first').mockReturnValue('second')));
     await screen.findByText('first');
@@ -138,6 +150,20 @@ test('keeps a form with unsaved input open until the user confirms', async () =>
     fireEvent.press(await screen.findByText('Discard'));
 
     await waitFor(() => expect(screen.queryByText('Form')).not.toBeOnTheScreen());
+});
+
+test("keeps the native back button and gestures from leaving a form with unsaved input", async () => {
+    const mergeOptions = jest.spyOn(Navigation, 'mergeOptions');
+
+    renderScreens(UnsavedForm);
+    await screen.findByText('Form');
+
+    expect(mergeOptions).toHaveBeenLastCalledWith(expect.any(String), {
+        popGesture: false,
+        hardwareBackButton: {dismissModalOnPress: false, popStackOnPress: false},
+        topBar: {backButton: {...createDefaultOptions().topBar?.backButton, popStackOnPress: false}},
+    });
+    mergeOptions.mockRestore();
 });
 
 test('reports a rendering error and offers Retry', async () => {

@@ -10,7 +10,7 @@ import {Screen, type ScreenProps} from './Screen';
  */
 export const IS_KEYBOARD_AVOIDANCE_ENABLED = Platform.OS !== 'android';
 
-/** A `Screen` whose content avoids the keyboard. Other screens need neither the keyboard observers nor Reanimated. */
+/** A `Screen` whose content avoids the keyboard. Each provider adds native keyboard observers, so other screens have none. */
 export function KeyboardScreen(screenProps: PropsWithChildren<ScreenProps>): ReactElement {
     return (
         // MainActivity enables edge-to-edge, which the library cannot detect.

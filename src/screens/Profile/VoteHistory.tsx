@@ -28,7 +28,7 @@ export default function VoteHistory(): ReactElement {
                 query={query}
                 layout="cards"
                 keyExtractor={item => item.matchupId}
-                renderItem={item => <VoteHistoryCard item={item} />}
+                renderItem={item => <VoteHistoryCard key={item.matchupId} item={item} />}
                 skeleton={<CardSkeleton count={3} />}
                 empty={empty}
             />
