@@ -6,6 +6,8 @@ module.exports = {
     roots: ['<rootDir>/__tests__', '<rootDir>/src'],
     testMatch: ['**/*.test.{ts,tsx}'],
     setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/__tests__/support/setup.ts'],
+    setupFilesAfterEnv: ['<rootDir>/__tests__/support/configureTestingLibrary.ts'],
     transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`],
-    testTimeout: 30_000,
+    // With an empty cache, the first test that starts the app compiles every screen.
+    testTimeout: 120_000,
 };

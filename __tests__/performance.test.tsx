@@ -57,10 +57,8 @@ test("loads a screen's module only when the navigator asks for the screen", () =
 
 test('shows a cached tab after a restart, before any response', async () => {
     const platform = await renderRankings();
-    await waitFor(
-        async () =>
-            expect(await platform.keyValueStorage.getItem(`account.user-1.${QUERY_CACHE_KEY}`)).toContain('Dish 4'),
-        {timeout: 10_000},
+    await waitFor(async () =>
+        expect(await platform.keyValueStorage.getItem(`account.user-1.${QUERY_CACHE_KEY}`)).toContain('Dish 4'),
     );
     await screen.unmountAsync();
     Object.keys(SAMPLE_RESPONSES).forEach(route => api.setHandler(route, () => new Promise(() => {})));

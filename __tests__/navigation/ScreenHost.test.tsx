@@ -77,7 +77,10 @@ test('reports a covered screen as not visible', async () => {
 // On a phone, the safe area provider renders its children only after the screen has appeared.
 test('reports a screen as visible when it mounts after its appear event', async () => {
     mockNativeComponents();
-    const Screen = Object.assign(createQueryScreen(() => 'value'), {options: createScreenOptions()});
+    const Screen = Object.assign(
+        createQueryScreen(() => 'value'),
+        {options: createScreenOptions()},
+    );
     const WrappedScreen = wrapScreen(Screen, createServices(createTestPlatform()));
 
     render(<WrappedScreen componentId="late" />);
@@ -152,7 +155,7 @@ test('keeps a form with unsaved input open until the user confirms', async () =>
     await waitFor(() => expect(screen.queryByText('Form')).not.toBeOnTheScreen());
 });
 
-test("keeps the native back button and gestures from leaving a form with unsaved input", async () => {
+test('keeps the native back button and gestures from leaving a form with unsaved input', async () => {
     const mergeOptions = jest.spyOn(Navigation, 'mergeOptions');
 
     renderScreens(UnsavedForm);

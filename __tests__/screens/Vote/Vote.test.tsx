@@ -29,7 +29,8 @@ function renderVote() {
 }
 
 async function pressButton(name: string) {
-    fireEvent.press(await screen.findByRole('button', {name}));
+    // The mock also mounts the other tabs, which have buttons of the same names.
+    fireEvent.press(await waitFor(() => getVisibleScreen().getByRole('button', {name})));
 }
 
 /** Accepts the vote, after which the server serves `secondMatchup`. */
@@ -108,7 +109,7 @@ describe('answering', () => {
         api.setError(VOTE_ROUTE, 500, 'internal_error');
         await renderVote();
         await pressButton('Vote for Ragù');
-        await screen.findByText('Retry');
+        await getVisibleScreen().findByText('Retry');
         acceptVote(createTestVoteResult());
 
         await pressButton('Retry');
@@ -193,7 +194,7 @@ describe('reveal', () => {
 
         await advanceTime(2_000);
 
-        expect(screen.getByRole('button', {name: 'Retry'})).toBeOnTheScreen();
+        expect(getVisibleScreen().getByRole('button', {name: 'Retry'})).toBeOnTheScreen();
         expect(screen.queryByText('Shakshuka')).toBeNull();
     });
 });

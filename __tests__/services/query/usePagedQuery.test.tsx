@@ -9,10 +9,10 @@ import {usePagedQuery} from '../../../src/services/query/usePagedQuery';
 async function renderScrolledList(pageCount: number) {
     const queryClient = createQueryClient();
     const fetchPage = jest.fn(async (cursor = '0') => ({items: [cursor], nextCursor: String(Number(cursor) + 1)}));
-    const wrapper = ({children}: PropsWithChildren) => (
+    const QueryProvider = ({children}: PropsWithChildren) => (
         <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
     );
-    const renderList = () => renderHook(() => usePagedQuery({queryKey: ['list'], fetchPage}), {wrapper});
+    const renderList = () => renderHook(() => usePagedQuery({queryKey: ['list'], fetchPage}), {wrapper: QueryProvider});
     const {result, unmount} = renderList();
     await waitFor(() => expect(result.current.data).toHaveLength(1));
     for (let loadedCount = 1; loadedCount < pageCount; loadedCount++) {
