@@ -54,7 +54,10 @@ export class EntryRanksRepository {
         await this.database.execute(sql`UPDATE entries SET previous_rank = ${rank} WHERE id = ${entryId}`);
     }
 
-    /** Skips entries that a vote has locked, so that it cannot deadlock with one. The next run covers them. */
+    /**
+     * Skips locked entries, and owners whose row would block their notification, so that it cannot deadlock with a
+     * vote or an account deletion. The next run covers them.
+     */
     markRankAlerts(
         competitionId: string,
         now: Date,
@@ -68,9 +71,10 @@ export class EntryRanksRepository {
                     FROM entries WHERE competition_id = ${competitionId} AND status = 'active'
                 ) ranked
                 JOIN entries entry USING (id)
+                JOIN users owner ON owner.id = entry.owner_id
                 WHERE entry.status = 'active' AND abs(ranked.rank - entry.previous_rank) >= ${minRankChange}
                     AND (entry.rank_alerted_at IS NULL OR entry.rank_alerted_at < ${dayStart})
-                LIMIT ${limit} FOR NO KEY UPDATE OF entry SKIP LOCKED
+                LIMIT ${limit} FOR NO KEY UPDATE OF entry SKIP LOCKED FOR KEY SHARE OF owner SKIP LOCKED
             )
             UPDATE entries SET previous_rank = changed.rank, rank_alerted_at = ${now}
             FROM changed WHERE entries.id = changed.id

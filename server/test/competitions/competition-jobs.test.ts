@@ -1,3 +1,4 @@
+import {EventEmitter, once} from 'node:events';
 import sql from 'sql-template-tag';
 import {describe, expect, test} from 'vitest';
 import {DAY_MS, setUpCompetitionTests} from './competition-test-server.js';
@@ -100,6 +101,21 @@ describe('send-rank-alerts', () => {
         await moveEntry(4);
 
         expect(listEvents('entryRankChanged')).toMatchObject(expectedEvents);
+    });
+
+    test('does not wait for an owner whose account is being deleted', async () => {
+        const {entrant} = await createStandings();
+        await server.database.execute(sql`UPDATE entries SET rating = 3000 WHERE id = ${entrant.entryId}`);
+        const rowLock = new EventEmitter();
+        const job = once(rowLock, 'acquired').then(() => server.runJob('send-rank-alerts'));
+
+        await server.database.runInTransaction(async () => {
+            await server.database.execute(sql`UPDATE users SET email = NULL WHERE id = ${entrant.user.id}`);
+            rowLock.emit('acquired');
+            await job;
+        });
+
+        expect(listEvents('entryRankChanged')).toEqual([]);
     });
 
     test('sends no alert after the close', async () => {
