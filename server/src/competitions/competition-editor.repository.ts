@@ -57,7 +57,11 @@ export class CompetitionEditorRepository {
             WHERE id = ${competitionId}`);
     }
 
+    /** A competition that was postponed after opening can have matchups, whose results stand. */
     async deleteCompetition(competitionId: string): Promise<void> {
+        await this.database.execute(
+            sql`UPDATE matchups SET competition_id = NULL WHERE competition_id = ${competitionId}`,
+        );
         await this.database.execute(sql`DELETE FROM competitions WHERE id = ${competitionId}`);
     }
 }

@@ -1,8 +1,9 @@
 import {describe, expect, test} from 'vitest';
 import {PORTLAND_OREGON} from '../support/cities.js';
+import {voteOnNextMatchup} from '../support/voting.js';
 import {DAY_MS, HOUR_MS, setUpCompetitionTests} from './competition-test-server.js';
 
-const {server, createCompetition, createEntry, createClient, createCook} = setUpCompetitionTests();
+const {server, createCompetition, createEntry, createClient, createCook, createEntrants} = setUpCompetitionTests();
 
 const INPUT = {
     title: 'Soup Week',
@@ -130,5 +131,16 @@ describe('DELETE /admin/competitions/:id', () => {
 
         expect((await admin.delete(`/admin/competitions/${id}`)).status).toBe(expectedStatus);
         expect((await admin.get('/competitions')).body.items).toHaveLength(expectedCount);
+    });
+
+    test('cancels a competition that was judged, emptied by withdrawals and postponed', async () => {
+        const {id} = await createCompetition();
+        const entrants = await createEntrants(id, [{}, {}]);
+        await voteOnNextMatchup(await createClient(), undefined, id);
+        await Promise.all(entrants.map(({api, entryId}) => api.delete(`/entries/${entryId}`)));
+        const admin = await createAdmin();
+        await admin.put(`/admin/competitions/${id}`, INPUT);
+
+        expect((await admin.delete(`/admin/competitions/${id}`)).status).toBe(204);
     });
 });
