@@ -69,10 +69,10 @@ export function createRequestArbitraries(operation: Operation, known: KnownValue
     const values = fc.record(Object.fromEntries(parameterEntries), {requiredKeys});
     const hasStructuredBody = body && body.contentType !== BINARY_TYPE;
     const bodyValue = hasStructuredBody ? createValueArbitrary(body.schema, 'body', known) : fc.uint8Array();
-    const combine = (valuesArbitrary: fc.Arbitrary<object>, bodyArbitrary: fc.Arbitrary<unknown>) =>
+    const combineParts = (valuesArbitrary: fc.Arbitrary<object>, bodyArbitrary: fc.Arbitrary<unknown>) =>
         fc.tuple(valuesArbitrary, bodyArbitrary).map(parts => createRequest(operation, ...parts));
 
-    const wellFormed = combine(values, bodyValue);
+    const wellFormed = combineParts(values, bodyValue);
     const malformedVariants: fc.Arbitrary<GeneratedRequest>[] = [
         fc
             .tuple(wellFormed, fc.constantFrom(...MALFORMED_SUFFIXES))
@@ -83,12 +83,14 @@ export function createRequestArbitraries(operation: Operation, known: KnownValue
     ];
     if (parameters.length > 0) {
         const names = parameters.map(({name}) => name);
-        malformedVariants.push(combine(createCorruptedArbitrary(values, names), bodyValue));
+        malformedVariants.push(combineParts(createCorruptedArbitrary(values, names), bodyValue));
     }
     if (hasStructuredBody) {
         const schema = resolveSchema(body.schema);
         const fieldNames = (schema.oneOf ?? [schema]).flatMap(({properties = {}}) => Object.keys(properties));
-        malformedVariants.push(combine(values, createCorruptedArbitrary(bodyValue, [...fieldNames, 'unknownField'])));
+        malformedVariants.push(
+            combineParts(values, createCorruptedArbitrary(bodyValue, [...fieldNames, 'unknownField'])),
+        );
     }
     if (method !== 'GET' && method !== 'HEAD') {
         const rawBody = fc.oneof(

@@ -80,7 +80,7 @@ function preferUsual(usual: fc.Arbitrary<unknown>, ...others: fc.Arbitrary<unkno
     return fc.oneof({arbitrary: usual, weight: 2}, fc.oneof(...others));
 }
 
-export const extremeTextArbitrary = fc.oneof(
+const extremeTextArbitrary = fc.oneof(
     {arbitrary: fc.constantFrom(...EXTREME_TEXTS), weight: 3},
     fc.string({unit: 'binary'}),
 );
@@ -118,7 +118,9 @@ function createStringArbitrary({format, pattern, description}: Schema, name: str
     const maxLength = Math.min(Number(description?.match(/(\d+) graphemes/)?.[1] ?? 20), 200);
     const graphemeArbitrary = fc.stringMatching(/^[\u4e00-\u9fa5][\u0300-\u036f]{18}$/);
     return fc.oneof(
-        {arbitrary: fc.constantFrom('Ramen', 'Miso soup', 'Crème brûlée'), weight: 5},
+        {arbitrary: fc.constantFrom('Ramen', 'Miso soup', 'Crème brûlée'), weight: 7},
+        // PostgreSQL refuses NUL in text, and a lone surrogate in JSON.
+        {arbitrary: fc.constantFrom('Ramen\0soup', 'Ramen\ud800soup'), weight: 4},
         {arbitrary: extremeTextArbitrary, weight: 3},
         fc.string({unit: graphemeArbitrary, minLength: maxLength, maxLength}),
         fc.constantFrom('\ufdfa'.repeat(maxLength), '👨‍👩‍👧‍👦'.repeat(maxLength)),
