@@ -12,9 +12,13 @@ export function startApp(platform: Platform): void {
     let isLaunched = false;
 
     function showRoot(): void {
+        void navigator.setRoot({root: createRootLayout(session.store.getState().status)});
+    }
+
+    function replaceRoot(): void {
         void navigator.dismissAllOverlays();
         void navigator.dismissAllModals();
-        void navigator.setRoot({root: createRootLayout(session.store.getState().status)});
+        showRoot();
     }
 
     registerScreens(services);
@@ -23,12 +27,12 @@ export function startApp(platform: Platform): void {
     // Android repeats this event when it recreates the activity while the JavaScript context lives on.
     navigator.events().registerAppLaunchedListener(() => {
         navigator.setDefaultOptions(createDefaultOptions());
-        void navigator.setRoot({root: createRootLayout(session.store.getState().status)});
+        showRoot();
         if (!isLaunched) {
             isLaunched = true;
             session.store.subscribe((state, previousState) => {
                 if (state.status !== previousState.status) {
-                    showRoot();
+                    replaceRoot();
                 }
             });
             void session.restore();

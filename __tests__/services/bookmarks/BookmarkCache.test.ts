@@ -4,9 +4,9 @@ import {createTestPlatform, type TestPlatform} from '../../../dev/fakes/memory/c
 import {AccountStorage} from '../../../src/services/account/AccountStorage';
 import {createApiClient} from '../../../src/services/api/apiClient';
 import {BookmarkCache} from '../../../src/services/bookmarks/BookmarkCache';
-import {bookmarksQueryKey} from '../../../src/services/bookmarks/bookmarksQuery';
 import {getDishQueryKey} from '../../../src/services/dishes/dishQuery';
 import {createQueryClient} from '../../../src/services/query/queryClient';
+import {queryKeys} from '../../../src/services/query/queryKeys';
 import {FakeApi} from '../../support/FakeApi';
 
 const FIRST_PAGE_DISH = {id: 'dish-1', recipe: {ingredients: ['Rice'], steps: ['Boil.']}};
@@ -64,7 +64,7 @@ it('restores the dishes of all pages in order without a connection', async () =>
 
     const queryClient = await startCache();
 
-    expect(queryClient.getQueryData(bookmarksQueryKey)).toEqual([FIRST_PAGE_DISH, SECOND_PAGE_DISH]);
+    expect(queryClient.getQueryData(queryKeys.bookmarks)).toEqual([FIRST_PAGE_DISH, SECOND_PAGE_DISH]);
 });
 
 it('restores each dish for Dish detail', async () => {
@@ -88,5 +88,5 @@ it('starts without bookmarks when the stored index is unreadable', async () => {
 
     const queryClient = await startCache();
 
-    expect(queryClient.getQueryData(bookmarksQueryKey)).toBeUndefined();
+    expect(queryClient.getQueryData(queryKeys.bookmarks)).toBeUndefined();
 });

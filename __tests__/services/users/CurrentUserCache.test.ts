@@ -1,6 +1,6 @@
 import {QueryObserver} from '@tanstack/react-query';
 
-import {currentUserQueryKey} from '../../../src/services/users/currentUserQuery';
+import {queryKeys} from '../../../src/services/query/queryKeys';
 import {createTestUser} from '../../support/factories';
 import {setUpAccount} from '../../support/setUpAccount';
 
@@ -9,7 +9,7 @@ const profileQueryKey = ['profiles', 'user-2'];
 
 async function receiveCacheVersion(cacheVersion: number) {
     fixture.api.setResponse('GET /me', createTestUser({cacheVersion}));
-    await fixture.account.queryClient.refetchQueries({queryKey: currentUserQueryKey});
+    await fixture.account.queryClient.refetchQueries({queryKey: queryKeys.currentUser});
     await jest.advanceTimersByTimeAsync(0);
 }
 

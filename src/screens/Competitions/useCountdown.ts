@@ -1,16 +1,15 @@
-import {useQueryClient} from '@tanstack/react-query';
 import {DateTime} from 'luxon';
 import {useEffect, useState} from 'react';
 
 import {type Competition, formatCountdown, getNextDeadline} from '../../entities/Competition';
 import {useIsScreenVisible} from '../../navigation/useIsScreenVisible';
-import {COMPETITIONS_KEY} from '../../services/competitions/useCompetitions';
+import {useReloadCompetitions} from '../../services/competitions/useCompetitions';
 
 const TICK_INTERVAL_MS = 15_000;
 
 /** Counts down while the screen is visible. Past the deadline it refetches until the server reports the next state. */
 export function useCountdown(competition: Competition): {label: string; now: DateTime} {
-    const queryClient = useQueryClient();
+    const reloadCompetitions = useReloadCompetitions();
     const isVisible = useIsScreenVisible();
     const [now, setNow] = useState<DateTime>(() => DateTime.now());
     const deadline = getNextDeadline(competition);
@@ -24,14 +23,14 @@ export function useCountdown(competition: Competition): {label: string; now: Dat
         const interval = setInterval(() => {
             updateTime();
             if (DateTime.fromISO(deadline) <= DateTime.now()) {
-                void queryClient.invalidateQueries({queryKey: [COMPETITIONS_KEY]}, {cancelRefetch: false});
+                void reloadCompetitions();
             }
         }, TICK_INTERVAL_MS);
         return () => {
             clearTimeout(firstTick);
             clearInterval(interval);
         };
-    }, [isVisible, deadline, queryClient]);
+    }, [isVisible, deadline, reloadCompetitions]);
 
     return {label: formatCountdown(competition, now), now};
 }

@@ -1,4 +1,3 @@
-import {useQueryClient} from '@tanstack/react-query';
 import {type ReactElement, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
@@ -9,7 +8,8 @@ import {SegmentedControl} from '../../components/SegmentedControl';
 import type {DiscoverSubject, DistanceKm} from '../../entities/DiscoverResult';
 import {createScreenOptions} from '../../navigation/options';
 import {useTabTopBar} from '../../navigation/useTabTopBar';
-import {discoverQueryKey} from '../../services/discover/useDiscoverResults';
+import {queryKeys} from '../../services/query/queryKeys';
+import {useReloadQueries} from '../../services/query/useReloadQueries';
 import {sizes, spacing} from '../../styles/metrics';
 import {useDebouncedValue} from '../../utils/useDebouncedValue';
 import {DiscoverResultList} from './DiscoverResultList';
@@ -33,7 +33,7 @@ const styles = StyleSheet.create({
 });
 
 export default function Discover(): ReactElement {
-    const queryClient = useQueryClient();
+    const reloadResults = useReloadQueries(queryKeys.discover);
     const [input, setInput] = useState('');
     const [subject, setSubject] = useState<DiscoverSubject>('chef');
     const [km, setKm] = useState<DistanceKm>(50);
@@ -55,7 +55,7 @@ export default function Discover(): ReactElement {
             {isSearching ? (
                 <DiscoverResultList source={{type: 'search', subject, text}} />
             ) : (
-                <ScrollContent onRefresh={() => queryClient.invalidateQueries({queryKey: discoverQueryKey})}>
+                <ScrollContent onRefresh={reloadResults}>
                     <NearbySections km={km} onChangeDistance={setKm} />
                     <DiscoverSection title="Following" source={{type: 'following', subject: 'dish'}} />
                 </ScrollContent>

@@ -9,13 +9,13 @@ import {createScreenOptions} from '../../navigation/options';
 import type {ScreenProps} from '../../navigation/routes';
 import {useNavigation} from '../../navigation/useNavigation';
 import {useDish} from '../../services/dishes/useDish';
-import {useAccount} from '../../services/ServicesContext';
+import {useRefetchActiveQueries} from '../../services/query/useRefetchActiveQueries';
 import {DishSections} from './DishSections';
 import {useDishTopBar} from './useDishTopBar';
 
 export default function DishDetail({dishId}: ScreenProps<'Dishes/DishDetail'>): ReactElement {
     const navigation = useNavigation();
-    const {queryClient} = useAccount();
+    const refetchActiveQueries = useRefetchActiveQueries();
     const query = useDish(dishId);
     useDishTopBar(dishId, query.data);
 
@@ -39,7 +39,7 @@ export default function DishDetail({dishId}: ScreenProps<'Dishes/DishDetail'>): 
     );
 
     return (
-        <ScrollScreen onRefresh={() => queryClient.refetchQueries({type: 'active'})}>
+        <ScrollScreen onRefresh={refetchActiveQueries}>
             <QueryView query={query} skeleton={skeleton}>
                 {dish => <DishSections dish={dish} />}
             </QueryView>

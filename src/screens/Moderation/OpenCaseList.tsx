@@ -3,12 +3,14 @@ import type {ReactElement} from 'react';
 import {EmptyState} from '../../components/EmptyState';
 import {PagedList} from '../../components/PagedList';
 import {CardSkeleton} from '../../components/Skeleton';
-import {useOpenCases, useReloadModeration} from '../../services/moderation/useModeration';
+import {useOpenCases} from '../../services/moderation/useModeration';
+import {queryKeys} from '../../services/query/queryKeys';
+import {useReloadQueries} from '../../services/query/useReloadQueries';
 import {CaseCard} from './CaseCard';
 
 export function OpenCaseList(): ReactElement {
     const query = useOpenCases();
-    const reloadModeration = useReloadModeration();
+    const reloadModeration = useReloadQueries(queryKeys.moderation);
 
     return (
         <PagedList

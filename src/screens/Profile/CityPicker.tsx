@@ -1,4 +1,3 @@
-import {useQuery} from '@tanstack/react-query';
 import {type ReactElement, useDeferredValue, useMemo, useRef, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {KeyboardAwareScrollView} from 'react-native-keyboard-controller';
@@ -15,8 +14,8 @@ import {Text} from '../../components/Text';
 import {createScreenOptions} from '../../navigation/options';
 import type {ScreenProps} from '../../navigation/routes';
 import {useNavigation} from '../../navigation/useNavigation';
-import {loadCityList} from '../../services/cities/loadCityList';
 import {type City, searchCities} from '../../services/cities/searchCities';
+import {useCityList} from '../../services/cities/useCityList';
 import {sizes, spacing} from '../../styles/metrics';
 
 const styles = StyleSheet.create({
@@ -34,7 +33,7 @@ export default function CityPicker({onSelect}: ScreenProps<'Profile/CityPicker'>
     const hasSelected = useRef(false);
     const [searchText, setSearchText] = useState('');
     const deferredText = useDeferredValue(searchText.trim());
-    const cityListQuery = useQuery({queryKey: ['cityList'], queryFn: loadCityList, staleTime: 'static'});
+    const cityListQuery = useCityList();
     const cityList = cityListQuery.data;
     const cities = useMemo(() => cityList && searchCities(cityList, deferredText), [cityList, deferredText]);
 

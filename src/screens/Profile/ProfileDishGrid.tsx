@@ -8,7 +8,7 @@ import type {DishSummary} from '../../entities/Dish';
 import {formatRecord, formatWinRate} from '../../entities/dishRecord';
 import {useNavigation} from '../../navigation/useNavigation';
 import {useProfileDishes} from '../../services/profiles/useProfile';
-import {useAccount} from '../../services/ServicesContext';
+import {useRefetchActiveQueries} from '../../services/query/useRefetchActiveQueries';
 
 interface Props {
     userId: string;
@@ -22,7 +22,7 @@ function describeRecord(dish: DishSummary): string {
 /** The scrolling body of a profile: its sections, given as children, and then the user's dishes. */
 export function ProfileDishGrid({userId, emptyState, children}: PropsWithChildren<Props>): ReactElement {
     const navigation = useNavigation();
-    const {queryClient} = useAccount();
+    const refetchActiveQueries = useRefetchActiveQueries();
     const query = useProfileDishes(userId);
 
     return (
@@ -41,7 +41,7 @@ export function ProfileDishGrid({userId, emptyState, children}: PropsWithChildre
             )}
             skeleton={<GridSkeleton />}
             empty={<EmptyState isCompact {...emptyState} />}
-            onRefresh={() => queryClient.refetchQueries({type: 'active'}, {cancelRefetch: false})}
+            onRefresh={refetchActiveQueries}
         />
     );
 }

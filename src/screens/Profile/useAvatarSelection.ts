@@ -1,7 +1,7 @@
-import {useEffect, useRef, useState} from 'react';
+import {useEffect, useState} from 'react';
 
-import {useAccount} from '../../services/ServicesContext';
-import {uploadFile} from '../../services/uploads/uploadFile';
+import {usePlatform} from '../../platform/PlatformContext';
+import {useAvatarUpload} from '../../services/users/useAvatarUpload';
 import {useCurrentUser} from '../../services/users/useCurrentUser';
 import {useStoredFileSelection} from '../Dishes/useStoredFileSelection';
 
@@ -16,14 +16,12 @@ export interface AvatarSelection {
 
 /** Holds a newly selected avatar on the device until the form is saved or closed. */
 export function useAvatarSelection(): AvatarSelection {
-    const account = useAccount();
-    const {files} = account.platform;
+    const {files} = usePlatform();
+    const uploadAvatar = useAvatarUpload();
     const {avatarUrl: savedUrl} = useCurrentUser();
     const selectFile = useStoredFileSelection();
     const [fileName, setFileName] = useState<string | null>(null);
     const [isRemoved, setIsRemoved] = useState(false);
-    // A second attempt to save continues the same upload.
-    const uploadIdsRef = useRef<Partial<Record<string, string>>>({});
 
     useEffect(
         () => () => {
@@ -54,16 +52,7 @@ export function useAvatarSelection(): AvatarSelection {
             if (fileName === null) {
                 return isRemoved ? null : undefined;
             }
-            return uploadFile(
-                account,
-                {fileName, mediaType: 'photo'},
-                {
-                    uploadId: uploadIdsRef.current[fileName] ?? null,
-                    onProgress: ({uploadId}) => {
-                        uploadIdsRef.current[fileName] = uploadId;
-                    },
-                },
-            );
+            return uploadAvatar(fileName);
         },
     };
 }

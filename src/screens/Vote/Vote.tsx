@@ -1,12 +1,12 @@
-import {useQueryClient} from '@tanstack/react-query';
 import type {ReactElement} from 'react';
 
 import {ScrollScreen} from '../../components/ScrollScreen';
 import {createScreenOptions} from '../../navigation/options';
 import {useIncomingLinks} from '../../navigation/useIncomingLinks';
 import {useTabTopBar} from '../../navigation/useTabTopBar';
+import {queryKeys} from '../../services/query/queryKeys';
+import {useReloadQueries} from '../../services/query/useReloadQueries';
 import {useCurrentUser} from '../../services/users/useCurrentUser';
-import {nextMatchupQueryKey} from '../../services/votes/useNextMatchup';
 import {useVotePool} from '../../services/votes/useVotePool';
 import {REGIONAL_POOL} from '../../services/votes/VotePoolSelection';
 import {LocationRequiredState} from './LocationRequiredState';
@@ -15,7 +15,7 @@ import {PoolChips} from './PoolChips';
 import {UpdateBanner} from './UpdateBanner';
 
 export default function Vote(): ReactElement {
-    const queryClient = useQueryClient();
+    const reloadMatchup = useReloadQueries(queryKeys.nextMatchup);
     const {region} = useCurrentUser();
     const {pool} = useVotePool();
     const isLocationRequired = pool.id === REGIONAL_POOL.id && region === null;
@@ -23,9 +23,7 @@ export default function Vote(): ReactElement {
     useIncomingLinks();
 
     return (
-        <ScrollScreen
-            offlineDetail="voting is paused"
-            onRefresh={() => queryClient.invalidateQueries({queryKey: nextMatchupQueryKey})}>
+        <ScrollScreen offlineDetail="voting is paused" onRefresh={reloadMatchup}>
             <UpdateBanner />
             <PoolChips />
             {isLocationRequired ? <LocationRequiredState /> : <MatchupQueue key={pool.id} poolId={pool.id} />}

@@ -3,13 +3,14 @@ import {useMutation, type UseMutationResult, useQueryClient} from '@tanstack/rea
 import type {BlockedMessage} from '../../entities/Report';
 import type {UserSummary} from '../../entities/User';
 import {unwrapData} from '../api/apiClient';
+import {queryKeys} from '../query/queryKeys';
 import {type PagedQuery, usePagedQuery} from '../query/usePagedQuery';
 import {useApi} from '../ServicesContext';
 
 export function useBlockedUsers(): PagedQuery<UserSummary> {
     const api = useApi();
     return usePagedQuery({
-        queryKey: ['blockedUsers'],
+        queryKey: queryKeys.blockedUsers,
         fetchPage: cursor => unwrapData(api.GET('/me/blocks', {params: {query: {cursor}}})),
     });
 }
@@ -17,7 +18,7 @@ export function useBlockedUsers(): PagedQuery<UserSummary> {
 export function useBlockedMessages(id: string): PagedQuery<BlockedMessage> {
     const api = useApi();
     return usePagedQuery({
-        queryKey: ['blockedUsers', id, 'messages'],
+        queryKey: [...queryKeys.blockedUsers, id, 'messages'],
         fetchPage: cursor => unwrapData(api.GET('/me/blocks/{id}/messages', {params: {path: {id}, query: {cursor}}})),
     });
 }

@@ -3,7 +3,8 @@ import {QueryObserver} from '@tanstack/react-query';
 import type {Dish} from '../../entities/Dish';
 import type {AccountContext, AccountService} from '../account/AccountContext';
 import {getDishQueryKey} from '../dishes/dishQuery';
-import {bookmarksQueryKey, createBookmarksQuery} from './bookmarksQuery';
+import {queryKeys} from '../query/queryKeys';
+import {createBookmarksQuery} from './bookmarksQuery';
 
 /** Holds the dish ids in order. The suffix is the format version. */
 const INDEX_KEY = 'bookmarks.v1';
@@ -64,7 +65,7 @@ export class BookmarkCache implements AccountService {
                 queryClient.setQueryData(getDishQueryKey(dish.id), dish, {updatedAt: 0});
             }
         }
-        this.dishes = queryClient.setQueryData<Dish[]>(bookmarksQueryKey, dishes, {updatedAt: 0});
+        this.dishes = queryClient.setQueryData<Dish[]>(queryKeys.bookmarks, dishes, {updatedAt: 0});
     }
 
     /** `dishes` is undefined after a reset of the query cache, which must also clear the device. */

@@ -3,25 +3,19 @@ import {queryOptions, type UseQueryOptions} from '@tanstack/react-query';
 import type {Dish} from '../../entities/Dish';
 import type {AccountContext} from '../account/AccountContext';
 import {unwrapData} from '../api/apiClient';
+import {fetchAllPages} from '../api/pages';
 import {getDishQueryKey} from '../dishes/dishQuery';
-import type {Page} from '../query/usePagedQuery';
+import {queryKeys} from '../query/queryKeys';
 
 type Dependencies = Pick<AccountContext, 'api' | 'queryClient'>;
-
-export const bookmarksQueryKey = ['bookmarks'];
 
 const PAGE_SIZE = 100;
 
 /** The server limits the list's length, so all pages are loaded. Each dish is also cached for Dish detail. */
 async function fetchBookmarkedDishes({api, queryClient}: Dependencies, signal: AbortSignal): Promise<Dish[]> {
-    const dishes: Dish[] = [];
-    let cursor: string | undefined;
-    do {
-        const query = {cursor, limit: PAGE_SIZE};
-        const page: Page<Dish> = await unwrapData(api.GET('/me/bookmarks', {params: {query}, signal}));
-        dishes.push(...page.items);
-        cursor = page.nextCursor ?? undefined;
-    } while (cursor !== undefined);
+    const dishes = await fetchAllPages(cursor =>
+        unwrapData(api.GET('/me/bookmarks', {params: {query: {cursor, limit: PAGE_SIZE}}, signal})),
+    );
 
     dishes.forEach(dish => queryClient.setQueryData(getDishQueryKey(dish.id), dish));
     return dishes;
@@ -29,7 +23,7 @@ async function fetchBookmarkedDishes({api, queryClient}: Dependencies, signal: A
 
 export function createBookmarksQuery(dependencies: Dependencies): UseQueryOptions<Dish[], Error, Dish[], string[]> {
     return queryOptions({
-        queryKey: bookmarksQueryKey,
+        queryKey: queryKeys.bookmarks,
         queryFn: ({signal}) => fetchBookmarkedDishes(dependencies, signal),
     });
 }

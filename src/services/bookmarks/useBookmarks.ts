@@ -3,8 +3,9 @@ import {type QueryClient, useMutation, useQuery, type UseQueryResult} from '@tan
 import type {Dish} from '../../entities/Dish';
 import {unwrapData} from '../api/apiClient';
 import {getDishQueryKey} from '../dishes/dishQuery';
+import {queryKeys} from '../query/queryKeys';
 import {useAccount} from '../ServicesContext';
-import {bookmarksQueryKey, createBookmarksQuery} from './bookmarksQuery';
+import {createBookmarksQuery} from './bookmarksQuery';
 
 interface BookmarkToggle {
     /** Shows the requested state while a change is pending. */
@@ -19,11 +20,11 @@ export function useBookmarkedDishes(): UseQueryResult<Dish[]> {
 
 /** Changes the cached list without loading all of it again, unless it is missing or a stale response is in flight. */
 async function updateBookmarkedDishes(queryClient: QueryClient, dishId: string, addedDishes: Dish[]): Promise<void> {
-    const filters = {queryKey: bookmarksQueryKey};
+    const filters = {queryKey: queryKeys.bookmarks};
     const wasFetching = queryClient.isFetching(filters) > 0;
     await queryClient.cancelQueries(filters);
     const dishes = queryClient.setQueryData<Dish[]>(
-        bookmarksQueryKey,
+        queryKeys.bookmarks,
         cachedDishes => cachedDishes && [...addedDishes, ...cachedDishes.filter(({id}) => id !== dishId)],
     );
     if (wasFetching || dishes === undefined) {

@@ -18,6 +18,11 @@ const MAX_TYPO_QUERY_LENGTH = 24;
 /** fuse.js needs hundreds of milliseconds for the whole list on a phone, so it gets only the largest likely cities. */
 const MAX_TYPO_CANDIDATE_COUNT = 150;
 
+// The loops over all rows read columns by index, because destructuring an array allocates an iterator.
+const CITY_REGION_COLUMN = 2;
+const CITY_KEY_COLUMN = 3;
+const REGION_KEY_COLUMN = 2;
+
 function takeMatchingRows(rows: CityRow[], limit: number, isMatch: (row: CityRow) => boolean): CityRow[] {
     const matches: CityRow[] = [];
     for (let index = 0; index < rows.length && matches.length < limit; index++) {
@@ -35,8 +40,12 @@ function findByPrefixes({cities, regions}: CityList, words: string[]): CityRow[]
         cities,
         MAX_RESULT_COUNT,
         row =>
-            row[3].includes(firstPrefix) &&
-            otherPrefixes.every(prefix => row[3].includes(prefix) || regions[row[2]][2].includes(prefix)),
+            row[CITY_KEY_COLUMN].includes(firstPrefix) &&
+            otherPrefixes.every(
+                prefix =>
+                    row[CITY_KEY_COLUMN].includes(prefix) ||
+                    regions[row[CITY_REGION_COLUMN]][REGION_KEY_COLUMN].includes(prefix),
+            ),
     );
 }
 
@@ -45,9 +54,11 @@ function findByTypo({cities}: CityList, foldedName: string): CityRow[] {
         return [];
     }
     const prefix = ` ${foldedName.slice(0, 2)}`;
-    const candidates = takeMatchingRows(cities, MAX_TYPO_CANDIDATE_COUNT, row => row[3].startsWith(prefix));
+    const candidates = takeMatchingRows(cities, MAX_TYPO_CANDIDATE_COUNT, row =>
+        row[CITY_KEY_COLUMN].startsWith(prefix),
+    );
     const fuse = new Fuse(
-        candidates.map(row => row[3].trimStart()),
+        candidates.map(row => row[CITY_KEY_COLUMN].trimStart()),
         {threshold: 0.3, ignoreFieldNorm: true},
     );
     return fuse.search(foldedName, {limit: MAX_RESULT_COUNT}).map(({refIndex}) => candidates[refIndex]);

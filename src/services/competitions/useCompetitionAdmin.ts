@@ -3,17 +3,17 @@ import {useQuery, type UseQueryResult} from '@tanstack/react-query';
 import type {CompetitionInput, Region} from '../../entities/Competition';
 import type {Entry} from '../../entities/Entry';
 import {unwrapData} from '../api/apiClient';
+import {queryKeys} from '../query/queryKeys';
 import {type PagedQuery, usePagedQuery} from '../query/usePagedQuery';
 import {useApi} from '../ServicesContext';
 import {type CompetitionMutation, useCompetitionMutation} from './useCompetitionMutation';
-import {COMPETITIONS_KEY} from './useCompetitions';
 
 export type ManagedStatus = Extract<Entry['status'], 'active' | 'disqualified'>;
 
 export function useRegions(): UseQueryResult<Region[]> {
     const api = useApi();
     return useQuery({
-        queryKey: ['regions'],
+        queryKey: queryKeys.regions,
         queryFn: async () => (await unwrapData(api.GET('/admin/regions'))).regions,
         staleTime: Infinity,
     });
@@ -22,7 +22,7 @@ export function useRegions(): UseQueryResult<Region[]> {
 export function useManagedEntries(id: string, status: ManagedStatus): PagedQuery<Entry> {
     const api = useApi();
     return usePagedQuery({
-        queryKey: [COMPETITIONS_KEY, 'managedEntries', id, status],
+        queryKey: [...queryKeys.competitions, 'managedEntries', id, status],
         fetchPage: cursor =>
             unwrapData(api.GET('/admin/competitions/{id}/entries', {params: {path: {id}, query: {status, cursor}}})),
     });

@@ -1,8 +1,8 @@
 import {useMutation, type UseMutationResult} from '@tanstack/react-query';
 
 import type {ApiClient} from '../api/apiClient';
+import {queryKeys} from '../query/queryKeys';
 import {useAccount} from '../ServicesContext';
-import {COMPETITIONS_KEY} from './useCompetitions';
 
 export type CompetitionMutation<Variables> = UseMutationResult<unknown, Error, Variables>;
 
@@ -14,7 +14,7 @@ export function useCompetitionMutation<Variables>(
     return useMutation({
         mutationFn: variables => sendRequest(api, variables),
         onSettled() {
-            void queryClient.invalidateQueries({queryKey: [COMPETITIONS_KEY]});
+            void queryClient.invalidateQueries({queryKey: queryKeys.competitions});
         },
     });
 }

@@ -1,12 +1,12 @@
-import {useQuery, type UseQueryResult} from '@tanstack/react-query';
+import {useQuery, useQueryClient, type UseQueryResult} from '@tanstack/react-query';
+import {useCallback} from 'react';
 
 import type {Competition, CompetitionDetails, CompetitionFilter} from '../../entities/Competition';
 import {type ApiClient, unwrapData} from '../api/apiClient';
-import {type Page, type PagedQuery, usePagedQuery} from '../query/usePagedQuery';
+import {fetchAllPages, type Page} from '../api/pages';
+import {queryKeys} from '../query/queryKeys';
+import {type PagedQuery, usePagedQuery} from '../query/usePagedQuery';
 import {useApi} from '../ServicesContext';
-
-/** The first element of every query key about competitions and entries. */
-export const COMPETITIONS_KEY = 'competitions';
 
 function fetchCompetitions(api: ApiClient, filter: CompetitionFilter, cursor?: string): Promise<Page<Competition>> {
     return unwrapData(api.GET('/competitions', {params: {query: {filter, cursor}}}));
@@ -15,7 +15,7 @@ function fetchCompetitions(api: ApiClient, filter: CompetitionFilter, cursor?: s
 export function useCompetitions(filter: CompetitionFilter): PagedQuery<Competition> {
     const api = useApi();
     return usePagedQuery({
-        queryKey: [COMPETITIONS_KEY, 'pages', filter],
+        queryKey: [...queryKeys.competitions, 'pages', filter],
         fetchPage: cursor => fetchCompetitions(api, filter, cursor),
         meta: {persist: true},
     });
@@ -25,16 +25,8 @@ export function useCompetitions(filter: CompetitionFilter): PagedQuery<Competiti
 export function useRunningCompetitions(): UseQueryResult<Competition[]> {
     const api = useApi();
     return useQuery({
-        queryKey: [COMPETITIONS_KEY, 'running'],
-        async queryFn() {
-            let page = await fetchCompetitions(api, 'running');
-            const competitions = [...page.items];
-            while (page.nextCursor !== null) {
-                page = await fetchCompetitions(api, 'running', page.nextCursor);
-                competitions.push(...page.items);
-            }
-            return competitions;
-        },
+        queryKey: [...queryKeys.competitions, 'running'],
+        queryFn: () => fetchAllPages(cursor => fetchCompetitions(api, 'running', cursor)),
         meta: {persist: true},
     });
 }
@@ -42,8 +34,17 @@ export function useRunningCompetitions(): UseQueryResult<Competition[]> {
 export function useCompetition(id: string): UseQueryResult<CompetitionDetails> {
     const api = useApi();
     return useQuery({
-        queryKey: [COMPETITIONS_KEY, 'details', id],
+        queryKey: [...queryKeys.competitions, 'details', id],
         queryFn: () => unwrapData(api.GET('/competitions/{id}', {params: {path: {id}}})),
         meta: {persist: true},
     });
+}
+
+/** Returns a stable function that reloads all competition queries. Requests in flight continue. */
+export function useReloadCompetitions(): () => Promise<void> {
+    const queryClient = useQueryClient();
+    return useCallback(
+        () => queryClient.invalidateQueries({queryKey: queryKeys.competitions}, {cancelRefetch: false}),
+        [queryClient],
+    );
 }

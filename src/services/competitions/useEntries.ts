@@ -2,15 +2,15 @@ import {useQuery, type UseQueryResult} from '@tanstack/react-query';
 
 import type {DishEntries, Entry, EntryCandidate, EntrySort, EntryWithCompetition} from '../../entities/Entry';
 import {unwrapData} from '../api/apiClient';
+import {queryKeys} from '../query/queryKeys';
 import {type PagedQuery, usePagedQuery} from '../query/usePagedQuery';
 import {useApi} from '../ServicesContext';
 import {type CompetitionMutation, useCompetitionMutation} from './useCompetitionMutation';
-import {COMPETITIONS_KEY} from './useCompetitions';
 
 export function useEntries(id: string, sort: EntrySort): PagedQuery<Entry> {
     const api = useApi();
     return usePagedQuery({
-        queryKey: [COMPETITIONS_KEY, 'entries', id, sort],
+        queryKey: [...queryKeys.competitions, 'entries', id, sort],
         fetchPage: cursor =>
             unwrapData(api.GET('/competitions/{id}/entries', {params: {path: {id}, query: {sort, cursor}}})),
         meta: {persist: true},
@@ -20,7 +20,7 @@ export function useEntries(id: string, sort: EntrySort): PagedQuery<Entry> {
 export function useOwnEntries(): PagedQuery<EntryWithCompetition> {
     const api = useApi();
     return usePagedQuery({
-        queryKey: [COMPETITIONS_KEY, 'ownEntries'],
+        queryKey: [...queryKeys.competitions, 'ownEntries'],
         fetchPage: cursor => unwrapData(api.GET('/me/entries', {params: {query: {cursor}}})),
         meta: {persist: true},
     });
@@ -29,7 +29,7 @@ export function useOwnEntries(): PagedQuery<EntryWithCompetition> {
 export function useAwards(userId: string): PagedQuery<EntryWithCompetition> {
     const api = useApi();
     return usePagedQuery({
-        queryKey: [COMPETITIONS_KEY, 'awards', userId],
+        queryKey: [...queryKeys.competitions, 'awards', userId],
         fetchPage: cursor => unwrapData(api.GET('/users/{id}/awards', {params: {path: {id: userId}, query: {cursor}}})),
         meta: {persist: true},
     });
@@ -38,7 +38,7 @@ export function useAwards(userId: string): PagedQuery<EntryWithCompetition> {
 export function useDishEntries(dishId: string): UseQueryResult<DishEntries> {
     const api = useApi();
     return useQuery({
-        queryKey: [COMPETITIONS_KEY, 'dishEntries', dishId],
+        queryKey: [...queryKeys.competitions, 'dishEntries', dishId],
         queryFn: () => unwrapData(api.GET('/dishes/{id}/entries', {params: {path: {id: dishId}}})),
         meta: {persist: true},
     });
@@ -47,7 +47,7 @@ export function useDishEntries(dishId: string): UseQueryResult<DishEntries> {
 export function useEntryCandidates(id: string): PagedQuery<EntryCandidate> {
     const api = useApi();
     return usePagedQuery({
-        queryKey: [COMPETITIONS_KEY, 'candidates', id],
+        queryKey: [...queryKeys.competitions, 'candidates', id],
         fetchPage: cursor =>
             unwrapData(api.GET('/competitions/{id}/candidates', {params: {path: {id}, query: {cursor}}})),
     });

@@ -1,9 +1,9 @@
 import type {DiscoverResult, DiscoverSource} from '../../entities/DiscoverResult';
 import {type ApiClient, unwrapData} from '../api/apiClient';
-import {type Page, type PagedQuery, usePagedQuery} from '../query/usePagedQuery';
+import type {Page} from '../api/pages';
+import {queryKeys} from '../query/queryKeys';
+import {type PagedQuery, usePagedQuery} from '../query/usePagedQuery';
 import {useApi} from '../ServicesContext';
-
-export const discoverQueryKey = ['discover'];
 
 function fetchResults(api: ApiClient, source: DiscoverSource, cursor?: string): Promise<Page<DiscoverResult>> {
     const {subject} = source;
@@ -20,7 +20,7 @@ function fetchResults(api: ApiClient, source: DiscoverSource, cursor?: string): 
 export function useDiscoverResults(source: DiscoverSource): PagedQuery<DiscoverResult> {
     const api = useApi();
     return usePagedQuery({
-        queryKey: [...discoverQueryKey, source],
+        queryKey: [...queryKeys.discover, source],
         fetchPage: cursor => fetchResults(api, source, cursor),
         // Each typed prefix is a query of its own, which is not worth keeping.
         ...(source.type === 'search' && {gcTime: 0}),

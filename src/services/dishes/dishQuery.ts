@@ -2,11 +2,12 @@ import {type QueryClient, queryOptions, type UseQueryOptions} from '@tanstack/re
 
 import type {Dish} from '../../entities/Dish';
 import {type ApiClient, unwrapData} from '../api/apiClient';
+import {queryKeys} from '../query/queryKeys';
 
 export const PROCESSING_POLL_INTERVAL_MS = 2000;
 
 export function getDishQueryKey(dishId: string): string[] {
-    return ['dishes', dishId];
+    return [...queryKeys.dishes, dishId];
 }
 
 export function createDishQuery(api: ApiClient, dishId: string): UseQueryOptions<Dish, Error, Dish, string[]> {

@@ -1,15 +1,14 @@
 import type {MatchupHistoryItem, VoteHistoryItem} from '../../entities/history';
 import {unwrapData} from '../api/apiClient';
+import {queryKeys} from '../query/queryKeys';
 import {type PagedQuery, usePagedQuery} from '../query/usePagedQuery';
 import {useApi} from '../ServicesContext';
-
-export const voteHistoryQueryKey = ['voteHistory'];
 
 export function useVoteHistory(): PagedQuery<VoteHistoryItem> {
     const api = useApi();
 
     return usePagedQuery({
-        queryKey: voteHistoryQueryKey,
+        queryKey: queryKeys.voteHistory,
         fetchPage: cursor => unwrapData(api.GET('/me/votes', {params: {query: {cursor}}})),
         meta: {persist: true},
     });
@@ -19,7 +18,7 @@ export function useMatchupHistory(dishId: string): PagedQuery<MatchupHistoryItem
     const api = useApi();
 
     return usePagedQuery({
-        queryKey: ['matchupHistory', dishId],
+        queryKey: [...queryKeys.matchupHistory, dishId],
         fetchPage: cursor =>
             unwrapData(api.GET('/dishes/{id}/matchups', {params: {path: {id: dishId}, query: {cursor}}})),
         meta: {persist: true},

@@ -1,11 +1,10 @@
 import {type ManagedTimerId, timeoutManager} from '@tanstack/react-query';
-import {createJSONStorage, persist} from 'zustand/middleware';
-import {createStore} from 'zustand/vanilla';
 
 import type {ApiErrorBody} from '../../entities/ApiError';
 import type {OutboxMessage} from '../../entities/Message';
 import {createRandomId} from '../../utils/createRandomId';
 import type {AccountContext, AccountService} from '../account/AccountContext';
+import {createPersistedStore, type PersistedStore} from '../account/createPersistedStore';
 import type {ServerFrame, SocketClient} from '../socket/SocketClient';
 
 interface OutboxState {
@@ -17,7 +16,7 @@ interface OutboxState {
 
 /** Stores messages until the server acknowledges them, and sends them in order, one at a time. */
 export class Outbox implements AccountService {
-    readonly store;
+    readonly store: PersistedStore<OutboxState>;
     private inFlightClientId: string | null = null;
     private rateLimitTimer: ManagedTimerId | undefined;
     private unsubscribe?: () => void;
@@ -26,13 +25,10 @@ export class Outbox implements AccountService {
         context: AccountContext,
         private readonly socket: SocketClient,
     ) {
-        this.store = createStore(
-            persist((): OutboxState => ({messages: [], draftsByPeerId: {}}), {
-                name: 'outbox',
-                version: 1,
-                storage: createJSONStorage(() => context.storage),
-                skipHydration: true,
-            }),
+        this.store = createPersistedStore<OutboxState>(
+            context.storage,
+            {messages: [], draftsByPeerId: {}},
+            {name: 'outbox', version: 1},
         );
     }
 
@@ -75,7 +71,7 @@ export class Outbox implements AccountService {
 
     private handleFrame(frame: ServerFrame): void {
         if (frame.type === 'sync') {
-            // The answer to the message in flight may be lost. The server ignores a repeated client id.
+            // The response to the message in flight may be lost. The server ignores a repeated client id.
             this.sendNextMessage();
         } else if (frame.type === 'ack' && frame.clientId === this.inFlightClientId) {
             this.removeMessage(frame.clientId);

@@ -3,15 +3,14 @@ import type {QueryClient, QueryKey} from '@tanstack/react-query';
 import {type Conversation, findLastContiguousSequence, mergeMessages, type Message} from '../../entities/Message';
 import type {AccountContext} from '../account/AccountContext';
 import {type ApiClient, unwrapData} from '../api/apiClient';
-import type {Page} from '../query/usePagedQuery';
-
-export const conversationsQueryKey = ['conversations'];
+import type {Page} from '../api/pages';
+import {queryKeys} from '../query/queryKeys';
 
 const PAGE_SIZE = 30;
 const CATCH_UP_LIMIT = 100;
 
 export function getConversationQueryKey(peerId: string): QueryKey {
-    return [...conversationsQueryKey, peerId];
+    return [...queryKeys.conversations, peerId];
 }
 
 export function fetchMessages(

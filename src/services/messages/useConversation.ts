@@ -2,7 +2,7 @@ import {useMutation, type UseMutationResult, useQuery, type UseQueryResult} from
 import {useEffect} from 'react';
 
 import type {Conversation, Message} from '../../entities/Message';
-import {notificationsQueryKey} from '../notifications/useNotifications';
+import {queryKeys} from '../query/queryKeys';
 import {useAccount} from '../ServicesContext';
 import {
     addCachedMessages,
@@ -11,7 +11,6 @@ import {
     getConversationQueryKey,
     trimCachedMessages,
 } from './conversationQuery';
-import {threadsQueryKey} from './useThreads';
 
 export function useConversation(peerId: string): UseQueryResult<Conversation> {
     const account = useAccount();
@@ -46,7 +45,7 @@ export function useMarkConversationRead(conversation: Conversation | undefined, 
             }),
         onSuccess: () =>
             Promise.all(
-                [threadsQueryKey, notificationsQueryKey].map(queryKey => queryClient.invalidateQueries({queryKey})),
+                [queryKeys.threads, queryKeys.notifications].map(queryKey => queryClient.invalidateQueries({queryKey})),
             ),
     });
 

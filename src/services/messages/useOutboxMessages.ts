@@ -4,7 +4,7 @@ import {useShallow} from 'zustand/react/shallow';
 import type {OutboxMessage} from '../../entities/Message';
 import {useAccount} from '../ServicesContext';
 
-/** The waiting and failed messages to one member, oldest first. */
+/** The waiting and failed messages to one user, oldest first. */
 export function useOutboxMessages(peerId: string): OutboxMessage[] {
     return useStore(
         useAccount().services.outbox.store,

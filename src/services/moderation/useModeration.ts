@@ -1,18 +1,19 @@
-import {useMutation, type UseMutationResult, useQuery, useQueryClient} from '@tanstack/react-query';
+import {useMutation, type UseMutationResult, useQuery} from '@tanstack/react-query';
 
 import type {ModerationAction, ModerationCase, NewAction} from '../../entities/Moderation';
 import {unwrapData} from '../api/apiClient';
+import {queryKeys} from '../query/queryKeys';
 import {type PagedQuery, usePagedQuery} from '../query/usePagedQuery';
+import {useReloadQueries} from '../query/useReloadQueries';
 import {useApi} from '../ServicesContext';
 
-// Not persisted: reported content and private messages do not belong on a moderator's device.
-const moderationQueryKey = ['moderation'];
+// No query here is persisted: reported content and private messages do not belong on a moderator's device.
 
 /** Examples: "2", "100+". Undefined until it has loaded, and for an empty queue. */
 export function useOpenCaseCountText(): string | undefined {
     const api = useApi();
     const {data} = useQuery({
-        queryKey: [...moderationQueryKey, 'summary'],
+        queryKey: [...queryKeys.moderation, 'summary'],
         queryFn: () => unwrapData(api.GET('/moderation/summary')),
     });
     if (data === undefined || data.openCaseCount === 0) {
@@ -24,7 +25,7 @@ export function useOpenCaseCountText(): string | undefined {
 export function useOpenCases(): PagedQuery<ModerationCase> {
     const api = useApi();
     return usePagedQuery({
-        queryKey: [...moderationQueryKey, 'cases'],
+        queryKey: [...queryKeys.moderation, 'cases'],
         fetchPage: cursor => unwrapData(api.GET('/moderation/cases', {params: {query: {cursor}}})),
     });
 }
@@ -32,14 +33,9 @@ export function useOpenCases(): PagedQuery<ModerationCase> {
 export function useModerationActions(): PagedQuery<ModerationAction> {
     const api = useApi();
     return usePagedQuery({
-        queryKey: [...moderationQueryKey, 'actions'],
+        queryKey: [...queryKeys.moderation, 'actions'],
         fetchPage: cursor => unwrapData(api.GET('/moderation/actions', {params: {query: {cursor}}})),
     });
-}
-
-export function useReloadModeration(): () => Promise<void> {
-    const queryClient = useQueryClient();
-    return () => queryClient.invalidateQueries({queryKey: moderationQueryKey});
 }
 
 /** Reloads the queue after a failure too, because another moderator may have resolved the case. */
@@ -47,7 +43,7 @@ export function useResolveCase(id: string): UseMutationResult<unknown, Error, Ne
     const api = useApi();
     return useMutation({
         mutationFn: body => api.POST('/moderation/cases/{id}/actions', {params: {path: {id}}, body}),
-        onSettled: useReloadModeration(),
+        onSettled: useReloadQueries(queryKeys.moderation),
     });
 }
 
@@ -55,6 +51,6 @@ export function useUndoAction(id: string): UseMutationResult<unknown, Error, voi
     const api = useApi();
     return useMutation({
         mutationFn: () => api.POST('/moderation/actions/{id}/undo', {params: {path: {id}}}),
-        onSettled: useReloadModeration(),
+        onSettled: useReloadQueries(queryKeys.moderation),
     });
 }

@@ -10,7 +10,7 @@ import type {CurrentUserCache} from '../users/CurrentUserCache';
 /** Registers the device with the `PushGateway`, saves its token, and passes its alerts to the banner. */
 export class PushService implements AccountService {
     readonly alerts = new EventChannel<Notification>();
-    /** The member whose thread is on screen. Their messages need no alert. */
+    /** The user whose thread is on screen. Their messages need no alert. */
     private visiblePeerId: string | null = null;
     private unsavedToken: string | null = null;
     private hasRegistered = false;
@@ -58,7 +58,7 @@ export class PushService implements AccountService {
         this.gateway.register().catch(error => this.context.platform.crashReporter.recordError(error));
     }
 
-    /** The member may have granted the permission in the system settings. */
+    /** The user may have granted the permission in the system settings. */
     private async registerIfPermitted(): Promise<void> {
         if ((await this.context.platform.permissions.checkPermission('notifications')) === 'granted') {
             this.register();

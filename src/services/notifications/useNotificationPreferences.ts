@@ -2,11 +2,12 @@ import {useMutation, type UseMutationResult, useQuery, type UseQueryResult} from
 
 import type {NotificationPreferences} from '../../entities/Notification';
 import {unwrapData} from '../api/apiClient';
+import {queryKeys} from '../query/queryKeys';
 import {useAccount, useApi} from '../ServicesContext';
 
 type ToggleChanges = Partial<Omit<NotificationPreferences, 'pushToken'>>;
 
-const queryKey = ['notificationPreferences'];
+const queryKey = queryKeys.notificationPreferences;
 
 export function useNotificationPreferences(): UseQueryResult<NotificationPreferences> {
     const api = useApi();

@@ -2,10 +2,9 @@ import {useMutation, type UseMutationResult, useQuery} from '@tanstack/react-que
 
 import type {Notification} from '../../entities/Notification';
 import {unwrapData} from '../api/apiClient';
+import {queryKeys} from '../query/queryKeys';
 import {type PagedQuery, usePagedQuery} from '../query/usePagedQuery';
 import {useAccount, useApi} from '../ServicesContext';
-
-export const notificationsQueryKey = ['notifications'];
 
 /** One notification, or all up to an instant. */
 type ReadSelection = {id: string} | {until: string};
@@ -13,7 +12,7 @@ type ReadSelection = {id: string} | {until: string};
 export function useNotifications(): PagedQuery<Notification> {
     const api = useApi();
     return usePagedQuery({
-        queryKey: [...notificationsQueryKey, 'list'],
+        queryKey: [...queryKeys.notifications, 'list'],
         fetchPage: cursor => unwrapData(api.GET('/notifications', {params: {query: {cursor}}})),
         meta: {persist: true},
     });
@@ -22,7 +21,7 @@ export function useNotifications(): PagedQuery<Notification> {
 export function useHasUnreadNotifications(): boolean {
     const api = useApi();
     const {data} = useQuery({
-        queryKey: [...notificationsQueryKey, 'unreadCount'],
+        queryKey: [...queryKeys.notifications, 'unreadCount'],
         queryFn: () => unwrapData(api.GET('/notifications/unread-count')),
         meta: {persist: true},
     });
@@ -36,6 +35,6 @@ export function useMarkNotificationsRead(): UseMutationResult<unknown, Error, Re
             'id' in selection
                 ? api.PUT('/notifications/{id}/read', {params: {path: selection}})
                 : api.PUT('/notifications/read', {body: selection}),
-        onSuccess: () => queryClient.invalidateQueries({queryKey: notificationsQueryKey}),
+        onSuccess: () => queryClient.invalidateQueries({queryKey: queryKeys.notifications}),
     });
 }

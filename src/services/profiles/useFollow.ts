@@ -1,8 +1,7 @@
 import {useMutation, useMutationState} from '@tanstack/react-query';
 
-import {discoverQueryKey} from '../discover/useDiscoverResults';
+import {queryKeys} from '../query/queryKeys';
 import {useAccount} from '../ServicesContext';
-import {profilesQueryKey} from './useProfile';
 
 interface Follow {
     isFollowing: boolean;
@@ -24,7 +23,7 @@ export function useFollow(userId: string, isFollowingOnServer: boolean, onError:
         // Profiles, follow lists and search results all have the flag. The change stays pending until they reload.
         onSuccess: () =>
             Promise.all(
-                [profilesQueryKey, discoverQueryKey].map(queryKey => queryClient.invalidateQueries({queryKey})),
+                [queryKeys.profiles, queryKeys.discover].map(queryKey => queryClient.invalidateQueries({queryKey})),
             ),
         onError,
     });

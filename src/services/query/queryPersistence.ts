@@ -15,7 +15,7 @@ declare module '@tanstack/react-query' {
 export const QUERY_CACHE_KEY = 'queryCache';
 export const MAX_CACHE_AGE_MS = 7 * 24 * 60 * 60 * 1000;
 
-/** Bounds how long a response that is never reloaded, such as a deleted member's profile, stays on the device. */
+/** Bounds how long a response that is never reloaded, such as a deleted user's profile, stays on the device. */
 const MAX_RESPONSE_AGE_MS = 14 * 24 * 60 * 60 * 1000;
 
 /** Increment when the response of a persisted query changes incompatibly. */

@@ -10,20 +10,14 @@ import {
 } from '@tanstack/react-query';
 import {useEffect} from 'react';
 
+import type {Page, PageFetcher} from '../api/pages';
 import {isLongList, keepFirstPages} from './longLists';
-
-export interface Page<Item> {
-    items: Item[];
-    nextCursor: string | null;
-}
 
 export type PagedQuery<Item> = UseInfiniteQueryResult<Item[]>;
 
 interface PagedQueryOptions<Item> extends Pick<UseInfiniteQueryOptions, 'meta' | 'gcTime'> {
     queryKey: QueryKey;
-    enabled?: boolean;
-    /** `cursor` is undefined for the first page. */
-    fetchPage(cursor: string | undefined): Promise<Page<Item>>;
+    fetchPage: PageFetcher<Item>;
 }
 
 /** A refetch requests every loaded page in turn, which is too much for each return to a long list. */

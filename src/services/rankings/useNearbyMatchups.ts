@@ -3,13 +3,14 @@ import {useQuery, type UseQueryResult} from '@tanstack/react-query';
 import type {NextMatchup} from '../../entities/Matchup';
 import type {NearbyMatchup} from '../../entities/NearbyMatchup';
 import {unwrapData} from '../api/apiClient';
+import {queryKeys} from '../query/queryKeys';
 import {type PagedQuery, usePagedQuery} from '../query/usePagedQuery';
 import {useApi} from '../ServicesContext';
 
 export function useNearbyMatchups(regionId: string): PagedQuery<NearbyMatchup> {
     const api = useApi();
     return usePagedQuery({
-        queryKey: ['nearbyMatchups', regionId],
+        queryKey: [...queryKeys.nearbyMatchups, regionId],
         fetchPage: () => unwrapData(api.GET('/matchups/nearby')),
         meta: {persist: true},
     });
@@ -19,7 +20,7 @@ export function useNearbyMatchups(regionId: string): PagedQuery<NearbyMatchup> {
 export function useChosenMatchup(nearbyMatchupId: string): UseQueryResult<NextMatchup> {
     const api = useApi();
     return useQuery({
-        queryKey: ['chosenMatchup', nearbyMatchupId],
+        queryKey: [...queryKeys.chosenMatchup, nearbyMatchupId],
         queryFn: () => unwrapData(api.POST('/matchups/nearby/{id}/serve', {params: {path: {id: nearbyMatchupId}}})),
     });
 }

@@ -2,6 +2,7 @@ import {type InfiniteData, useQuery, type UseQueryResult} from '@tanstack/react-
 
 import type {DishRankings, Leagues, LeagueType, RankingsPage, RankingSubject, Standing} from '../../entities/Standing';
 import {unwrapData} from '../api/apiClient';
+import {queryKeys} from '../query/queryKeys';
 import {type PagedQuery, usePagedQuery} from '../query/usePagedQuery';
 import {useAccount, useApi} from '../ServicesContext';
 import {useCurrentUser} from '../users/useCurrentUser';
@@ -23,7 +24,7 @@ export function useLeagues(): UseQueryResult<Leagues> {
     const api = useApi();
     const {region} = useCurrentUser();
     return useQuery({
-        queryKey: ['leagues', region?.id ?? null],
+        queryKey: [...queryKeys.leagues, region?.id ?? null],
         queryFn: () => unwrapData(api.GET('/leagues')),
         meta: {persist: true},
     });
@@ -32,7 +33,7 @@ export function useLeagues(): UseQueryResult<Leagues> {
 export function useStandings(filter: StandingsFilter): Standings {
     const {api, queryClient} = useAccount();
     const {region} = useCurrentUser();
-    const queryKey = ['rankings', filter, filter.league === 'regional' ? region?.id : null];
+    const queryKey = [...queryKeys.rankings, filter, filter.league === 'regional' ? region?.id : null];
     const query = usePagedQuery({
         queryKey,
         fetchPage: cursor => unwrapData(api.GET('/rankings', {params: {query: {...filter, cursor}}})),
@@ -47,7 +48,7 @@ export function useStandings(filter: StandingsFilter): Standings {
 export function useDishRankings(dishId: string): UseQueryResult<DishRankings> {
     const api = useApi();
     return useQuery({
-        queryKey: ['dishRankings', dishId],
+        queryKey: [...queryKeys.dishRankings, dishId],
         queryFn: () => unwrapData(api.GET('/dishes/{id}/rankings', {params: {path: {id: dishId}}})),
         meta: {persist: true},
     });

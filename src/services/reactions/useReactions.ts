@@ -9,14 +9,14 @@ import {
 import type {VoteHistoryItem} from '../../entities/history';
 import type {DishReactions, ReactionType} from '../../entities/Reaction';
 import {unwrapData} from '../api/apiClient';
-import {voteHistoryQueryKey} from '../history/useHistory';
-import type {Page} from '../query/usePagedQuery';
+import type {Page} from '../api/pages';
+import {queryKeys} from '../query/queryKeys';
 import {useAccount, useApi} from '../ServicesContext';
 
 type VoteHistory = InfiniteData<Page<VoteHistoryItem>>;
 
 function getReactionsQueryKey(dishId: string): string[] {
-    return ['reactions', dishId];
+    return [...queryKeys.reactions, dishId];
 }
 
 /** The user may have picked the dish in several matchups, which all show the same reaction. */
@@ -57,10 +57,10 @@ export function useSetReaction(
         async onSuccess(reactions) {
             // A response that was requested earlier would restore the previous reaction.
             await queryClient.cancelQueries({queryKey: getReactionsQueryKey(dishId)});
-            await queryClient.cancelQueries({queryKey: voteHistoryQueryKey});
+            await queryClient.cancelQueries({queryKey: queryKeys.voteHistory});
             queryClient.setQueryData(getReactionsQueryKey(dishId), reactions);
             queryClient.setQueryData<VoteHistory>(
-                voteHistoryQueryKey,
+                queryKeys.voteHistory,
                 history => history && replaceOwnReaction(history, dishId, reactions.ownReaction),
             );
         },

@@ -1,8 +1,6 @@
-import {createJSONStorage, persist} from 'zustand/middleware';
-import {createStore} from 'zustand/vanilla';
-
 import {isReminderDue} from '../../entities/AppRelease';
 import type {AccountContext, AccountService} from '../account/AccountContext';
+import {createPersistedStore, type PersistedStore} from '../account/createPersistedStore';
 
 interface ReminderState {
     lastShownAtMs: number | null;
@@ -11,17 +9,13 @@ interface ReminderState {
 
 /** Shows the reminder at most once a week. It stays until it is dismissed or the app restarts. */
 export class UpdateReminder implements AccountService {
-    readonly store;
+    readonly store: PersistedStore<ReminderState>;
 
     constructor({storage}: AccountContext) {
-        this.store = createStore(
-            persist((): ReminderState => ({lastShownAtMs: null, isVisible: false}), {
-                name: 'updateReminder',
-                version: 1,
-                storage: createJSONStorage(() => storage),
-                partialize: ({lastShownAtMs}) => ({lastShownAtMs}),
-                skipHydration: true,
-            }),
+        this.store = createPersistedStore<ReminderState>(
+            storage,
+            {lastShownAtMs: null, isVisible: false},
+            {name: 'updateReminder', version: 1, partialize: ({lastShownAtMs}) => ({lastShownAtMs})},
         );
     }
 

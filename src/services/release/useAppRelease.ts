@@ -2,6 +2,7 @@ import {useQuery, type UseQueryResult} from '@tanstack/react-query';
 
 import type {AppRelease} from '../../entities/AppRelease';
 import {unwrapData} from '../api/apiClient';
+import {queryKeys} from '../query/queryKeys';
 import {useApi} from '../ServicesContext';
 
 const STALE_TIME_MS = 60 * 60 * 1000;
@@ -9,7 +10,7 @@ const STALE_TIME_MS = 60 * 60 * 1000;
 export function useAppRelease(): UseQueryResult<AppRelease> {
     const api = useApi();
     return useQuery({
-        queryKey: ['appRelease'],
+        queryKey: queryKeys.appRelease,
         queryFn: () => unwrapData(api.GET('/app-release')),
         staleTime: STALE_TIME_MS,
         meta: {persist: true},

@@ -24,11 +24,11 @@ export class Session {
             if (token !== null && isTokenUsable(token)) {
                 await this.openAccount(token);
             } else {
-                await this.forgetToken();
+                await this.discardToken();
             }
         } catch (error) {
             if (hasErrorCode(error, 'unauthenticated')) {
-                await this.forgetToken();
+                await this.discardToken();
             } else {
                 this.store.setState({status: 'restoreFailed', account: null, error}, true);
             }
@@ -83,10 +83,10 @@ export class Session {
 
     private async closeAccount(account: Account): Promise<void> {
         this.platform.crashReporter.setUserId(null);
-        await Promise.all([account.stop(), this.forgetToken()]);
+        await Promise.all([account.stop(), this.discardToken()]);
     }
 
-    private async forgetToken(): Promise<void> {
+    private async discardToken(): Promise<void> {
         this.store.setState({status: 'signedOut', account: null}, true);
         await this.platform.secureStorage.removeSecret(SESSION_TOKEN_KEY);
     }

@@ -3,6 +3,7 @@ import {useMutation, type UseMutationResult, useQuery} from '@tanstack/react-que
 import type {components} from '../../definitions/api';
 import {usePlatform} from '../../platform/PlatformContext';
 import {unwrapData} from '../api/apiClient';
+import {queryKeys} from '../query/queryKeys';
 import {useApi, useSession} from '../ServicesContext';
 
 type SignInProvider = components['schemas']['SignInProvider'];
@@ -10,7 +11,10 @@ type SignInProvider = components['schemas']['SignInProvider'];
 /** Empty until the server answers, since signing in by email does not depend on this list. */
 export function useSignInProviders(): SignInProvider[] {
     const api = useApi();
-    const {data} = useQuery({queryKey: ['signInProviders'], queryFn: () => unwrapData(api.GET('/auth/providers'))});
+    const {data} = useQuery({
+        queryKey: queryKeys.signInProviders,
+        queryFn: () => unwrapData(api.GET('/auth/providers')),
+    });
     return data?.items ?? [];
 }
 

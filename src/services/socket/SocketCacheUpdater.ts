@@ -2,10 +2,8 @@ import type {QueryKey} from '@tanstack/react-query';
 
 import {findLastContiguousSequence, type Message} from '../../entities/Message';
 import type {AccountContext, AccountService} from '../account/AccountContext';
-import {addCachedMessages, conversationsQueryKey, getConversationQueryKey} from '../messages/conversationQuery';
-import {threadsQueryKey} from '../messages/useThreads';
-import {notificationsQueryKey} from '../notifications/useNotifications';
-import {currentUserQueryKey} from '../users/currentUserQuery';
+import {addCachedMessages, getConversationQueryKey} from '../messages/conversationQuery';
+import {queryKeys} from '../query/queryKeys';
 import type {ServerFrame, SocketClient} from './SocketClient';
 
 /** Keeps the cached messages, threads and notifications in step with the socket's frames. */
@@ -32,13 +30,18 @@ export class SocketCacheUpdater implements AccountService {
                 break;
             case 'message.new':
                 this.addMessage(frame.message);
-                this.reloadQueries(threadsQueryKey);
+                this.reloadQueries(queryKeys.threads);
                 break;
             case 'notification.new':
-                this.reloadQueries(notificationsQueryKey);
+                this.reloadQueries(queryKeys.notifications);
                 break;
             case 'sync':
-                this.reloadQueries(conversationsQueryKey, threadsQueryKey, notificationsQueryKey, currentUserQueryKey);
+                this.reloadQueries(
+                    queryKeys.conversations,
+                    queryKeys.threads,
+                    queryKeys.notifications,
+                    queryKeys.currentUser,
+                );
                 break;
         }
     }
@@ -53,9 +56,9 @@ export class SocketCacheUpdater implements AccountService {
     }
 
     /** Invalidation alone would keep a first request in flight, whose response may predate the frame. */
-    private reloadQueries(...queryKeys: QueryKey[]): void {
+    private reloadQueries(...keys: QueryKey[]): void {
         const {queryClient} = this.context;
-        for (const queryKey of queryKeys) {
+        for (const queryKey of keys) {
             void queryClient.cancelQueries({queryKey}).then(() => queryClient.invalidateQueries({queryKey}));
         }
     }

@@ -3,7 +3,7 @@ import {focusManager, type ManagedTimerId, onlineManager, timeoutManager} from '
 import type {components} from '../../definitions/api';
 import {EventChannel} from '../../utils/EventChannel';
 import type {AccountContext, AccountService} from '../account/AccountContext';
-import {currentUserQueryKey} from '../users/currentUserQuery';
+import {queryKeys} from '../query/queryKeys';
 
 export type ServerFrame = components['schemas']['ServerFrame'];
 type ClientFrame = components['schemas']['ClientFrame'];
@@ -11,7 +11,7 @@ type ClientFrame = components['schemas']['ClientFrame'];
 /** How long the server may take to accept the connection or to answer a frame. */
 const RESPONSE_TIMEOUT_MS = 15_000;
 /** The server sends a heartbeat every 25 seconds. */
-const SILENCE_TIMEOUT_MS = 60_000;
+const IDLE_TIMEOUT_MS = 60_000;
 const INITIAL_BACKOFF_MS = 1000;
 const MAX_BACKOFF_MS = 30_000;
 const UNAUTHENTICATED_CLOSE_CODE = 4401;
@@ -29,7 +29,7 @@ export class SocketClient implements AccountService {
     /** The socket's timeout while there is one, and otherwise the delay before the next attempt. */
     private timer: ManagedTimerId | undefined;
     private failureCount = 0;
-    private isAwaitingAnswer = false;
+    private isAwaitingResponse = false;
     private subscriptions: (() => void)[] = [];
 
     constructor(private readonly context: AccountContext) {}
@@ -53,7 +53,7 @@ export class SocketClient implements AccountService {
             return;
         }
         this.socket.send(JSON.stringify(frame));
-        this.isAwaitingAnswer = true;
+        this.isAwaitingResponse = true;
         this.setTimer(() => this.scheduleReconnect(), RESPONSE_TIMEOUT_MS);
     }
 
@@ -69,20 +69,20 @@ export class SocketClient implements AccountService {
             this.scheduleReconnect();
             if (code === UNAUTHENTICATED_CLOSE_CODE) {
                 // The token may have been renewed since the socket opened. If not, this request ends the session.
-                void this.context.queryClient.invalidateQueries({queryKey: currentUserQueryKey});
+                void this.context.queryClient.invalidateQueries({queryKey: queryKeys.currentUser});
             }
         };
         this.setTimer(() => this.scheduleReconnect(), RESPONSE_TIMEOUT_MS);
     }
 
     private receiveFrame(frame: ServerFrame): void {
-        // `sync` proves nothing: a server that fails on every message still sends it.
+        // `sync` does not reset the count, because a server that fails on every message still sends it.
         if (frame.type === 'heartbeat' || frame.type === 'ack') {
             this.failureCount = 0;
         }
-        this.isAwaitingAnswer &&= frame.type !== 'ack' && frame.type !== 'error';
-        if (!this.isAwaitingAnswer) {
-            this.setTimer(() => this.scheduleReconnect(), SILENCE_TIMEOUT_MS);
+        this.isAwaitingResponse &&= frame.type !== 'ack' && frame.type !== 'error';
+        if (!this.isAwaitingResponse) {
+            this.setTimer(() => this.scheduleReconnect(), IDLE_TIMEOUT_MS);
         }
         this.frames.emit(frame);
     }
@@ -95,7 +95,7 @@ export class SocketClient implements AccountService {
 
     private disconnect(): void {
         timeoutManager.clearTimeout(this.timer);
-        this.isAwaitingAnswer = false;
+        this.isAwaitingResponse = false;
         const {socket} = this;
         if (socket !== null) {
             socket.onmessage = null;

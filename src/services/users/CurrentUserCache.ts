@@ -2,7 +2,8 @@ import {QueryObserver} from '@tanstack/react-query';
 
 import type {CurrentUser} from '../../entities/User';
 import type {AccountContext, AccountService} from '../account/AccountContext';
-import {createCurrentUserQuery, currentUserQueryKey} from './currentUserQuery';
+import {queryKeys} from '../query/queryKeys';
+import {createCurrentUserQuery} from './currentUserQuery';
 
 /** The suffix is the format version. */
 const STORAGE_KEY = 'currentUser.v1';
@@ -26,7 +27,7 @@ export class CurrentUserCache implements AccountService {
             this.saveUser(await queryClient.fetchQuery(createCurrentUserQuery(api)));
         } else {
             this.user = JSON.parse(storedUser);
-            queryClient.setQueryData(currentUserQueryKey, this.user, {updatedAt: 0});
+            queryClient.setQueryData(queryKeys.currentUser, this.user, {updatedAt: 0});
         }
         this.observer.subscribe(({data}) => data !== undefined && data !== this.user && this.saveUser(data));
     }

@@ -2,8 +2,8 @@ import {useMutation, type UseMutationResult} from '@tanstack/react-query';
 
 import type {CurrentUser, CurrentUserChanges} from '../../entities/User';
 import {unwrapData} from '../api/apiClient';
+import {queryKeys} from '../query/queryKeys';
 import {useAccount} from '../ServicesContext';
-import {currentUserQueryKey} from './currentUserQuery';
 
 export function useUpdateCurrentUser(): UseMutationResult<CurrentUser, Error, CurrentUserChanges> {
     const {api, queryClient} = useAccount();
@@ -13,7 +13,7 @@ export function useUpdateCurrentUser(): UseMutationResult<CurrentUser, Error, Cu
         onSuccess: user => {
             // The name, avatar and region appear in most other responses. This also cancels an older GET /me.
             void queryClient.invalidateQueries();
-            queryClient.setQueryData(currentUserQueryKey, user);
+            queryClient.setQueryData(queryKeys.currentUser, user);
         },
     });
 }

@@ -3,9 +3,8 @@ import {Image} from 'react-native';
 
 import {type Matchup, MATCHUP_SIDES, type NextMatchup} from '../../entities/Matchup';
 import {unwrapData} from '../api/apiClient';
+import {queryKeys} from '../query/queryKeys';
 import {useApi} from '../ServicesContext';
-
-export const nextMatchupQueryKey = ['nextMatchup'];
 
 /** After this time a pair is shown with the dominant colors of the images that are still loading. */
 const IMAGE_TIMEOUT_MS = 1_000;
@@ -28,7 +27,7 @@ export function useNextMatchup(poolId: string): UseQueryResult<NextMatchup> {
     const api = useApi();
 
     return useQuery({
-        queryKey: [...nextMatchupQueryKey, poolId],
+        queryKey: [...queryKeys.nextMatchup, poolId],
         async queryFn() {
             const response = await unwrapData(api.GET('/matchups/next', {params: {query: {pool: poolId}}}));
             if (response.matchup !== null) {

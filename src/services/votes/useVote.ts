@@ -3,8 +3,8 @@ import {useMutation, type UseMutationResult, useQueryClient} from '@tanstack/rea
 import {hasErrorCode} from '../../entities/ApiError';
 import type {VoteChoice, VoteResult} from '../../entities/Matchup';
 import {unwrapData} from '../api/apiClient';
+import {queryKeys} from '../query/queryKeys';
 import {useApi} from '../ServicesContext';
-import {nextMatchupQueryKey} from './useNextMatchup';
 
 /** True when the server will never accept an answer to this matchup, so that Retry is pointless. */
 export function isVoteRefused(error: unknown): boolean {
@@ -26,7 +26,7 @@ export function useVote(matchupId: string): UseMutationResult<VoteResult | null,
                 return;
             }
             // All pools are reset, because another pool may hold the same pair.
-            const nextMatchupRequest = queryClient.resetQueries({queryKey: nextMatchupQueryKey});
+            const nextMatchupRequest = queryClient.resetQueries({queryKey: queryKeys.nextMatchup});
             // A reveal covers the loading time. Without one, the mutation stays pending to keep this pair on screen.
             if (!result) {
                 await nextMatchupRequest;
