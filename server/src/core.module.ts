@@ -9,6 +9,7 @@ import {HealthController} from './health/health.controller.js';
 import {Jobs} from './jobs/jobs.js';
 import {MediaUrls} from './media/media-urls.js';
 import {RateLimiter} from './rate-limits/rate-limiter.js';
+import {RateLimitsRepository} from './rate-limits/rate-limits.repository.js';
 import {SummaryPresenter} from './summaries/summary-presenter.js';
 
 export interface AppDependencies {
@@ -33,6 +34,7 @@ export class CoreModule {
             DomainEvents,
             Jobs,
             RateLimiter,
+            RateLimitsRepository,
             MediaUrls,
             SummaryPresenter,
         ];

@@ -3,13 +3,11 @@ import {ApiConsumes} from '@nestjs/swagger';
 import type {FastifyReply} from 'fastify';
 import {CurrentUser, Public} from '../auth/access.decorators.js';
 import type {AuthenticatedUser} from '../auth/authenticated-user.js';
-import {RespondEmpty} from '../common/http.decorators.js';
-import {RespondWithPage} from '../pages/page-layout.js';
+import {FORM_CONTENT_TYPE, RespondEmpty} from '../common/http.decorators.js';
+import {RespondWithPage, sendPage} from '../pages/page-responses.js';
 import {type DeletionForm, deletionFormSchema} from './account-deletion.schemas.js';
 import {AccountDeletionService} from './account-deletion.service.js';
 import {DeletionPageService} from './deletion-page.service.js';
-
-const FORM_CONTENT_TYPE = 'application/x-www-form-urlencoded';
 
 @Controller()
 export class AccountDeletionController {
@@ -40,8 +38,7 @@ export class AccountDeletionController {
         @Ip() ipAddress: string,
         @Res() reply: FastifyReply,
     ): Promise<void> {
-        const {status, html} = await this.deletionPageService.sendCode(form, ipAddress);
-        await reply.status(status).send(html);
+        await sendPage(reply, await this.deletionPageService.sendCode(form, ipAddress));
     }
 
     @Post('delete-account')
@@ -52,7 +49,6 @@ export class AccountDeletionController {
         @Body({schema: deletionFormSchema}) form: DeletionForm,
         @Res() reply: FastifyReply,
     ): Promise<void> {
-        const {status, html} = await this.deletionPageService.confirmDeletion(form);
-        await reply.status(status).send(html);
+        await sendPage(reply, await this.deletionPageService.confirmDeletion(form));
     }
 }

@@ -3,6 +3,7 @@ import {emailCredentialsSchema, emailSchema} from '../auth/auth.schemas.js';
 import {EMAIL_CODES_PER_IP_ADDRESS, EmailCodesService} from '../auth/email-codes.service.js';
 import {ApiException} from '../common/api-error.js';
 import {type ErrorCode, STATUS_BY_ERROR_CODE} from '../common/error-codes.js';
+import type {RenderedPage} from '../pages/page-responses.js';
 import {RateLimiter} from '../rate-limits/rate-limiter.js';
 import {type FormContext, renderCodePage, renderDeletedPage, renderEmailPage} from './account-deletion.pages.js';
 import type {DeletionForm} from './account-deletion.schemas.js';
@@ -16,11 +17,6 @@ const TEXT_BY_ERROR_CODE: Partial<Record<ErrorCode, string>> = {
     mail_unavailable: "We couldn't send the email. Try again in a few minutes.",
     rate_limited: 'You have asked for too many codes. Try again in an hour.',
 };
-
-interface RenderedPage {
-    status: number;
-    html: string;
-}
 
 /** Shows the form again for an error that the visitor can act on, and rethrows any other. */
 function renderRefusal(renderForm: (context: FormContext) => string, email: string, error: unknown): RenderedPage {

@@ -33,3 +33,11 @@ export function assertHasProfile(user: AuthenticatedUser): void {
         throw new ApiException('profile_incomplete', `user ${user.id} has no displayName`);
     }
 }
+
+export function assertHasLocation(
+    user: AuthenticatedUser,
+): asserts user is AuthenticatedUser & {cityId: number; regionId: string} {
+    if (user.cityId === null || user.regionId === null) {
+        throw new ApiException('location_required', `user ${user.id} has no cityId`);
+    }
+}

@@ -3,6 +3,7 @@ import {Injectable, type OnModuleInit} from '@nestjs/common';
 import {ApiException} from '../common/api-error.js';
 import {Clock} from '../common/clock.js';
 import {calculateKeyedHash} from '../common/keyed-hash.js';
+import {addMilliseconds, MINUTE_MS} from '../common/time.js';
 import {Config} from '../config/config.js';
 import {Jobs} from '../jobs/jobs.js';
 import {RateLimiter} from '../rate-limits/rate-limiter.js';
@@ -45,7 +46,7 @@ export class EmailCodesService implements OnModuleInit {
             throw error;
         }
         // Stored last, so that a failed mail neither replaces the previous code nor grants new attempts.
-        const expiresAt = new Date(this.clock.getNow().getTime() + CODE_LIFETIME_MINUTES * 60_000);
+        const expiresAt = addMilliseconds(this.clock.getNow(), CODE_LIFETIME_MINUTES * MINUTE_MS);
         await this.emailCodesRepository.replaceCode(email, this.hashCode({email, code}), expiresAt);
     }
 

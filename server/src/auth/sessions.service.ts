@@ -4,6 +4,7 @@ import jwt from 'jsonwebtoken';
 import {ApiException} from '../common/api-error.js';
 import {Clock} from '../common/clock.js';
 import {DomainEvents} from '../common/domain-events.js';
+import {addMilliseconds, DAY_MS} from '../common/time.js';
 import {Config} from '../config/config.js';
 import {Database} from '../database/database.js';
 import {Jobs} from '../jobs/jobs.js';
@@ -13,7 +14,7 @@ import type {AuthenticatedUser} from './authenticated-user.js';
 import {EmailCodesService} from './email-codes.service.js';
 import {SessionsRepository} from './sessions.repository.js';
 
-const TOKEN_LIFETIME_MS = 30 * 24 * 60 * 60 * 1000;
+const TOKEN_LIFETIME_MS = 30 * DAY_MS;
 
 /** The ids of the user and the session. */
 interface TokenClaims {
@@ -86,7 +87,7 @@ export class SessionsService implements OnModuleInit {
     }
 
     private calculateExpiry(): Date {
-        return new Date(this.clock.getNow().getTime() + TOKEN_LIFETIME_MS);
+        return addMilliseconds(this.clock.getNow(), TOKEN_LIFETIME_MS);
     }
 
     private signToken(userId: string, sessionId: string, expiresAt: Date): SessionToken {

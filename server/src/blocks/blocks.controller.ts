@@ -2,6 +2,7 @@ import {Controller, Delete, Get, Put, Query} from '@nestjs/common';
 import {CurrentUser} from '../auth/access.decorators.js';
 import type {AuthenticatedUser} from '../auth/authenticated-user.js';
 import {IdParam, RespondEmpty, RespondWith} from '../common/http.decorators.js';
+import {type NewestFirstQuery, newestFirstQuerySchema} from '../common/pagination.js';
 import {RateLimit} from '../rate-limits/rate-limit.guard.js';
 import {
     type BlockedMessagePage,
@@ -9,8 +10,6 @@ import {
     blockedMessagePageQuerySchema,
     blockedMessagePageSchema,
     type BlockPage,
-    type BlockPageQuery,
-    blockPageQuerySchema,
     blockPageSchema,
 } from './blocks.schemas.js';
 import {BlocksService} from './blocks.service.js';
@@ -36,7 +35,7 @@ export class BlocksController {
     @RespondWith(blockPageSchema)
     listBlockedUsers(
         @CurrentUser() viewer: AuthenticatedUser,
-        @Query({schema: blockPageQuerySchema}) query: BlockPageQuery,
+        @Query({schema: newestFirstQuerySchema}) query: NewestFirstQuery,
     ): Promise<BlockPage> {
         return this.blocksService.listBlockedUsers(viewer.id, query);
     }

@@ -1,10 +1,12 @@
 import {Injectable} from '@nestjs/common';
-import sql, {empty} from 'sql-template-tag';
+import sql from 'sql-template-tag';
+import type {NewestFirstQuery} from '../common/pagination.js';
+import {paginateDescending} from '../common/pagination.sql.js';
 import {Database} from '../database/database.js';
 import type {Message} from '../messages/message.entity.js';
 import {selectUserSummary, type StoredUserSummary} from '../summaries/summaries.sql.js';
-import {isUserKnown} from './block-conditions.js';
-import type {BlockedMessagePageQuery, BlockPageQuery} from './blocks.schemas.js';
+import type {BlockedMessagePageQuery} from './blocks.schemas.js';
+import {isUserKnown} from './blocks.sql.js';
 
 interface BlockRow {
     user: StoredUserSummary;
@@ -35,31 +37,28 @@ export class BlocksRepository {
         return rowCount === 1;
     }
 
-    findBlocks(blockerId: string, {cursor, limit}: BlockPageQuery): Promise<BlockRow[]> {
+    findBlocks(blockerId: string, query: NewestFirstQuery): Promise<BlockRow[]> {
         return this.database.queryRows(sql`
             SELECT ${selectUserSummary('blocks.blocked_id')} AS user, blocks.created_at
             FROM blocks JOIN users ON users.id = blocks.blocked_id
             WHERE blocks.blocker_id = ${blockerId} AND users.status <> 'deleted'
-                ${cursor ? sql`AND (blocks.created_at, blocks.blocked_id) < (${cursor[0]}, ${cursor[1]})` : empty}
-            ORDER BY blocks.created_at DESC, blocks.blocked_id DESC
-            LIMIT ${limit + 1}`);
+                ${paginateDescending(['blocks.created_at', 'blocks.blocked_id'], query)}`);
     }
 
     findReceivedMessages(
         blockerId: string,
         blockedId: string,
-        {cursor, limit}: BlockedMessagePageQuery,
+        query: BlockedMessagePageQuery,
     ): Promise<Pick<Message, 'id' | 'sequence' | 'body' | 'createdAt'>[]> {
         return this.database.queryRows(sql`
             SELECT id, sequence, body, created_at FROM messages
-            WHERE sender_id = ${blockedId} AND NOT is_hidden ${cursor ? sql`AND sequence < ${cursor[0]}` : empty} AND thread_id = (
+            WHERE sender_id = ${blockedId} AND NOT is_hidden AND thread_id = (
                 SELECT threads.id
                 FROM blocks
                 JOIN users sender ON sender.id = blocked_id AND sender.status <> 'deleted'
                 JOIN threads ON first_user_id = least(blocker_id, blocked_id) AND second_user_id = greatest(blocker_id, blocked_id)
                 WHERE blocker_id = ${blockerId} AND blocked_id = ${blockedId}
             )
-            ORDER BY sequence DESC
-            LIMIT ${limit + 1}`);
+            ${paginateDescending(['sequence'], query)}`);
     }
 }

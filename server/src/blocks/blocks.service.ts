@@ -1,12 +1,12 @@
 import {Injectable} from '@nestjs/common';
-import {ApiException} from '../common/api-error.js';
+import {ApiException, createNotFoundException} from '../common/api-error.js';
 import {Clock} from '../common/clock.js';
 import {DomainEvents} from '../common/domain-events.js';
-import {createPage} from '../common/pagination.js';
+import {createPage, type NewestFirstQuery} from '../common/pagination.js';
 import {Database} from '../database/database.js';
 import {SummaryPresenter} from '../summaries/summary-presenter.js';
 import {BlocksRepository} from './blocks.repository.js';
-import type {BlockedMessagePage, BlockedMessagePageQuery, BlockPage, BlockPageQuery} from './blocks.schemas.js';
+import type {BlockedMessagePage, BlockedMessagePageQuery, BlockPage} from './blocks.schemas.js';
 
 @Injectable()
 export class BlocksService {
@@ -24,7 +24,7 @@ export class BlocksService {
         }
         await this.database.runInTransaction(async () => {
             if (!(await this.blocksRepository.insertBlock(blockerId, blockedId, this.clock.getNow()))) {
-                throw new ApiException('not_found', `user ${blockedId} does not exist`);
+                throw createNotFoundException('user', blockedId);
             }
             await this.events.emit('blockChanged', {blockerId, blockedId});
         });
@@ -38,7 +38,7 @@ export class BlocksService {
         });
     }
 
-    async listBlockedUsers(blockerId: string, query: BlockPageQuery): Promise<BlockPage> {
+    async listBlockedUsers(blockerId: string, query: NewestFirstQuery): Promise<BlockPage> {
         return createPage(
             await this.blocksRepository.findBlocks(blockerId, query),
             query.limit,

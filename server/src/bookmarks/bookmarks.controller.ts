@@ -2,8 +2,8 @@ import {Controller, Delete, Get, Put, Query} from '@nestjs/common';
 import {CurrentUser} from '../auth/access.decorators.js';
 import type {AuthenticatedUser} from '../auth/authenticated-user.js';
 import {IdParam, RespondEmpty, RespondWith} from '../common/http.decorators.js';
-import type {Page} from '../common/pagination.js';
-import {type DishPageQuery, dishPageQuerySchema, type DishResponse, dishSchema} from '../dishes/dishes.schemas.js';
+import {type NewestFirstQuery, newestFirstQuerySchema, type Page} from '../common/pagination.js';
+import {type DishResponse, dishSchema} from '../dishes/dishes.schemas.js';
 import {bookmarkPageSchema} from './bookmarks.schemas.js';
 import {BookmarksService} from './bookmarks.service.js';
 
@@ -27,7 +27,7 @@ export class BookmarksController {
     @RespondWith(bookmarkPageSchema)
     listBookmarkedDishes(
         @CurrentUser() user: AuthenticatedUser,
-        @Query({schema: dishPageQuerySchema}) query: DishPageQuery,
+        @Query({schema: newestFirstQuerySchema}) query: NewestFirstQuery,
     ): Promise<Page<DishResponse>> {
         return this.bookmarksService.listBookmarkedDishes(user.id, query);
     }

@@ -1,9 +1,10 @@
 import {Injectable} from '@nestjs/common';
-import sql, {empty, type Sql} from 'sql-template-tag';
+import sql, {type Sql} from 'sql-template-tag';
+import type {NewestFirstQuery} from '../common/pagination.js';
+import {paginateDescending} from '../common/pagination.sql.js';
 import {isDishVisible} from '../common/visibility.js';
 import {Database} from '../database/database.js';
 import {DISH_COLUMNS, type DishRow} from '../dishes/dishes.repository.js';
-import type {DishPageQuery} from '../dishes/dishes.schemas.js';
 import type {Bookmark} from './bookmark.entity.js';
 
 function selectFromVisibleBookmarks(columns: Sql, userId: string): Sql {
@@ -43,11 +44,9 @@ export class BookmarksRepository {
         return count;
     }
 
-    findBookmarkedDishes(userId: string, {cursor, limit}: DishPageQuery): Promise<(DishRow & {bookmarkedAt: Date})[]> {
+    findBookmarkedDishes(userId: string, query: NewestFirstQuery): Promise<(DishRow & {bookmarkedAt: Date})[]> {
         return this.database.queryRows(sql`
             ${selectFromVisibleBookmarks(sql`${DISH_COLUMNS}, bookmark.created_at AS bookmarked_at`, userId)}
-                ${cursor ? sql`AND (bookmark.created_at, bookmark.dish_id) < (${cursor[0]}, ${cursor[1]})` : empty}
-            ORDER BY bookmark.created_at DESC, bookmark.dish_id DESC
-            LIMIT ${limit + 1}`);
+                ${paginateDescending(['bookmark.created_at', 'bookmark.dish_id'], query)}`);
     }
 }

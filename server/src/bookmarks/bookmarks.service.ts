@@ -3,9 +3,9 @@ import type {AuthenticatedUser} from '../auth/authenticated-user.js';
 import {ApiException} from '../common/api-error.js';
 import {Clock} from '../common/clock.js';
 import {DomainEvents} from '../common/domain-events.js';
-import {createPage, type Page} from '../common/pagination.js';
+import {createPage, type NewestFirstQuery, type Page} from '../common/pagination.js';
 import {Database} from '../database/database.js';
-import type {DishPageQuery, DishResponse} from '../dishes/dishes.schemas.js';
+import type {DishResponse} from '../dishes/dishes.schemas.js';
 import {DishesService} from '../dishes/dishes.service.js';
 import {SummaryPresenter} from '../summaries/summary-presenter.js';
 import {BookmarksRepository} from './bookmarks.repository.js';
@@ -45,7 +45,7 @@ export class BookmarksService implements OnModuleInit {
         return this.bookmarksRepository.deleteBookmark(dishId, userId);
     }
 
-    async listBookmarkedDishes(userId: string, query: DishPageQuery): Promise<Page<DishResponse>> {
+    async listBookmarkedDishes(userId: string, query: NewestFirstQuery): Promise<Page<DishResponse>> {
         return createPage(
             await this.bookmarksRepository.findBookmarkedDishes(userId, query),
             query.limit,

@@ -38,3 +38,8 @@ export class ApiException extends Error {
         return {statusCode: STATUS_BY_ERROR_CODE[code], code, message, details};
     }
 }
+
+/** Also for a subject that the viewer may not see, so that the response does not reveal that it exists. */
+export function createNotFoundException(subjectName: string, id: string, code: ErrorCode = 'not_found'): ApiException {
+    return new ApiException(code, `${subjectName} ${id} does not exist`);
+}

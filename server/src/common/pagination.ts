@@ -1,4 +1,9 @@
 import {z} from 'zod';
+import {parseJson} from './parse-json.js';
+import {idSchema, instantInputSchema} from './schemas.js';
+
+/** Sorts before every id, so it is the cursor of a first page. */
+export const NIL_UUID = '00000000-0000-0000-0000-000000000000';
 
 export interface Page<Item> {
     items: Item[];
@@ -11,11 +16,7 @@ export interface PageQuery<Key> {
 }
 
 function decodeCursor(cursor: string): unknown {
-    try {
-        return JSON.parse(Buffer.from(cursor, 'base64url').toString());
-    } catch {
-        return null;
-    }
+    return parseJson(Buffer.from(cursor, 'base64url').toString());
 }
 
 /** The `cursor` and `limit` query parameters. `keySchema` is the tuple of the list's sort key. */
@@ -28,6 +29,10 @@ export function createPageQuerySchema<KeySchema extends z.ZodType>(
         .pipe(keySchema as z.ZodType<z.output<KeySchema>>);
     return z.object({cursor: cursorSchema.optional(), limit: z.coerce.number().int().min(1).max(100).default(30)});
 }
+
+/** For the many lists whose sort key is a time and an id. */
+export const newestFirstQuerySchema = createPageQuerySchema(z.tuple([instantInputSchema, idSchema]));
+export type NewestFirstQuery = z.output<typeof newestFirstQuerySchema>;
 
 export function createPageSchema<ItemSchema extends z.ZodType>(
     itemSchema: ItemSchema,

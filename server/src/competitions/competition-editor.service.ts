@@ -1,5 +1,5 @@
 import {Injectable} from '@nestjs/common';
-import {ApiException} from '../common/api-error.js';
+import {ApiException, createNotFoundException} from '../common/api-error.js';
 import {Clock} from '../common/clock.js';
 import {Database} from '../database/database.js';
 import {SeasonsRepository} from '../seasons/seasons.repository.js';
@@ -54,7 +54,7 @@ export class CompetitionEditorService {
     private async lockCompetition(competitionId: string): Promise<CompetitionState> {
         const schedule = await this.editorRepository.lockCompetition(competitionId);
         if (!schedule) {
-            throw new ApiException('competition_unavailable', `competition ${competitionId} does not exist`);
+            throw createNotFoundException('competition', competitionId, 'competition_unavailable');
         }
         return getCompetitionState(schedule, this.clock.getNow());
     }

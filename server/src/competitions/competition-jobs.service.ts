@@ -1,10 +1,11 @@
 import {Injectable, type OnModuleInit} from '@nestjs/common';
-import {DateTime} from 'luxon';
 import {Clock} from '../common/clock.js';
 import {DomainEvents} from '../common/domain-events.js';
+import {getUtcDayStart} from '../common/time.js';
 import {Database} from '../database/database.js';
 import {EntryRanksRepository} from '../entries/entry-ranks.repository.js';
 import {Jobs} from '../jobs/jobs.js';
+import {runBatches} from '../jobs/run-batches.js';
 import {CompetitionsRepository} from './competitions.repository.js';
 
 const MIN_ALERT_RANK_CHANGE = 3;
@@ -33,17 +34,18 @@ export class CompetitionJobsService implements OnModuleInit {
 
     private async advanceCompetitions(): Promise<void> {
         const now = this.clock.getNow();
-        await this.runTransactionsWhile(async () => {
-            const competition = await this.competitionsRepository.markNextFinalized(now);
+        await this.emitForMarked('competitionClosed', () => this.competitionsRepository.markNextFinalized(now));
+        await this.emitForMarked('competitionOpened', () => this.competitionsRepository.markNextAnnounced(now));
+    }
+
+    private emitForMarked(
+        eventName: 'competitionOpened' | 'competitionClosed',
+        markNext: () => Promise<{id: string} | undefined>,
+    ): Promise<void> {
+        return this.runBatchTransactions(async () => {
+            const competition = await markNext();
             if (competition) {
-                await this.events.emit('competitionClosed', {competitionId: competition.id});
-            }
-            return competition !== undefined;
-        });
-        await this.runTransactionsWhile(async () => {
-            const competition = await this.competitionsRepository.markNextAnnounced(now);
-            if (competition) {
-                await this.events.emit('competitionOpened', {competitionId: competition.id});
+                await this.events.emit(eventName, {competitionId: competition.id});
             }
             return competition !== undefined;
         });
@@ -51,10 +53,10 @@ export class CompetitionJobsService implements OnModuleInit {
 
     private async sendRankAlerts(): Promise<void> {
         const now = this.clock.getNow();
-        const dayStart = DateTime.fromJSDate(now, {zone: 'utc'}).startOf('day').toJSDate();
+        const dayStart = getUtcDayStart(now);
         const criteria = {minRankChange: MIN_ALERT_RANK_CHANGE, dayStart, limit: ALERT_BATCH_SIZE};
         for (const {id} of await this.competitionsRepository.findRunningCompetitions(now)) {
-            await this.runTransactionsWhile(async () => {
+            await this.runBatchTransactions(async () => {
                 const alerts = await this.entryRanksRepository.markRankAlerts(id, now, criteria);
                 for (const alert of alerts) {
                     await this.events.emit('entryRankChanged', alert);
@@ -64,11 +66,7 @@ export class CompetitionJobsService implements OnModuleInit {
         }
     }
 
-    /** Runs `step` in one transaction after another, for as long as it returns true. */
-    private async runTransactionsWhile(step: () => Promise<boolean>): Promise<void> {
-        let hasMoreWork = true;
-        while (hasMoreWork) {
-            hasMoreWork = await this.database.runInTransaction(step);
-        }
+    private runBatchTransactions(runBatch: () => Promise<boolean>): Promise<void> {
+        return runBatches(() => this.database.runInTransaction(runBatch));
     }
 }

@@ -1,14 +1,15 @@
 import {Injectable} from '@nestjs/common';
 import sql, {empty, type Sql} from 'sql-template-tag';
+import {paginateDescending} from '../common/pagination.sql.js';
+import {addMilliseconds} from '../common/time.js';
 import {isDishVisible} from '../common/visibility.js';
 import {Database} from '../database/database.js';
 import type {EligibilityContext} from '../entries/eligibility.js';
-import {selectEligibilityContext} from '../entries/entries.repository.js';
-import {listRankKey, selectEntryCount} from '../entries/entries.sql.js';
+import {listRankKey, selectEligibilityContext, selectEntryCount} from '../entries/entries.sql.js';
 import {selectMedia, type StoredMedia} from '../summaries/summaries.sql.js';
-import {isCompetitionClosed, isCompetitionRunning} from './competition-conditions.js';
 import {VOTING_PERIOD_MS} from './competition-state.js';
 import type {CompetitionPageQuery, CompetitionResponse} from './competitions.schemas.js';
+import {isCompetitionClosed, isCompetitionRunning} from './competitions.sql.js';
 
 export interface CompetitionRow
     extends
@@ -35,7 +36,7 @@ function selectCompetitions(viewerId: string): Sql {
 
 function matchesFilter(filter: CompetitionPageQuery['filter'], now: Date): Sql {
     const isRunning = isCompetitionRunning('competition', now);
-    const isBeforeEntryDeadline = sql`voting_ends_at > ${new Date(now.getTime() + VOTING_PERIOD_MS)}`;
+    const isBeforeEntryDeadline = sql`voting_ends_at > ${addMilliseconds(now, VOTING_PERIOD_MS)}`;
     return {
         all: sql`true`,
         open: isBeforeEntryDeadline,
@@ -59,16 +60,15 @@ export class CompetitionsRepository {
         now: Date,
         {filter, cursor, limit}: CompetitionPageQuery,
     ): Promise<CompetitionRow[]> {
-        const order =
+        const pagination =
             filter === 'all' || filter === 'closed'
-                ? sql`
-                    ${cursor ? sql`AND (voting_ends_at, id) < (${cursor[1]}, ${cursor[2]})` : empty}
-                    ORDER BY voting_ends_at DESC, id DESC`
+                ? paginateDescending(['voting_ends_at', 'id'], {cursor: cursor?.slice(1), limit})
                 : sql`
                     ${cursor ? sql`AND (opens_at > ${now}, voting_ends_at, id) > (${cursor[0]}, ${cursor[1]}, ${cursor[2]})` : empty}
-                    ORDER BY opens_at > ${now}, voting_ends_at, id`;
+                    ORDER BY opens_at > ${now}, voting_ends_at, id
+                    LIMIT ${limit + 1}`;
         return this.database.queryRows(sql`
-            ${selectCompetitions(viewerId)} WHERE ${matchesFilter(filter, now)} ${order} LIMIT ${limit + 1}`);
+            ${selectCompetitions(viewerId)} WHERE ${matchesFilter(filter, now)} ${pagination}`);
     }
 
     findRunningCompetitions(now: Date): Promise<{id: string}[]> {

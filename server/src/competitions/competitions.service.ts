@@ -1,5 +1,5 @@
 import {Injectable} from '@nestjs/common';
-import {ApiException} from '../common/api-error.js';
+import {createNotFoundException} from '../common/api-error.js';
 import {Clock} from '../common/clock.js';
 import {createPage, type Page} from '../common/pagination.js';
 import {findRefusal} from '../entries/eligibility.js';
@@ -31,7 +31,7 @@ export class CompetitionsService {
     async getCompetition(viewerId: string, competitionId: string): Promise<CompetitionDetail> {
         const row = await this.competitionsRepository.findCompetition(competitionId, viewerId);
         if (!row) {
-            throw new ApiException('competition_unavailable', `competition ${competitionId} does not exist`);
+            throw createNotFoundException('competition', competitionId, 'competition_unavailable');
         }
         const competition = this.toCompetition(row, this.clock.getNow());
         return {

@@ -15,7 +15,7 @@ async function connectToDatabase(databaseUrl: string): Promise<DataSource> {
 export async function migrateDatabase(databaseUrl: string): Promise<string[]> {
     const dataSource = await connectToDatabase(databaseUrl);
     try {
-        // Parallel runs take turns. `destroy` closes this connection, which releases the lock.
+        // Serializes parallel runs. `destroy` closes this connection, which releases the lock.
         await dataSource.createQueryRunner().query(`SELECT pg_advisory_lock(hashtextextended('migrations', 0))`);
         const migrations = await dataSource.runMigrations();
         await importCities(dataSource);

@@ -2,12 +2,10 @@ import {Controller, Get, Query} from '@nestjs/common';
 import {CurrentUser} from '../auth/access.decorators.js';
 import type {AuthenticatedUser} from '../auth/authenticated-user.js';
 import {RespondWith} from '../common/http.decorators.js';
-import type {Page} from '../common/pagination.js';
+import {type NewestFirstQuery, newestFirstQuerySchema, type Page} from '../common/pagination.js';
 import {
     discoverPageSchema,
     type DiscoverResult,
-    type FollowedDishesQuery,
-    followedDishesQuerySchema,
     type NearbyQuery,
     nearbyQuerySchema,
     type SearchQuery,
@@ -41,7 +39,7 @@ export class DiscoverController {
     @RespondWith(discoverPageSchema)
     listFollowedDishes(
         @CurrentUser() viewer: AuthenticatedUser,
-        @Query({schema: followedDishesQuerySchema}) query: FollowedDishesQuery,
+        @Query({schema: newestFirstQuerySchema}) query: NewestFirstQuery,
     ): Promise<Page<DiscoverResult>> {
         return this.discoverService.listFollowedDishes(viewer.id, query);
     }

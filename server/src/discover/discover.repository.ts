@@ -1,10 +1,11 @@
 import {Injectable} from '@nestjs/common';
 import sql, {type Sql} from 'sql-template-tag';
+import {NIL_UUID} from '../common/pagination.js';
+import type {SubjectType} from '../common/subject-types.js';
 import {isDishVisible, isUserVisible} from '../common/visibility.js';
 import {Database} from '../database/database.js';
 import type {SearchQuery} from './discover.schemas.js';
 import {type RecencyKey, type ResultRow, selectNewestItems, selectResults} from './discover.sql.js';
-import type {SubjectType} from './search-term.entity.js';
 
 const EARTH_RADIUS_KM = 6371;
 const KM_PER_DEGREE_OF_LATITUDE = 111;
@@ -74,7 +75,7 @@ export class DiscoverRepository {
     searchByName(viewerId: string, {q, subject, cursor}: SearchQuery, limit: number): Promise<SearchRow[]> {
         const prefix = sql`(SELECT nullif(fold_search_text(${q}), '') COLLATE "C")`;
         const prefixEnd = sql`(${prefix} || chr(1114111))`;
-        const [cursorTier, cursorTerm, cursorId] = cursor ?? [0, '', '00000000-0000-0000-0000-000000000000'];
+        const [cursorTier, cursorTerm, cursorId] = cursor ?? [0, '', NIL_UUID];
         const matches = sql`
             SELECT found.* FROM generate_series(${cursorTier}::int, 1) current_tier, LATERAL (
                 SELECT subject_id AS id, tier, term FROM search_terms candidate

@@ -1,8 +1,8 @@
 import {z} from 'zod';
 import {createPageQuerySchema, createPageSchema} from '../common/pagination.js';
 import {createTextSchema, idSchema, instantInputSchema, ratingOutputSchema} from '../common/schemas.js';
+import {SUBJECT_TYPES} from '../common/subject-types.js';
 import {dishSummarySchema, userSummarySchema} from '../summaries/summaries.schemas.js';
-import {SUBJECT_TYPES} from './search-term.entity.js';
 
 export const DISTANCE_BANDS_KM = [10, 50, 200] as const;
 
@@ -24,9 +24,6 @@ export const searchQuerySchema = createPageQuerySchema(z.tuple([z.literal([0, 1]
     subject: subjectSchema,
 });
 export type SearchQuery = z.output<typeof searchQuerySchema>;
-
-export const followedDishesQuerySchema = createPageQuerySchema(z.tuple([instantInputSchema, idSchema]));
-export type FollowedDishesQuery = z.output<typeof followedDishesQuerySchema>;
 
 const discoverResultSchema = z
     .object({

@@ -1,17 +1,10 @@
 import {Injectable} from '@nestjs/common';
 import {groupBy} from 'es-toolkit';
-import type {AuthenticatedUser} from '../auth/authenticated-user.js';
-import {ApiException} from '../common/api-error.js';
-import {createPage, type Page} from '../common/pagination.js';
+import {assertHasLocation, type AuthenticatedUser} from '../auth/authenticated-user.js';
+import {createPage, type NewestFirstQuery, type Page} from '../common/pagination.js';
 import {SummaryPresenter} from '../summaries/summary-presenter.js';
 import {DiscoverRepository} from './discover.repository.js';
-import {
-    type DiscoverResult,
-    DISTANCE_BANDS_KM,
-    type FollowedDishesQuery,
-    type NearbyQuery,
-    type SearchQuery,
-} from './discover.schemas.js';
+import {type DiscoverResult, DISTANCE_BANDS_KM, type NearbyQuery, type SearchQuery} from './discover.schemas.js';
 import type {RecencyKey, ResultRow} from './discover.sql.js';
 
 function getDistanceBand(distanceKm: number): number {
@@ -30,9 +23,7 @@ export class DiscoverService {
         viewer: AuthenticatedUser,
         {km, subject, cursor, limit}: NearbyQuery,
     ): Promise<Page<DiscoverResult>> {
-        if (viewer.cityId === null) {
-            throw new ApiException('location_required', 'nearby results require a saved cityId');
-        }
+        assertHasLocation(viewer);
         const cities = await this.discoverRepository.findCitiesWithin(viewer.cityId, km);
         const citiesByBand = groupBy(cities, city => getDistanceBand(city.distanceKm));
         const rows: (ResultRow & {createdAt: Date; withinKm: number})[] = [];
@@ -63,7 +54,7 @@ export class DiscoverService {
         );
     }
 
-    async listFollowedDishes(viewerId: string, {cursor, limit}: FollowedDishesQuery): Promise<Page<DiscoverResult>> {
+    async listFollowedDishes(viewerId: string, {cursor, limit}: NewestFirstQuery): Promise<Page<DiscoverResult>> {
         const rows = await this.discoverRepository.findNewestFollowedDishes(viewerId, {
             before: cursor,
             limit: limit + 1,

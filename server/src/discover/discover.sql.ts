@@ -1,11 +1,12 @@
 import sql, {type Sql} from 'sql-template-tag';
+import type {SubjectType} from '../common/subject-types.js';
+import {isFollowedBy} from '../follows/follows.sql.js';
 import {
     selectDishSummary,
     selectUserSummary,
     type StoredDishSummary,
     type StoredUserSummary,
 } from '../summaries/summaries.sql.js';
-import type {SubjectType} from './search-term.entity.js';
 
 export interface ResultRow {
     id: string;
@@ -31,7 +32,7 @@ export function selectResults(subjectType: SubjectType, matches: Sql, viewerId: 
         SELECT match.*, ${dishColumn} AS dish, ${selectUserSummary('chef.id')} AS chef,
             (SELECT rating FROM chef_ratings WHERE user_id = chef.id AND league_key = 'worldwide') AS chef_rating,
             (SELECT name FROM regions WHERE regions.id = chef.region_id) AS region_name,
-            EXISTS (SELECT FROM follows WHERE follower_id = ${viewerId} AND followee_id = chef.id) AS is_following
+            ${isFollowedBy('chef.id', viewerId)} AS is_following
         FROM (${matches}) match ${joins}`;
 }
 

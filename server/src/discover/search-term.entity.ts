@@ -1,7 +1,5 @@
 import {Entity, Index, PrimaryColumn} from 'typeorm';
-
-export const SUBJECT_TYPES = ['chef', 'dish'] as const;
-export type SubjectType = (typeof SUBJECT_TYPES)[number];
+import type {SubjectType} from '../common/subject-types.js';
 
 /**
  * A suffix of a folded display name or title, so that a search is one prefix range of the primary key however many

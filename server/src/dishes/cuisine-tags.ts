@@ -34,4 +34,3 @@ export const cuisineTagSchema = z
         'vietnamese',
     ])
     .meta({id: 'CuisineTag'});
-export type CuisineTag = z.infer<typeof cuisineTagSchema>;

@@ -2,6 +2,7 @@ import {Injectable, Logger, type OnModuleInit} from '@nestjs/common';
 import {Clock} from '../common/clock.js';
 import {DomainEvents} from '../common/domain-events.js';
 import type {ErrorCode} from '../common/error-codes.js';
+import {MINUTE_MS} from '../common/time.js';
 import {Jobs} from '../jobs/jobs.js';
 import {isRefusal, MediaService} from '../media/media.service.js';
 import {UploadsService} from '../media/uploads/uploads.service.js';
@@ -10,7 +11,7 @@ import {DishesRepository, type ProcessingDish} from './dishes.repository.js';
 
 const TRANSCODE_JOB = 'transcode-dish-video';
 /** Ends before the job's retries do, so that the last failure reaches the owner. */
-const RETRY_PERIOD_MS = 30 * 60_000;
+const RETRY_PERIOD_MS = 30 * MINUTE_MS;
 
 /** Takes a video dish from `processing` to `live` or `failed`. */
 @Injectable()

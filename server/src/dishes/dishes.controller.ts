@@ -2,14 +2,12 @@ import {Body, Controller, Delete, Get, Patch, Post, Query} from '@nestjs/common'
 import {CurrentUser, RejectSuspended, RequireProfile} from '../auth/access.decorators.js';
 import type {AuthenticatedUser} from '../auth/authenticated-user.js';
 import {IdParam, RespondEmpty, RespondWith} from '../common/http.decorators.js';
-import type {Page} from '../common/pagination.js';
+import {type NewestFirstQuery, newestFirstQuerySchema, type Page} from '../common/pagination.js';
 import {RateLimit} from '../rate-limits/rate-limit.guard.js';
 import type {DishSummary} from '../summaries/summaries.schemas.js';
 import {
     type DishChanges,
     dishChangesSchema,
-    type DishPageQuery,
-    dishPageQuerySchema,
     dishPageSchema,
     type DishResponse,
     dishSchema,
@@ -63,7 +61,7 @@ export class DishesController {
     listDishesOfOwner(
         @CurrentUser() user: AuthenticatedUser,
         @IdParam() ownerId: string,
-        @Query({schema: dishPageQuerySchema}) query: DishPageQuery,
+        @Query({schema: newestFirstQuerySchema}) query: NewestFirstQuery,
     ): Promise<Page<DishSummary>> {
         return this.dishesService.listDishesOfOwner(user, ownerId, query);
     }

@@ -1,12 +1,14 @@
 import {Injectable} from '@nestjs/common';
-import sql, {empty} from 'sql-template-tag';
+import sql from 'sql-template-tag';
 import type {ErrorCode} from '../common/error-codes.js';
-import {isDishListed, isDishVisible, isUserVisible} from '../common/visibility.js';
+import type {NewestFirstQuery} from '../common/pagination.js';
+import {paginateDescending} from '../common/pagination.sql.js';
+import {isDishListed, isDishVisible} from '../common/visibility.js';
 import {Database} from '../database/database.js';
 import {selectRecipe} from '../recipes/recipes.sql.js';
 import {selectDishSummary, type StoredDishSummary} from '../summaries/summaries.sql.js';
 import type {Dish} from './dish.entity.js';
-import type {DishPageQuery, DishResponse} from './dishes.schemas.js';
+import type {DishResponse} from './dishes.schemas.js';
 
 export interface DishListRow {
     summary: StoredDishSummary;
@@ -63,13 +65,7 @@ export class DishesRepository {
             )`);
     }
 
-    async isOwnerVisible(ownerId: string, viewerId: string): Promise<boolean> {
-        const rowCount = await this.database.execute(sql`
-            SELECT FROM users owner WHERE owner.id = ${ownerId} AND ${isUserVisible('owner', viewerId)}`);
-        return rowCount === 1;
-    }
-
-    findDishesOfOwner(ownerId: string, viewerId: string, {cursor, limit}: DishPageQuery): Promise<DishListRow[]> {
+    findDishesOfOwner(ownerId: string, viewerId: string, query: NewestFirstQuery): Promise<DishListRow[]> {
         const isShown =
             ownerId === viewerId
                 ? sql`dish.status IN ('processing', 'live', 'hidden')`
@@ -77,9 +73,7 @@ export class DishesRepository {
         return this.database.queryRows(sql`
             SELECT ${LIST_COLUMNS} FROM dishes dish
             WHERE dish.owner_id = ${ownerId} AND ${isShown}
-                ${cursor ? sql`AND (dish.created_at, dish.id) < (${cursor[0]}, ${cursor[1]})` : empty}
-            ORDER BY dish.created_at DESC, dish.id DESC
-            LIMIT ${limit + 1}`);
+                ${paginateDescending(['dish.created_at', 'dish.id'], query)}`);
     }
 
     findProcessingDish(dishId: string): Promise<ProcessingDish | undefined> {

@@ -1,8 +1,8 @@
 import {uniq} from 'es-toolkit';
 import {z} from 'zod';
 import {errorCodeSchema} from '../common/api-error.js';
-import {createPageQuerySchema, createPageSchema} from '../common/pagination.js';
-import {createTextSchema, idSchema, instantInputSchema, instantOutputSchema} from '../common/schemas.js';
+import {createPageSchema} from '../common/pagination.js';
+import {createTextSchema, idSchema, instantOutputSchema} from '../common/schemas.js';
 import {recipeSchema, recipeTextSchema} from '../recipes/recipes.schemas.js';
 import {dishSummarySchema} from '../summaries/summaries.schemas.js';
 import {cuisineTagSchema} from './cuisine-tags.js';
@@ -45,8 +45,5 @@ export const dishSchema = dishSummarySchema
     })
     .meta({id: 'Dish'});
 export type DishResponse = z.input<typeof dishSchema>;
-
-export const dishPageQuerySchema = createPageQuerySchema(z.tuple([instantInputSchema, idSchema]));
-export type DishPageQuery = z.output<typeof dishPageQuerySchema>;
 
 export const dishPageSchema = createPageSchema(dishSummarySchema);

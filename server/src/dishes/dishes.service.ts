@@ -1,9 +1,9 @@
 import {Injectable} from '@nestjs/common';
 import {type AuthenticatedUser, hasRole} from '../auth/authenticated-user.js';
-import {ApiException} from '../common/api-error.js';
+import {ApiException, createNotFoundException} from '../common/api-error.js';
 import {Clock} from '../common/clock.js';
 import {DomainEvents} from '../common/domain-events.js';
-import {createPage, type Page} from '../common/pagination.js';
+import {createPage, type NewestFirstQuery, type Page} from '../common/pagination.js';
 import {MediaCleanupService} from '../media/media-cleanup.service.js';
 import {MediaService} from '../media/media.service.js';
 import {RatingsService} from '../ratings/ratings.service.js';
@@ -11,9 +11,10 @@ import {RecipesService} from '../recipes/recipes.service.js';
 import {SeasonsRepository} from '../seasons/seasons.repository.js';
 import type {DishSummary} from '../summaries/summaries.schemas.js';
 import {SummaryPresenter} from '../summaries/summary-presenter.js';
+import {UsersService} from '../users/users.service.js';
 import {DishVideosService} from './dish-videos.service.js';
-import {type DishListRow, DishesRepository, type DishRow} from './dishes.repository.js';
-import type {DishChanges, DishPageQuery, DishResponse, NewDish} from './dishes.schemas.js';
+import {DishesRepository, type DishListRow, type DishRow} from './dishes.repository.js';
+import type {DishChanges, DishResponse, NewDish} from './dishes.schemas.js';
 
 type Viewer = Pick<AuthenticatedUser, 'id' | 'role' | 'status'>;
 
@@ -30,6 +31,7 @@ export class DishesService {
         private readonly ratingsService: RatingsService,
         private readonly recipesService: RecipesService,
         private readonly seasonsRepository: SeasonsRepository,
+        private readonly usersService: UsersService,
     ) {}
 
     /** A dish takes the id of its upload, so a repeated request finds it, even after the upload has expired. */
@@ -45,9 +47,10 @@ export class DishesService {
         return {...row, ...this.toSummary(row)};
     }
 
-    async listDishesOfOwner(viewer: Viewer, ownerId: string, query: DishPageQuery): Promise<Page<DishSummary>> {
-        if (ownerId !== viewer.id && !(await this.dishesRepository.isOwnerVisible(ownerId, viewer.id))) {
-            throw new ApiException('not_found', `user ${ownerId} does not exist`);
+    async listDishesOfOwner(viewer: Viewer, ownerId: string, query: NewestFirstQuery): Promise<Page<DishSummary>> {
+        // A viewer without a profile is not visible, but can list their own dishes.
+        if (ownerId !== viewer.id) {
+            await this.usersService.assertUserVisible(ownerId, viewer.id);
         }
         const rows = await this.dishesRepository.findDishesOfOwner(ownerId, viewer.id, query);
         return createPage(
@@ -79,6 +82,22 @@ export class DishesService {
             await this.mediaCleanupService.scheduleMediaDeletion(summary.media.key);
             await this.events.emit('dishDeleted', {dishId, ownerId: owner.id});
         });
+    }
+
+    async getVisibleDish(viewer: Viewer, dishId: string): Promise<DishRow> {
+        const row = await this.dishesRepository.findDish(dishId, viewer.id, hasRole(viewer, 'moderator'));
+        if (!row) {
+            throw createNotFoundException('dish', dishId);
+        }
+        return row;
+    }
+
+    async getOwnDish(owner: Viewer, dishId: string): Promise<DishRow> {
+        const row = await this.getVisibleDish(owner, dishId);
+        if (row.summary.owner.id !== owner.id) {
+            throw new ApiException('forbidden', `dish ${dishId} belongs to another user`);
+        }
+        return row;
     }
 
     private async insertDish(
@@ -114,22 +133,6 @@ export class DishesService {
                 await this.events.emit('dishPublished', {dishId, ownerId});
             }
         });
-    }
-
-    async getVisibleDish(viewer: Viewer, dishId: string): Promise<DishRow> {
-        const row = await this.dishesRepository.findDish(dishId, viewer.id, hasRole(viewer, 'moderator'));
-        if (!row) {
-            throw new ApiException('not_found', `dish ${dishId} does not exist`);
-        }
-        return row;
-    }
-
-    async getOwnDish(owner: Viewer, dishId: string): Promise<DishRow> {
-        const row = await this.getVisibleDish(owner, dishId);
-        if (row.summary.owner.id !== owner.id) {
-            throw new ApiException('forbidden', `dish ${dishId} belongs to another user`);
-        }
-        return row;
     }
 
     /** Only its owner and moderators receive a dish that is not listed. */

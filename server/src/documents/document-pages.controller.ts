@@ -1,7 +1,8 @@
 import {Controller, Get} from '@nestjs/common';
 import {Public} from '../auth/access.decorators.js';
 import {Config} from '../config/config.js';
-import {compilePage, RespondWithPage} from '../pages/page-layout.js';
+import {compilePage} from '../pages/page-layout.js';
+import {RespondWithPage} from '../pages/page-responses.js';
 import {createCommunityRules} from './community-rules.js';
 import type {Document} from './documents.schemas.js';
 import {createPrivacyNotice} from './privacy-notice.js';

@@ -2,7 +2,7 @@ import {Body, Controller, Delete, Get, Post, Query} from '@nestjs/common';
 import {CurrentUser, RejectSuspended, RequireProfile} from '../auth/access.decorators.js';
 import type {AuthenticatedUser} from '../auth/authenticated-user.js';
 import {IdParam, RespondEmpty, RespondWith} from '../common/http.decorators.js';
-import type {Page} from '../common/pagination.js';
+import {type NewestFirstQuery, newestFirstQuerySchema, type Page} from '../common/pagination.js';
 import {
     type DishEntries,
     dishEntriesSchema,
@@ -17,8 +17,6 @@ import {
     entryWithCompetitionSchema,
     type NewEntryRequest,
     newEntrySchema,
-    type NewestFirstQuery,
-    newestFirstQuerySchema,
 } from './entries.schemas.js';
 import {EntryListsService} from './entry-lists.service.js';
 import {EntryStatusService} from './entry-status.service.js';

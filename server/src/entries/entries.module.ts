@@ -1,5 +1,7 @@
 import {Module} from '@nestjs/common';
+import {DishesModule} from '../dishes/dishes.module.js';
 import {RatingsModule} from '../ratings/ratings.module.js';
+import {UsersModule} from '../users/users.module.js';
 import {EntriesAdminController} from './entries-admin.controller.js';
 import {EntriesController} from './entries.controller.js';
 import {EntriesRepository} from './entries.repository.js';
@@ -10,7 +12,7 @@ import {EntryStatusService} from './entry-status.service.js';
 import {EntrySubmissionService} from './entry-submission.service.js';
 
 @Module({
-    imports: [RatingsModule],
+    imports: [DishesModule, RatingsModule, UsersModule],
     controllers: [EntriesController, EntriesAdminController],
     providers: [
         EntriesRepository,

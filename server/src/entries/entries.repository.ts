@@ -1,8 +1,9 @@
 import {Injectable} from '@nestjs/common';
-import sql, {type Sql} from 'sql-template-tag';
-import {isCompetitionRunning} from '../competitions/competition-conditions.js';
+import sql from 'sql-template-tag';
+import {isCompetitionRunning} from '../competitions/competitions.sql.js';
 import {Database} from '../database/database.js';
 import type {CandidateDish, EligibilityContext} from './eligibility.js';
+import {selectEligibilityContext} from './entries.sql.js';
 import type {EntryRefusal} from './entry-refusal.entity.js';
 import type {EntryStatusInputs} from './entry-status.js';
 import type {Entry, EntryStatus} from './entry.entity.js';
@@ -16,18 +17,6 @@ export interface EntryKeys {
 
 export type LockedEntry = EntryKeys & EntryStatusInputs;
 type NewEntry = Omit<EntryKeys, 'id'> & Pick<Entry, 'regionId' | 'status' | 'createdAt'>;
-
-/** The columns of `EligibilityContext`. Needs the alias `competition`. */
-export function selectEligibilityContext(ownerId: string): Sql {
-    return sql`
-        competition.opens_at, competition.voting_ends_at, competition.finalized_at,
-        competition.scope, competition.region_ids,
-        (SELECT region_id FROM users WHERE id = ${ownerId}) AS owner_region_id,
-        (
-            SELECT json_build_object('dishId', dish_id, 'status', status, 'wins', wins, 'losses', losses)
-            FROM entries WHERE owner_id = ${ownerId} AND competition_id = competition.id
-        ) AS existing_entry`;
-}
 
 /** Callers of the methods that lock or write hold the chef lock of the entry's owner. */
 @Injectable()

@@ -71,9 +71,6 @@ export const disqualificationSchema = z.object({
 });
 export type Disqualification = z.output<typeof disqualificationSchema>;
 
-export const newestFirstQuerySchema = createPageQuerySchema(z.tuple([instantInputSchema, idSchema]));
-export type NewestFirstQuery = z.output<typeof newestFirstQuerySchema>;
-
 /** The rating, wins, losses, entry time and id, of which each sort order uses a part. */
 const entryCursorSchema = z.tuple([
     z.number(),

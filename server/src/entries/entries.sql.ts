@@ -41,3 +41,15 @@ export function isEntryVisible(viewerId: string): Sql {
         AND ${isNotBlocked('entry.owner_id', viewerId)}
     )`;
 }
+
+/** The columns of `EligibilityContext`. Needs the alias `competition`. */
+export function selectEligibilityContext(ownerId: string): Sql {
+    return sql`
+        competition.opens_at, competition.voting_ends_at, competition.finalized_at,
+        competition.scope, competition.region_ids,
+        (SELECT region_id FROM users WHERE id = ${ownerId}) AS owner_region_id,
+        (
+            SELECT json_build_object('dishId', dish_id, 'status', status, 'wins', wins, 'losses', losses)
+            FROM entries WHERE owner_id = ${ownerId} AND competition_id = competition.id
+        ) AS existing_entry`;
+}

@@ -1,8 +1,10 @@
 import {Injectable} from '@nestjs/common';
 import sql, {empty, type Sql} from 'sql-template-tag';
-import {isDishListed, isDishVisible, isUserVisible} from '../common/visibility.js';
-import {isCompetitionClosed} from '../competitions/competition-conditions.js';
+import type {NewestFirstQuery} from '../common/pagination.js';
+import {paginateDescending} from '../common/pagination.sql.js';
+import {isDishListed} from '../common/visibility.js';
 import type {CompetitionSchedule} from '../competitions/competition-state.js';
+import {isCompetitionClosed} from '../competitions/competitions.sql.js';
 import {Database} from '../database/database.js';
 import {
     selectDishSummary,
@@ -10,7 +12,7 @@ import {
     type StoredDishSummary,
     type StoredUserSummary,
 } from '../summaries/summaries.sql.js';
-import type {AdminEntryPageQuery, DishEntries, EntryPageQuery, NewestFirstQuery} from './entries.schemas.js';
+import type {AdminEntryPageQuery, DishEntries, EntryPageQuery} from './entries.schemas.js';
 import {isEntryVisible, isOnPodium, listRankKey, selectEntryCount, selectPodiumIds} from './entries.sql.js';
 import type {Entry} from './entry.entity.js';
 
@@ -52,13 +54,6 @@ const SELECT_ENTRIES_WITH_COMPETITION = sql`
     ) AS competition
     FROM ${ENTRY_TABLES}`;
 
-/** Continues a WHERE clause with the keyset condition, the order and the limit. */
-function paginateNewestFirst(alias: Sql, {cursor, limit}: NewestFirstQuery): Sql {
-    return sql`
-        ${cursor ? sql`AND (${alias}.created_at, ${alias}.id) < (${cursor[0]}, ${cursor[1]})` : empty}
-        ORDER BY ${alias}.created_at DESC, ${alias}.id DESC LIMIT ${limit + 1}`;
-}
-
 function paginateEntries({sort, cursor, limit}: EntryPageQuery): Sql {
     const [rating = 0, wins = 0, losses = 0, createdAt, id] = cursor ?? [];
     switch (sort) {
@@ -67,11 +62,12 @@ function paginateEntries({sort, cursor, limit}: EntryPageQuery): Sql {
                 ${cursor ? sql`AND (${listRankKey('entry')}) > (${-rating}, ${-wins}, ${createdAt}, ${id})` : empty}
                 ORDER BY ${listRankKey('entry')} LIMIT ${limit + 1}`;
         case 'votes':
-            return sql`
-                ${cursor ? sql`AND (entry.wins + entry.losses, entry.id) < (${wins + losses}, ${id})` : empty}
-                ORDER BY entry.wins + entry.losses DESC, entry.id DESC LIMIT ${limit + 1}`;
+            return paginateDescending(['entry.wins + entry.losses', 'entry.id'], {
+                cursor: cursor && [wins + losses, id],
+                limit,
+            });
         case 'newest':
-            return paginateNewestFirst(sql`entry`, {cursor: cursor && [cursor[3], cursor[4]], limit});
+            return paginateDescending(['entry.created_at', 'entry.id'], {cursor: cursor && [createdAt, id], limit});
     }
 }
 
@@ -103,8 +99,8 @@ export class EntryListsRepository {
             ORDER BY ${listRankKey('entry')}`);
     }
 
-    findOwnEntry(competitionId: string, ownerId: string): Promise<EntryRow[]> {
-        return this.database.queryRows(sql`
+    findOwnEntry(competitionId: string, ownerId: string): Promise<EntryRow | undefined> {
+        return this.database.queryOptionalRow(sql`
             ${SELECT_ENTRIES}
             WHERE entry.owner_id = ${ownerId} AND entry.competition_id = ${competitionId} AND entry.status <> 'withdrawn'`);
     }
@@ -117,7 +113,7 @@ export class EntryListsRepository {
         return this.database.queryRows(sql`
             ${SELECT_ENTRIES_WITH_COMPETITION}
             WHERE entry.owner_id = ${ownerId} AND entry.status <> 'withdrawn' AND dish.status <> 'deleted'
-                AND competition.voting_ends_at > ${endedAfter} ${paginateNewestFirst(sql`entry`, query)}`);
+                AND competition.voting_ends_at > ${endedAfter} ${paginateDescending(['entry.created_at', 'entry.id'], query)}`);
     }
 
     findAwards(
@@ -129,7 +125,7 @@ export class EntryListsRepository {
         return this.database.queryRows(sql`
             ${SELECT_ENTRIES_WITH_COMPETITION}
             WHERE entry.owner_id = ${ownerId} AND ${isCompetitionClosed('competition', now)}
-                AND ${isEntryVisible(viewerId)} AND ${isOnPodium('entry')} ${paginateNewestFirst(sql`entry`, query)}`);
+                AND ${isEntryVisible(viewerId)} AND ${isOnPodium('entry')} ${paginateDescending(['entry.created_at', 'entry.id'], query)}`);
     }
 
     findEntriesOfDish(dishId: string, viewerId: string): Promise<EntryWithCompetitionRow[]> {
@@ -155,20 +151,6 @@ export class EntryListsRepository {
     findCandidates(ownerId: string, query: NewestFirstQuery): Promise<CandidateRow[]> {
         return this.database.queryRows(sql`
             SELECT ${selectDishSummary('dish')} AS dish, dish.created_at FROM dishes dish
-            WHERE dish.owner_id = ${ownerId} AND ${isDishListed('dish')} ${paginateNewestFirst(sql`dish`, query)}`);
-    }
-
-    async canViewDish(dishId: string, viewerId: string, isModerator: boolean): Promise<boolean> {
-        const rowCount = await this.database.execute(sql`
-            SELECT FROM dishes dish
-            WHERE id = ${dishId} AND status <> 'deleted'
-                AND (owner_id = ${viewerId} OR ${isModerator} OR ${isDishVisible('dish', viewerId)})`);
-        return rowCount === 1;
-    }
-
-    async canViewUser(userId: string, viewerId: string): Promise<boolean> {
-        const rowCount = await this.database.execute(sql`
-            SELECT FROM users WHERE id = ${userId} AND ${isUserVisible('users', viewerId)}`);
-        return rowCount === 1;
+            WHERE dish.owner_id = ${ownerId} AND ${isDishListed('dish')} ${paginateDescending(['dish.created_at', 'dish.id'], query)}`);
     }
 }

@@ -1,11 +1,13 @@
 import {Injectable} from '@nestjs/common';
-import {DateTime} from 'luxon';
-import {type AuthenticatedUser, hasRole} from '../auth/authenticated-user.js';
-import {ApiException} from '../common/api-error.js';
+import type {AuthenticatedUser} from '../auth/authenticated-user.js';
+import {createNotFoundException} from '../common/api-error.js';
 import {Clock} from '../common/clock.js';
-import {createPage, type Page} from '../common/pagination.js';
+import {createPage, type NewestFirstQuery, type Page} from '../common/pagination.js';
+import {addMilliseconds, DAY_MS} from '../common/time.js';
 import {getCompetitionState} from '../competitions/competition-state.js';
+import {DishesService} from '../dishes/dishes.service.js';
 import {SummaryPresenter} from '../summaries/summary-presenter.js';
+import {UsersService} from '../users/users.service.js';
 import {type EligibilityContext, findRefusal} from './eligibility.js';
 import {EntriesRepository} from './entries.repository.js';
 import type {
@@ -15,14 +17,13 @@ import type {
     EntryPageQuery,
     EntryResponse,
     EntryWithCompetition,
-    NewestFirstQuery,
 } from './entries.schemas.js';
 import {AWARD_COUNT} from './entries.sql.js';
 import {EntryListsRepository, type EntryRow, type EntryWithCompetitionRow} from './entry-lists.repository.js';
 import {EntryRanksRepository} from './entry-ranks.repository.js';
 
 /** How long My entries keeps a closed competition, and a dish shows why a competition refused it. */
-const RECENT_PERIOD = {days: 7};
+const RECENT_PERIOD_MS = 7 * DAY_MS;
 
 type Ranks = Map<string, number>;
 
@@ -31,6 +32,8 @@ export class EntryListsService {
     constructor(
         private readonly clock: Clock,
         private readonly presenter: SummaryPresenter,
+        private readonly dishesService: DishesService,
+        private readonly usersService: UsersService,
         private readonly entriesRepository: EntriesRepository,
         private readonly entryListsRepository: EntryListsRepository,
         private readonly entryRanksRepository: EntryRanksRepository,
@@ -47,12 +50,14 @@ export class EntryListsService {
     }
 
     async listPodium(viewerId: string, competitionId: string): Promise<EntryResponse[]> {
-        return this.toEntries(await this.entryListsRepository.findPodium(competitionId, viewerId));
+        const rows = await this.entryListsRepository.findPodium(competitionId, viewerId);
+        const ranks = await this.findRanks(rows);
+        return rows.map(row => this.toEntry(row, ranks));
     }
 
     async findOwnEntry(ownerId: string, competitionId: string): Promise<EntryResponse | null> {
-        const [entry] = await this.toEntries(await this.entryListsRepository.findOwnEntry(competitionId, ownerId));
-        return entry ?? null;
+        const row = await this.entryListsRepository.findOwnEntry(competitionId, ownerId);
+        return row ? this.toEntry(row, await this.findRanks([row])) : null;
     }
 
     async getEntry(entryId: string): Promise<EntryWithCompetition> {
@@ -66,17 +71,13 @@ export class EntryListsService {
     }
 
     async listAwards(viewerId: string, ownerId: string, query: NewestFirstQuery): Promise<Page<EntryWithCompetition>> {
-        if (!(await this.entryListsRepository.canViewUser(ownerId, viewerId))) {
-            throw new ApiException('not_found', `user ${ownerId} does not exist`);
-        }
+        await this.usersService.assertUserVisible(ownerId, viewerId);
         const rows = await this.entryListsRepository.findAwards(ownerId, viewerId, this.clock.getNow(), query);
         return this.toEntryWithCompetitionPage(rows, query.limit);
     }
 
     async listEntriesOfDish(viewer: AuthenticatedUser, dishId: string): Promise<DishEntries> {
-        if (!(await this.entryListsRepository.canViewDish(dishId, viewer.id, hasRole(viewer, 'moderator')))) {
-            throw new ApiException('not_found', `dish ${dishId} does not exist`);
-        }
+        await this.dishesService.getVisibleDish(viewer, dishId);
         const rows = await this.entryListsRepository.findEntriesOfDish(dishId, viewer.id);
         const ranks = await this.findRanks(rows);
         return {
@@ -106,22 +107,17 @@ export class EntryListsService {
     private async getEligibilityContext(competitionId: string, userId: string): Promise<EligibilityContext> {
         const context = await this.entriesRepository.findEligibilityContext(competitionId, userId);
         if (!context) {
-            throw new ApiException('competition_unavailable', `competition ${competitionId} does not exist`);
+            throw createNotFoundException('competition', competitionId, 'competition_unavailable');
         }
         return context;
     }
 
     private getRecentPeriodStart(): Date {
-        return DateTime.fromJSDate(this.clock.getNow(), {zone: 'utc'}).minus(RECENT_PERIOD).toJSDate();
+        return addMilliseconds(this.clock.getNow(), -RECENT_PERIOD_MS);
     }
 
     private findRanks(rows: EntryRow[]): Promise<Ranks> {
         return this.entryRanksRepository.findRanks(rows.map(({id}) => id));
-    }
-
-    private async toEntries(rows: EntryRow[]): Promise<EntryResponse[]> {
-        const ranks = await this.findRanks(rows);
-        return rows.map(row => this.toEntry(row, ranks));
     }
 
     private async toEntryPage(rows: EntryRow[], limit: number): Promise<Page<EntryResponse>> {

@@ -1,5 +1,5 @@
 import {Injectable, type OnModuleInit} from '@nestjs/common';
-import {ApiException} from '../common/api-error.js';
+import {ApiException, createNotFoundException} from '../common/api-error.js';
 import {Clock} from '../common/clock.js';
 import {DomainEvents} from '../common/domain-events.js';
 import {Database} from '../database/database.js';
@@ -7,10 +7,6 @@ import {RatingsRepository} from '../ratings/ratings.repository.js';
 import {EntriesRepository, type LockedEntry} from './entries.repository.js';
 import {EntryRanksRepository} from './entry-ranks.repository.js';
 import {resolveEntryStatus} from './entry-status.js';
-
-function createNotFoundException(entryId: string): ApiException {
-    return new ApiException('not_found', `entry ${entryId} does not exist`);
-}
 
 /** Every change to the status of an existing entry. */
 @Injectable()
@@ -32,7 +28,7 @@ export class EntryStatusService implements OnModuleInit {
     }
 
     /**
-     * Brings the owner's entries in line with the status of their dishes and their account. Call it in the transaction
+     * Synchronizes the owner's entries with the status of their dishes and their account. Call it in the transaction
      * that hides, suspends or restores, after the change. A repeated call changes nothing.
      */
     syncEntriesOfOwner(ownerId: string): Promise<void> {
@@ -62,7 +58,7 @@ export class EntryStatusService implements OnModuleInit {
             const ownerId = await this.entriesRepository.findOwnerId(entryId);
             const entry = ownerId === null ? undefined : await this.lockEntry(ownerId, entryId);
             if (!entry || entry.status === 'withdrawn') {
-                throw createNotFoundException(entryId);
+                throw createNotFoundException('entry', entryId);
             }
             await this.entriesRepository.updateDisqualificationReason(entryId, reason);
             await this.applyResolvedStatus({...entry, disqualificationReason: reason});
@@ -77,7 +73,7 @@ export class EntryStatusService implements OnModuleInit {
     private async lockEntry(ownerId: string, entryId: string): Promise<LockedEntry> {
         const entry = (await this.lockEntries(ownerId)).find(({id}) => id === entryId);
         if (!entry) {
-            throw createNotFoundException(entryId);
+            throw createNotFoundException('entry', entryId);
         }
         return entry;
     }

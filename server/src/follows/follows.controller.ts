@@ -2,7 +2,8 @@ import {Controller, Delete, Get, Put, Query} from '@nestjs/common';
 import {CurrentUser, RejectSuspended, RequireProfile} from '../auth/access.decorators.js';
 import type {AuthenticatedUser} from '../auth/authenticated-user.js';
 import {IdParam, RespondEmpty, RespondWith} from '../common/http.decorators.js';
-import {type FollowPage, type FollowPageQuery, followPageQuerySchema, followPageSchema} from './follows.schemas.js';
+import {type NewestFirstQuery, newestFirstQuerySchema} from '../common/pagination.js';
+import {type FollowPage, followPageSchema} from './follows.schemas.js';
 import {FollowsService} from './follows.service.js';
 
 @Controller('users/:id')
@@ -28,7 +29,7 @@ export class FollowsController {
     listFollowers(
         @CurrentUser() viewer: AuthenticatedUser,
         @IdParam() userId: string,
-        @Query({schema: followPageQuerySchema}) query: FollowPageQuery,
+        @Query({schema: newestFirstQuerySchema}) query: NewestFirstQuery,
     ): Promise<FollowPage> {
         return this.followsService.listFollows(userId, 'followers', viewer.id, query);
     }
@@ -38,7 +39,7 @@ export class FollowsController {
     listFollowing(
         @CurrentUser() viewer: AuthenticatedUser,
         @IdParam() userId: string,
-        @Query({schema: followPageQuerySchema}) query: FollowPageQuery,
+        @Query({schema: newestFirstQuerySchema}) query: NewestFirstQuery,
     ): Promise<FollowPage> {
         return this.followsService.listFollows(userId, 'following', viewer.id, query);
     }

@@ -1,10 +1,12 @@
 import {Injectable} from '@nestjs/common';
-import sql, {empty, raw, type Sql} from 'sql-template-tag';
+import sql, {raw, type Sql} from 'sql-template-tag';
+import type {NewestFirstQuery} from '../common/pagination.js';
+import {paginateDescending, selectBoundedCount} from '../common/pagination.sql.js';
 import {isNotBlocked, isUserVisible} from '../common/visibility.js';
 import {Database} from '../database/database.js';
 import {selectUserSummary, type StoredUserSummary} from '../summaries/summaries.sql.js';
-import {isFollowedBy} from './follow-conditions.js';
-import type {FollowDirection, FollowPageQuery} from './follows.schemas.js';
+import type {FollowDirection} from './follows.schemas.js';
+import {isFollowedBy} from './follows.sql.js';
 
 interface StoredFollow {
     user: StoredUserSummary;
@@ -13,17 +15,16 @@ interface StoredFollow {
 }
 
 const COLUMNS_BY_DIRECTION = {
-    followers: {listOwner: raw('followee_id'), listedUser: raw('follower_id')},
-    following: {listOwner: raw('follower_id'), listedUser: raw('followee_id')},
+    followers: {listOwner: 'follows.followee_id', listedUser: 'follows.follower_id'},
+    following: {listOwner: 'follows.follower_id', listedUser: 'follows.followee_id'},
 };
 
-/** A subquery with the columns `user_id` and `created_at`. */
-function selectVisibleFollows(userId: string, direction: FollowDirection, viewerId: string): Sql {
+/** True for the rows of `follows` that the viewer sees in one of the user's lists. */
+function isFollowListed(userId: string, direction: FollowDirection, viewerId: string): Sql {
     const {listOwner, listedUser} = COLUMNS_BY_DIRECTION[direction];
     return sql`(
-        SELECT ${listedUser} AS user_id, created_at FROM follows
-        WHERE ${listOwner} = ${userId}
-            AND (SELECT ${isUserVisible('users', viewerId)} FROM users WHERE users.id = ${listedUser})
+        ${raw(listOwner)} = ${userId}
+        AND (SELECT ${isUserVisible('users', viewerId)} FROM users WHERE users.id = ${raw(listedUser)})
     )`;
 }
 
@@ -34,12 +35,6 @@ export class FollowsRepository {
     /** Serializes following and blocking between two users, so that no follow outlives a block. */
     async lockPair(firstUserId: string, secondUserId: string): Promise<void> {
         await this.database.acquireLocks([`follow:${[firstUserId, secondUserId].sort().join(':')}`]);
-    }
-
-    async isUserVisible(userId: string, viewerId: string): Promise<boolean> {
-        const rowCount = await this.database.execute(sql`
-            SELECT FROM users WHERE id = ${userId} AND ${isUserVisible('users', viewerId)}`);
-        return rowCount === 1;
     }
 
     /** Returns false when the follow exists. */
@@ -63,26 +58,25 @@ export class FollowsRepository {
     }
 
     async countFollows(userId: string, direction: FollowDirection, viewerId: string, limit: number): Promise<number> {
+        const follows = sql`
+            SELECT FROM follows WHERE ${isFollowListed(userId, direction, viewerId)} ORDER BY created_at DESC`;
         const {count} = await this.database.queryRow<{count: number}>(sql`
-            SELECT count(*)::int AS count
-            FROM (
-                SELECT FROM ${selectVisibleFollows(userId, direction, viewerId)} follow
-                ORDER BY created_at DESC LIMIT ${limit}
-            ) counted`);
+            SELECT ${selectBoundedCount(follows, limit)} AS count`);
         return count;
     }
 
-    listFollows(
+    findFollows(
         userId: string,
         direction: FollowDirection,
         viewerId: string,
-        {cursor, limit}: FollowPageQuery,
+        query: NewestFirstQuery,
     ): Promise<StoredFollow[]> {
+        const {listedUser} = COLUMNS_BY_DIRECTION[direction];
         return this.database.queryRows(sql`
-            SELECT ${selectUserSummary('follow.user_id')} AS user,
-                ${isFollowedBy('follow.user_id', viewerId)} AS is_following, created_at
-            FROM ${selectVisibleFollows(userId, direction, viewerId)} follow
-            ${cursor ? sql`WHERE (created_at, user_id) < (${cursor[0]}, ${cursor[1]})` : empty}
-            ORDER BY created_at DESC, user_id DESC LIMIT ${limit + 1}`);
+            SELECT ${selectUserSummary(listedUser)} AS user,
+                ${isFollowedBy(listedUser, viewerId)} AS is_following, created_at
+            FROM follows
+            WHERE ${isFollowListed(userId, direction, viewerId)}
+            ${paginateDescending(['created_at', listedUser], query)}`);
     }
 }

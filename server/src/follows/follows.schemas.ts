@@ -1,12 +1,8 @@
 import {z} from 'zod';
-import {createPageQuerySchema, createPageSchema} from '../common/pagination.js';
-import {idSchema, instantInputSchema} from '../common/schemas.js';
+import {createPageSchema} from '../common/pagination.js';
 import {userSummarySchema} from '../summaries/summaries.schemas.js';
 
 export type FollowDirection = 'followers' | 'following';
-
-export const followPageQuerySchema = createPageQuerySchema(z.tuple([instantInputSchema, idSchema]));
-export type FollowPageQuery = z.output<typeof followPageQuerySchema>;
 
 const followListItemSchema = z
     .object({user: userSummarySchema, isFollowing: z.boolean().describe('The viewer follows this user')})

@@ -2,11 +2,12 @@ import {Injectable, type OnModuleInit} from '@nestjs/common';
 import {ApiException} from '../common/api-error.js';
 import {Clock} from '../common/clock.js';
 import {type DomainEvent, DomainEvents} from '../common/domain-events.js';
-import {createPage} from '../common/pagination.js';
+import {createPage, type NewestFirstQuery} from '../common/pagination.js';
 import {Database} from '../database/database.js';
 import {SummaryPresenter} from '../summaries/summary-presenter.js';
+import {UsersService} from '../users/users.service.js';
 import {FollowsRepository} from './follows.repository.js';
-import type {FollowDirection, FollowPage, FollowPageQuery} from './follows.schemas.js';
+import type {FollowDirection, FollowPage} from './follows.schemas.js';
 
 /** Counts depend on the viewer's blocks, so they cannot be stored. The limit bounds their cost. */
 const FOLLOW_COUNT_LIMIT = 1000;
@@ -24,6 +25,7 @@ export class FollowsService implements OnModuleInit {
         private readonly database: Database,
         private readonly events: DomainEvents,
         private readonly presenter: SummaryPresenter,
+        private readonly usersService: UsersService,
         private readonly followsRepository: FollowsRepository,
     ) {}
 
@@ -37,7 +39,7 @@ export class FollowsService implements OnModuleInit {
         }
         await this.database.runInTransaction(async () => {
             await this.followsRepository.lockPair(followerId, followeeId);
-            await this.assertUserVisible(followeeId, followerId);
+            await this.usersService.assertUserVisible(followeeId, followerId);
             if (await this.followsRepository.insertFollow(followerId, followeeId, this.clock.getNow())) {
                 await this.events.emit('userFollowed', {followerId, followeeId});
             }
@@ -65,21 +67,15 @@ export class FollowsService implements OnModuleInit {
         userId: string,
         direction: FollowDirection,
         viewerId: string,
-        query: FollowPageQuery,
+        query: NewestFirstQuery,
     ): Promise<FollowPage> {
-        await this.assertUserVisible(userId, viewerId);
+        await this.usersService.assertUserVisible(userId, viewerId);
         return createPage(
-            await this.followsRepository.listFollows(userId, direction, viewerId, query),
+            await this.followsRepository.findFollows(userId, direction, viewerId, query),
             query.limit,
             ({createdAt, user}) => [createdAt, user.id],
             ({user, isFollowing}) => ({user: this.presenter.toUserSummary(user), isFollowing}),
         );
-    }
-
-    private async assertUserVisible(userId: string, viewerId: string): Promise<void> {
-        if (!(await this.followsRepository.isUserVisible(userId, viewerId))) {
-            throw new ApiException('not_found', `user ${userId} does not exist`);
-        }
     }
 
     private async removeBlockedFollows({blockerId, blockedId}: DomainEvent<'blockChanged'>): Promise<void> {

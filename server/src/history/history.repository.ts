@@ -3,7 +3,7 @@ import sql, {empty, raw, type Sql} from 'sql-template-tag';
 import {isDishVisible} from '../common/visibility.js';
 import {Database} from '../database/database.js';
 import {selectOwnReaction} from '../reactions/reactions.sql.js';
-import {selectDishSummary, type StoredDishSummary} from '../summaries/summaries.sql.js';
+import {selectDishSummaryById, type StoredDishSummary} from '../summaries/summaries.sql.js';
 import type {HistoryPageQuery, MatchupHistoryItem, VoteHistoryItem} from './history.schemas.js';
 
 interface VoteHistoryRow extends Omit<VoteHistoryItem, 'winner' | 'loser'> {
@@ -19,10 +19,6 @@ interface MatchupHistoryRow extends Omit<MatchupHistoryItem, 'opponent' | 'ratin
 /** A scalar subquery, so that the planner keeps the order of the `votes` index and stops at the page's end. */
 function isDishIdVisible(dishIdColumn: string, viewerId: string): Sql {
     return sql`(SELECT ${isDishVisible('dish', viewerId)} FROM dishes dish WHERE dish.id = ${raw(dishIdColumn)})`;
-}
-
-function selectDishById(dishIdColumn: string): Sql {
-    return sql`(SELECT ${selectDishSummary('dish')} FROM dishes dish WHERE dish.id = ${raw(dishIdColumn)})`;
 }
 
 /** A subquery with one page of the votes that meet `condition`, newest first. */
@@ -46,7 +42,7 @@ export class HistoryRepository {
             AND ${isDishIdVisible('winner_dish_id', voterId)} AND ${isDishIdVisible('loser_dish_id', voterId)}`;
         return this.database.queryRows(sql`
             SELECT matchup_id, created_at AS voted_at, ${selectOwnReaction('winner_dish_id', voterId)} AS own_reaction,
-                ${selectDishById('winner_dish_id')} AS winner, ${selectDishById('loser_dish_id')} AS loser
+                ${selectDishSummaryById('winner_dish_id')} AS winner, ${selectDishSummaryById('loser_dish_id')} AS loser
             FROM ${selectVotePage(isShown, query)} vote
             ORDER BY created_at DESC, matchup_id DESC`);
     }
@@ -56,7 +52,7 @@ export class HistoryRepository {
         const isWin = sql`winner_dish_id = ${dishId} AND ${isDishIdVisible('loser_dish_id', ownerId)}`;
         const isLoss = sql`loser_dish_id = ${dishId} AND ${isDishIdVisible('winner_dish_id', ownerId)}`;
         return this.database.queryRows(sql`
-            SELECT matchup_id, is_win, rating_delta, ${selectDishById('opponent_id')} AS opponent,
+            SELECT matchup_id, is_win, rating_delta, ${selectDishSummaryById('opponent_id')} AS opponent,
                 to_char(created_at AT TIME ZONE 'UTC', 'YYYY-MM-DD') AS decided_on
             FROM (
                 SELECT *, true AS is_win, loser_dish_id AS opponent_id FROM ${selectVotePage(isWin, query)} win

@@ -2,6 +2,7 @@ import {Injectable} from '@nestjs/common';
 import type {AuthenticatedUser} from '../auth/authenticated-user.js';
 import {createPage, type Page} from '../common/pagination.js';
 import {DishesService} from '../dishes/dishes.service.js';
+import {calculateRatingChange} from '../ratings/elo.js';
 import {SummaryPresenter} from '../summaries/summary-presenter.js';
 import {HistoryRepository} from './history.repository.js';
 import type {HistoryPageQuery, MatchupHistoryItem, VoteHistoryItem} from './history.schemas.js';
@@ -40,7 +41,7 @@ export class HistoryService {
             ({opponent, ratingDelta, ...row}) => ({
                 ...row,
                 opponent: this.presenter.toDishSummary(opponent),
-                ratingChange: Math.round(ratingDelta) * (row.isWin ? 1 : -1),
+                ratingChange: calculateRatingChange(ratingDelta, row.isWin),
             }),
         );
     }

@@ -1,6 +1,8 @@
 import {Injectable, type OnModuleInit} from '@nestjs/common';
 import {Clock} from '../common/clock.js';
+import {addMilliseconds, HOUR_MS} from '../common/time.js';
 import {Jobs} from '../jobs/jobs.js';
+import {runBatches} from '../jobs/run-batches.js';
 import {MediaRepository} from './media.repository.js';
 import {MediaStorage} from './storage/media-storage.js';
 import {getMediaPrefix, getUploadPrefix} from './storage/storage-keys.js';
@@ -9,7 +11,7 @@ import {UploadsRepository} from './uploads/uploads.repository.js';
 const DELETE_MEDIA_JOB = 'delete-media';
 const BATCH_SIZE = 500;
 /** Media is unreferenced for a moment while a request is still storing it. */
-const UNREFERENCED_GRACE_MS = 3_600_000;
+const UNREFERENCED_GRACE_MS = HOUR_MS;
 
 /** Deletes files before their rows, so that an interrupted deletion is found and repeated. */
 @Injectable()
@@ -50,16 +52,16 @@ export class MediaCleanupService implements OnModuleInit {
         }
     }
 
-    private async deleteExpiredUploads(): Promise<void> {
-        let uploads;
-        do {
-            uploads = await this.uploadsRepository.findExpiredUploads(this.clock.getNow(), BATCH_SIZE);
+    private deleteExpiredUploads(): Promise<void> {
+        return runBatches(async () => {
+            const uploads = await this.uploadsRepository.findExpiredUploads(this.clock.getNow(), BATCH_SIZE);
             await this.deleteUploads(uploads);
-        } while (uploads.length === BATCH_SIZE);
+            return uploads.length === BATCH_SIZE;
+        });
     }
 
     private async deleteUnreferencedMedia(): Promise<void> {
-        const createdBefore = new Date(this.clock.getNow().getTime() - UNREFERENCED_GRACE_MS);
+        const createdBefore = addMilliseconds(this.clock.getNow(), -UNREFERENCED_GRACE_MS);
         for (const {key} of await this.mediaRepository.findUnreferencedMedia(createdBefore)) {
             await this.deleteMedia(key);
         }

@@ -2,13 +2,14 @@ import {timingSafeEqual} from 'node:crypto';
 import {Injectable} from '@nestjs/common';
 import {Clock} from '../common/clock.js';
 import {calculateKeyedHash} from '../common/keyed-hash.js';
+import {MINUTE_MS} from '../common/time.js';
 import {Config} from '../config/config.js';
 
 export const RENDITION_NAMES = ['detail.jpg', 'card.jpg', 'thumbnail.jpg', 'video.mp4'] as const;
 export type RenditionName = (typeof RENDITION_NAMES)[number];
 
 /** A signature is valid in its own period and the next. It is constant within a period, so that images stay cached. */
-const SIGNATURE_PERIOD_MS = 10 * 60_000;
+const SIGNATURE_PERIOD_MS = 10 * MINUTE_MS;
 
 @Injectable()
 export class MediaUrls {

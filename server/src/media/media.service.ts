@@ -17,7 +17,7 @@ import {UploadsService} from './uploads/uploads.service.js';
 
 type ImportedMedia = Pick<Media, 'key' | 'type'>;
 
-/** True when the file is at fault, so that repeating the operation cannot help. */
+/** True when the file is invalid, so that repeating the operation cannot help. */
 export function isRefusal(error: unknown): error is ApiException {
     return error instanceof ApiException && STATUS_BY_ERROR_CODE[error.code] < 500;
 }

@@ -4,7 +4,7 @@ import {Database} from '../database/database.js';
 import {publishSocketEvent} from '../sockets/socket-events.js';
 import type {Message} from './message.entity.js';
 import type {MessageResponse, MessagesQuery} from './messages.schemas.js';
-import {selectVisibleMemberships} from './threads.repository.js';
+import {selectVisibleMemberships} from './threads.sql.js';
 
 const MESSAGE_COLUMNS = sql`
     messages.id, messages.thread_id, sequence, sender_id, client_id, messages.created_at,
@@ -14,6 +14,11 @@ const MESSAGE_COLUMNS = sql`
 @Injectable()
 export class MessagesRepository {
     constructor(private readonly database: Database) {}
+
+    /** Serializes repeated sends of one message. */
+    async lockClientId(senderId: string, clientId: string): Promise<void> {
+        await this.database.acquireLocks([`message:${senderId}:${clientId}`]);
+    }
 
     /** Takes the thread's next sequence number, and announces the message to the sockets of both members. */
     async insertMessage(message: Omit<Message, 'id' | 'sequence' | 'isHidden'>): Promise<MessageResponse> {

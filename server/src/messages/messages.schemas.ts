@@ -1,6 +1,7 @@
 import {z} from 'zod';
 import {createPageQuerySchema, createPageSchema} from '../common/pagination.js';
-import {createTextSchema, idSchema, instantInputSchema, instantOutputSchema} from '../common/schemas.js';
+import {createTextSchema, idSchema, instantOutputSchema} from '../common/schemas.js';
+import {unreadCountSchema} from '../notifications/unread-count.js';
 import {userSummarySchema} from '../summaries/summaries.schemas.js';
 
 const sequenceSchema = z.int32().min(0);
@@ -44,13 +45,10 @@ export type ThreadResponse = z.input<typeof threadSchema>;
 const threadSummarySchema = threadSchema
     .extend({
         lastMessage: messageSchema.pick({senderId: true, body: true, createdAt: true}),
-        unreadCount: z.int().describe('At most 100'),
+        unreadCount: unreadCountSchema.shape.unreadCount,
     })
     .meta({id: 'ThreadSummary'});
 export type ThreadSummary = z.input<typeof threadSummarySchema>;
-
-export const threadsQuerySchema = createPageQuerySchema(z.tuple([instantInputSchema, idSchema]));
-export type ThreadsQuery = z.output<typeof threadsQuerySchema>;
 
 export const threadPageSchema = createPageSchema(threadSummarySchema);
 

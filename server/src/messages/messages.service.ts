@@ -21,7 +21,7 @@ export class MessagesService {
     /** A repeated `clientId` returns the stored message, even if the sender could no longer send it. */
     sendMessage(sender: AuthenticatedUser, {clientId, recipientId, body}: NewMessage): Promise<MessageResponse> {
         return this.database.runInTransaction(async () => {
-            await this.database.acquireLocks([`message:${sender.id}:${clientId}`]);
+            await this.messagesRepository.lockClientId(sender.id, clientId);
             const storedMessage = await this.messagesRepository.findSentMessage(sender.id, clientId);
             if (storedMessage) {
                 return storedMessage;

@@ -2,7 +2,7 @@ import {Body, Controller, Get, Post, Put, Query} from '@nestjs/common';
 import {CurrentUser, RequireProfile} from '../auth/access.decorators.js';
 import type {AuthenticatedUser} from '../auth/authenticated-user.js';
 import {IdParam, RespondEmpty, RespondWith} from '../common/http.decorators.js';
-import type {Page} from '../common/pagination.js';
+import {type NewestFirstQuery, newestFirstQuerySchema, type Page} from '../common/pagination.js';
 import {type UnreadCount, unreadCountSchema} from '../notifications/unread-count.js';
 import {RateLimit} from '../rate-limits/rate-limit.guard.js';
 import {
@@ -17,8 +17,6 @@ import {
     threadRequestSchema,
     type ThreadResponse,
     threadSchema,
-    type ThreadsQuery,
-    threadsQuerySchema,
     type ThreadSummary,
 } from './messages.schemas.js';
 import {MessagesService} from './messages.service.js';
@@ -35,7 +33,7 @@ export class ThreadsController {
     @RespondWith(threadPageSchema)
     listThreads(
         @CurrentUser() user: AuthenticatedUser,
-        @Query({schema: threadsQuerySchema}) query: ThreadsQuery,
+        @Query({schema: newestFirstQuerySchema}) query: NewestFirstQuery,
     ): Promise<Page<ThreadSummary>> {
         return this.threadsService.listThreads(user.id, query);
     }

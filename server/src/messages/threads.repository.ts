@@ -1,22 +1,19 @@
 import {Injectable} from '@nestjs/common';
-import sql, {empty, type Sql} from 'sql-template-tag';
+import sql from 'sql-template-tag';
+import type {NewestFirstQuery} from '../common/pagination.js';
+import {paginateDescending, selectBoundedCount} from '../common/pagination.sql.js';
 import {isUserVisible} from '../common/visibility.js';
 import {Database} from '../database/database.js';
-import {selectUnreadCount, type UnreadCount} from '../notifications/unread-count.js';
+import {MAX_UNREAD_COUNT, type UnreadCount} from '../notifications/unread-count.js';
 import {publishSocketEvent} from '../sockets/socket-events.js';
 import {selectUserSummary, type StoredUserSummary} from '../summaries/summaries.sql.js';
-import type {MessageResponse, ThreadsQuery} from './messages.schemas.js';
+import type {MessageResponse} from './messages.schemas.js';
+import {selectVisibleMemberships} from './threads.sql.js';
 
 export interface ThreadRow extends Pick<MessageResponse, 'senderId' | 'body' | 'createdAt'> {
     id: string;
     peer: StoredUserSummary;
     unreadCount: number;
-}
-
-/** A FROM item with the viewer's rows of `thread_members`, as `member`, whose peer the viewer may see. */
-export function selectVisibleMemberships(viewerId: string): Sql {
-    return sql`thread_members member JOIN users peer
-        ON peer.id = member.peer_id AND member.user_id = ${viewerId} AND ${isUserVisible('peer', viewerId)}`;
 }
 
 @Injectable()
@@ -51,7 +48,7 @@ export class ThreadsRepository {
         return rowCount > 0;
     }
 
-    findThreads(viewerId: string, {cursor, limit}: ThreadsQuery): Promise<ThreadRow[]> {
+    findThreads(viewerId: string, query: NewestFirstQuery): Promise<ThreadRow[]> {
         const unreadMessages = sql`
             SELECT FROM messages unread
             WHERE unread.thread_id = member.thread_id AND unread.sender_id = member.peer_id
@@ -59,21 +56,21 @@ export class ThreadsRepository {
         return this.database.queryRows(sql`
             SELECT
                 threads.id, ${selectUserSummary('member.peer_id')} AS peer,
-                ${selectUnreadCount(unreadMessages)} AS unread_count,
+                ${selectBoundedCount(unreadMessages, MAX_UNREAD_COUNT)} AS unread_count,
                 sender_id, CASE WHEN NOT is_hidden THEN body END AS body, member.last_message_at AS created_at
             FROM ${selectVisibleMemberships(viewerId)}
             JOIN threads ON threads.id = member.thread_id
             JOIN messages ON messages.thread_id = threads.id AND messages.sequence = threads.last_sequence
             WHERE member.last_message_at IS NOT NULL
-                ${cursor ? sql`AND (member.last_message_at, member.thread_id) < (${cursor[0]}, ${cursor[1]})` : empty}
-            ORDER BY member.last_message_at DESC, member.thread_id DESC
-            LIMIT ${limit + 1}`);
+                ${paginateDescending(['member.last_message_at', 'member.thread_id'], query)}`);
     }
 
     countUnreadThreads(viewerId: string): Promise<UnreadCount> {
         const unreadThreads = sql`
             SELECT FROM ${selectVisibleMemberships(viewerId)} WHERE last_received_sequence > last_read_sequence`;
-        return this.database.queryRow(sql`SELECT ${selectUnreadCount(unreadThreads)} AS unread_count`);
+        return this.database.queryRow(
+            sql`SELECT ${selectBoundedCount(unreadThreads, MAX_UNREAD_COUNT)} AS unread_count`,
+        );
     }
 
     /** Never moves backward, nor beyond the last received message. Returns whether nothing remains unread. */

@@ -1,12 +1,12 @@
 import {Injectable, type OnModuleInit} from '@nestjs/common';
-import {ApiException} from '../common/api-error.js';
+import {createNotFoundException} from '../common/api-error.js';
 import {DomainEvents} from '../common/domain-events.js';
-import {createPage, type Page} from '../common/pagination.js';
+import {createPage, type NewestFirstQuery, type Page} from '../common/pagination.js';
 import {Database} from '../database/database.js';
 import {NotificationsService} from '../notifications/notifications.service.js';
 import type {UnreadCount} from '../notifications/unread-count.js';
 import {SummaryPresenter} from '../summaries/summary-presenter.js';
-import type {ThreadResponse, ThreadsQuery, ThreadSummary} from './messages.schemas.js';
+import type {ThreadResponse, ThreadSummary} from './messages.schemas.js';
 import {ThreadsRepository} from './threads.repository.js';
 
 @Injectable()
@@ -29,13 +29,13 @@ export class ThreadsService implements OnModuleInit {
     async openThread(viewerId: string, peerId: string): Promise<ThreadResponse> {
         const peer = await this.threadsRepository.findVisiblePeer(viewerId, peerId);
         if (!peer) {
-            throw new ApiException('not_found', `user ${peerId} does not exist`);
+            throw createNotFoundException('user', peerId);
         }
         const id = await this.threadsRepository.findOrCreateThread([viewerId, peerId]);
         return {id, peer: this.presenter.toUserSummary(peer)};
     }
 
-    async listThreads(viewerId: string, query: ThreadsQuery): Promise<Page<ThreadSummary>> {
+    async listThreads(viewerId: string, query: NewestFirstQuery): Promise<Page<ThreadSummary>> {
         return createPage(
             await this.threadsRepository.findThreads(viewerId, query),
             query.limit,
@@ -64,7 +64,7 @@ export class ThreadsService implements OnModuleInit {
 
     async assertThreadVisible(viewerId: string, threadId: string): Promise<void> {
         if (!(await this.threadsRepository.isThreadVisible(viewerId, threadId))) {
-            throw new ApiException('not_found', `thread ${threadId} does not exist`);
+            throw createNotFoundException('thread', threadId);
         }
     }
 }

@@ -1,6 +1,6 @@
 import {Injectable} from '@nestjs/common';
 import type {AuthenticatedUser} from '../auth/authenticated-user.js';
-import {ApiException} from '../common/api-error.js';
+import {ApiException, createNotFoundException} from '../common/api-error.js';
 import {Clock} from '../common/clock.js';
 import {DomainEvents} from '../common/domain-events.js';
 import {EntryStatusService} from '../entries/entry-status.service.js';
@@ -57,7 +57,7 @@ export class ActionsService {
     async undoAction(moderator: Moderator, actionId: string): Promise<void> {
         const action = await this.actionsRepository.findAction(actionId);
         if (!action) {
-            throw new ApiException('not_found', `action ${actionId} does not exist`);
+            throw createNotFoundException('action', actionId);
         }
         const target = await this.getCase(action.caseId);
         assertPermitted(moderator, target, action.type);
@@ -81,7 +81,7 @@ export class ActionsService {
     private async getCase(caseId: string): Promise<CaseRow> {
         const row = await this.casesRepository.findCase(caseId);
         if (!row) {
-            throw new ApiException('not_found', `case ${caseId} does not exist`);
+            throw createNotFoundException('case', caseId);
         }
         return row;
     }

@@ -1,7 +1,7 @@
 import {Column, Entity, ForeignKey, Index, PrimaryGeneratedColumn} from 'typeorm';
 import {InstantColumn} from '../database/columns.js';
 
-const TARGET_TYPES = ['dish', 'user', 'message'] as const;
+export const TARGET_TYPES = ['dish', 'user', 'message'] as const;
 export type TargetType = (typeof TARGET_TYPES)[number];
 
 export type CaseTarget = Pick<ModerationCase, 'targetType' | 'targetId' | 'ownerId'> & {messageBody?: string};

@@ -2,11 +2,10 @@ import {Body, Controller, Get, Post, Query} from '@nestjs/common';
 import {CurrentUser, RequireRole} from '../auth/access.decorators.js';
 import type {AuthenticatedUser} from '../auth/authenticated-user.js';
 import {IdParam, RespondEmpty, RespondWith} from '../common/http.decorators.js';
+import {type NewestFirstQuery, newestFirstQuerySchema} from '../common/pagination.js';
 import {ActionsService} from './actions.service.js';
 import {
     type ActionPage,
-    type ActionPageQuery,
-    actionPageQuerySchema,
     actionPageSchema,
     type CasePage,
     type CasePageQuery,
@@ -56,7 +55,7 @@ export class ModerationController {
     @RespondWith(actionPageSchema)
     listActions(
         @CurrentUser() moderator: AuthenticatedUser,
-        @Query({schema: actionPageQuerySchema}) query: ActionPageQuery,
+        @Query({schema: newestFirstQuerySchema}) query: NewestFirstQuery,
     ): Promise<ActionPage> {
         return this.queueService.listActions(moderator, query);
     }

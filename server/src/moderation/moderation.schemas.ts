@@ -3,6 +3,7 @@ import {createPageQuerySchema, createPageSchema} from '../common/pagination.js';
 import {createTextSchema, idSchema, instantInputSchema, instantOutputSchema} from '../common/schemas.js';
 import {mediaSchema, userSummarySchema} from '../summaries/summaries.schemas.js';
 import {ACTION_TYPES} from './moderation-action.entity.js';
+import {TARGET_TYPES} from './moderation-case.entity.js';
 import {FLAG_REASONS, REPORT_REASONS} from './reports/report.entity.js';
 
 const moderatedDishSchema = z
@@ -20,7 +21,7 @@ export type ModeratedDish = z.input<typeof moderatedDishSchema>;
 
 const moderationTargetSchema = z
     .object({
-        type: z.enum(['dish', 'user', 'message']),
+        type: z.enum(TARGET_TYPES),
         owner: userSummarySchema.describe('Never masked'),
         text: z.string().describe('The story, the bio or the message'),
         dish: moderatedDishSchema.nullable(),
@@ -69,9 +70,6 @@ const loggedActionSchema = z
     })
     .meta({id: 'ModerationAction'});
 export type LoggedAction = z.input<typeof loggedActionSchema>;
-
-export const actionPageQuerySchema = createPageQuerySchema(z.tuple([instantInputSchema, idSchema]));
-export type ActionPageQuery = z.output<typeof actionPageQuerySchema>;
 
 export const actionPageSchema = createPageSchema(loggedActionSchema);
 export type ActionPage = z.input<typeof actionPageSchema>;

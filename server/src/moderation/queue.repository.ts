@@ -1,11 +1,13 @@
 import {Injectable} from '@nestjs/common';
-import sql, {empty, raw, type Sql} from 'sql-template-tag';
+import sql, {raw, type Sql} from 'sql-template-tag';
+import type {NewestFirstQuery} from '../common/pagination.js';
+import {paginateAscending, paginateDescending, selectBoundedCount} from '../common/pagination.sql.js';
 import {Database} from '../database/database.js';
 import {selectRecipeText} from '../recipes/recipes.sql.js';
 import {selectMedia, selectUserSummary, type StoredMedia, type StoredUserSummary} from '../summaries/summaries.sql.js';
 import type {UserRole} from '../users/user.entity.js';
 import type {TargetType} from './moderation-case.entity.js';
-import type {ActionPageQuery, CasePageQuery, LoggedAction, ModeratedDish, OpenCase} from './moderation.schemas.js';
+import type {CasePageQuery, LoggedAction, ModeratedDish, OpenCase} from './moderation.schemas.js';
 
 const MAX_NOTE_COUNT = 10;
 
@@ -53,18 +55,19 @@ const TARGET_COLUMNS = sql`
         ELSE cases.message_body
     END AS text`;
 
+const CASE_TABLES = sql`moderation_cases cases JOIN users owner ON owner.id = cases.owner_id`;
 const OPEN_REPORTS = sql`reports WHERE reports.case_id = cases.id AND reports.state = 'open'`;
 
 /** Blocks do not apply here. Moderators do not see cases about themselves, whose notes could identify a reporter. */
-function joinOwner(moderatorId: string): Sql {
-    return sql`JOIN users owner ON owner.id = cases.owner_id AND owner.status <> 'deleted' AND owner.id <> ${moderatorId}`;
+function isCaseVisible(moderatorId: string): Sql {
+    return sql`(owner.status <> 'deleted' AND owner.id <> ${moderatorId})`;
 }
 
 @Injectable()
 export class QueueRepository {
     constructor(private readonly database: Database) {}
 
-    findOpenCases(moderatorId: string, {cursor, limit}: CasePageQuery): Promise<OpenCaseRow[]> {
+    findOpenCases(moderatorId: string, query: CasePageQuery): Promise<OpenCaseRow[]> {
         return this.database.queryRows(sql`
             SELECT cases.id, cases.priority, cases.opened_at, ${TARGET_COLUMNS},
                 (SELECT count(*)::int FROM ${OPEN_REPORTS} AND NOT is_automatic) AS report_count,
@@ -79,33 +82,27 @@ export class QueueRepository {
                 (
                     SELECT ${selectDish('reports.matched_dish_id')} FROM ${OPEN_REPORTS} AND reason = 'duplicate_photo'
                 ) AS matched_dish
-            FROM moderation_cases cases ${joinOwner(moderatorId)}
-            WHERE cases.opened_at IS NOT NULL
-                ${cursor ? sql`AND (cases.priority, cases.opened_at, cases.id) > (${cursor[0]}, ${cursor[1]}, ${cursor[2]})` : empty}
-            ORDER BY cases.priority, cases.opened_at, cases.id
-            LIMIT ${limit + 1}`);
+            FROM ${CASE_TABLES}
+            WHERE cases.opened_at IS NOT NULL AND ${isCaseVisible(moderatorId)}
+                ${paginateAscending(['cases.priority', 'cases.opened_at', 'cases.id'], query)}`);
     }
 
     async countOpenCases(moderatorId: string, countLimit: number): Promise<number> {
+        const openCases = sql`
+            SELECT FROM ${CASE_TABLES} WHERE cases.opened_at IS NOT NULL AND ${isCaseVisible(moderatorId)}`;
         const {count} = await this.database.queryRow<{count: number}>(sql`
-            SELECT count(*)::int FROM (
-                SELECT FROM moderation_cases cases ${joinOwner(moderatorId)}
-                WHERE cases.opened_at IS NOT NULL LIMIT ${countLimit}
-            ) open_cases`);
+            SELECT ${selectBoundedCount(openCases, countLimit)} AS count`);
         return count;
     }
 
-    findActions(moderatorId: string, {cursor, limit}: ActionPageQuery): Promise<ActionRow[]> {
+    findActions(moderatorId: string, query: NewestFirstQuery): Promise<ActionRow[]> {
         return this.database.queryRows(sql`
             SELECT actions.id, actions.type, actions.suspension_reason, actions.created_at, actions.undone_at,
                 (SELECT display_name FROM users WHERE id = actions.moderator_id) AS moderator_name,
                 (SELECT display_name FROM users WHERE id = actions.undone_by_id) AS undone_by_name,
                 ${TARGET_COLUMNS}
-            FROM moderation_actions actions
-            JOIN moderation_cases cases ON cases.id = actions.case_id
-            ${joinOwner(moderatorId)}
-            ${cursor ? sql`WHERE (actions.created_at, actions.id) < (${cursor[0]}, ${cursor[1]})` : empty}
-            ORDER BY actions.created_at DESC, actions.id DESC
-            LIMIT ${limit + 1}`);
+            FROM moderation_actions actions JOIN (${CASE_TABLES}) ON cases.id = actions.case_id
+            WHERE ${isCaseVisible(moderatorId)}
+            ${paginateDescending(['actions.created_at', 'actions.id'], query)}`);
     }
 }

@@ -1,12 +1,11 @@
 import {Injectable} from '@nestjs/common';
 import type {AuthenticatedUser} from '../auth/authenticated-user.js';
-import {createPage} from '../common/pagination.js';
+import {createPage, type NewestFirstQuery} from '../common/pagination.js';
 import type {UserSummary} from '../summaries/summaries.schemas.js';
 import type {StoredUserSummary} from '../summaries/summaries.sql.js';
 import {SummaryPresenter} from '../summaries/summary-presenter.js';
 import type {
     ActionPage,
-    ActionPageQuery,
     CasePage,
     CasePageQuery,
     ModeratedDish,
@@ -44,7 +43,7 @@ export class QueueService {
         );
     }
 
-    async listActions(moderator: AuthenticatedUser, query: ActionPageQuery): Promise<ActionPage> {
+    async listActions(moderator: AuthenticatedUser, query: NewestFirstQuery): Promise<ActionPage> {
         return createPage(
             await this.queueRepository.findActions(moderator.id, query),
             query.limit,

@@ -1,7 +1,7 @@
 import {Injectable} from '@nestjs/common';
 import sql, {raw, type Sql} from 'sql-template-tag';
 import {isDishVisible} from '../common/visibility.js';
-import {isCompetitionRunning} from '../competitions/competition-conditions.js';
+import {isCompetitionRunning} from '../competitions/competitions.sql.js';
 import {Database} from '../database/database.js';
 import {selectDishSummary, type StoredDishSummary} from '../summaries/summaries.sql.js';
 
@@ -44,7 +44,7 @@ function selectNearbyDish(alias: string): Sql {
 export class NearbyMatchupsRepository {
     constructor(private readonly database: Database) {}
 
-    listMatchups(scope: NearbyScope): Promise<StoredNearbyMatchup[]> {
+    findMatchups(scope: NearbyScope): Promise<StoredNearbyMatchup[]> {
         const votes = sql`
             SELECT * FROM votes WHERE region_id = ${scope.regionId} ORDER BY created_at DESC LIMIT ${SCANNED_VOTE_COUNT}`;
         return this.queryMatchups(votes, scope);

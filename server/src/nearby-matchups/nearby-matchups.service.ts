@@ -1,5 +1,5 @@
 import {Injectable} from '@nestjs/common';
-import type {AuthenticatedUser} from '../auth/authenticated-user.js';
+import {assertHasLocation, type AuthenticatedUser} from '../auth/authenticated-user.js';
 import {ApiException} from '../common/api-error.js';
 import {Clock} from '../common/clock.js';
 import {SummaryPresenter} from '../summaries/summary-presenter.js';
@@ -27,7 +27,7 @@ export class NearbyMatchupsService {
     ) {}
 
     async listMatchups(viewer: AuthenticatedUser): Promise<NearbyMatchupPage> {
-        const matchups = await this.nearbyMatchupsRepository.listMatchups(this.getScope(viewer));
+        const matchups = await this.nearbyMatchupsRepository.findMatchups(this.getScope(viewer));
         return {items: matchups.map(matchup => this.toNearbyMatchup(matchup)), nextCursor: null};
     }
 
@@ -42,11 +42,9 @@ export class NearbyMatchupsService {
         return this.matchupsService.serveChosenMatchup(viewer, [matchup.left.id, matchup.right.id]);
     }
 
-    private getScope({id, regionId}: AuthenticatedUser): NearbyScope {
-        if (regionId === null) {
-            throw new ApiException('location_required', 'nearby matchups require a saved cityId');
-        }
-        return {viewerId: id, regionId, now: this.clock.getNow()};
+    private getScope(viewer: AuthenticatedUser): NearbyScope {
+        assertHasLocation(viewer);
+        return {viewerId: viewer.id, regionId: viewer.regionId, now: this.clock.getNow()};
     }
 
     private toNearbyMatchup(matchup: StoredNearbyMatchup): NearbyMatchup {

@@ -8,7 +8,7 @@ export interface AudienceBatch {
     limit: number;
 }
 
-/** The users who hear about a competition, in batches ordered by id. */
+/** The recipients of a competition's notifications, in batches ordered by id. */
 @Injectable()
 export class AudiencesRepository {
     constructor(private readonly database: Database) {}

@@ -1,11 +1,12 @@
 import {Injectable, type OnModuleInit} from '@nestjs/common';
 import {DomainEvents} from '../common/domain-events.js';
+import {NIL_UUID} from '../common/pagination.js';
 import {Jobs} from '../jobs/jobs.js';
 import {AudiencesRepository} from './audiences.repository.js';
 import {NotificationsService} from './notifications.service.js';
 
 const JOB_NAME = 'send-competition-notices';
-const NIL_UUID = '00000000-0000-0000-0000-000000000000';
+
 export const NOTICE_BATCH_SIZE = 1000;
 
 interface CompetitionNotice {

@@ -2,12 +2,10 @@ import {Body, Controller, Get, Put, Query} from '@nestjs/common';
 import {CurrentUser} from '../auth/access.decorators.js';
 import type {AuthenticatedUser} from '../auth/authenticated-user.js';
 import {IdParam, RespondEmpty, RespondWith} from '../common/http.decorators.js';
-import type {Page} from '../common/pagination.js';
+import {type NewestFirstQuery, newestFirstQuerySchema, type Page} from '../common/pagination.js';
 import {
     notificationPageSchema,
     type NotificationResponse,
-    type NotificationsQuery,
-    notificationsQuerySchema,
     type ReadRange,
     readRangeSchema,
 } from './notifications.schemas.js';
@@ -22,7 +20,7 @@ export class NotificationsController {
     @RespondWith(notificationPageSchema)
     listNotifications(
         @CurrentUser() user: AuthenticatedUser,
-        @Query({schema: notificationsQuerySchema}) query: NotificationsQuery,
+        @Query({schema: newestFirstQuerySchema}) query: NewestFirstQuery,
     ): Promise<Page<NotificationResponse>> {
         return this.notificationsService.listNotifications(user.id, query);
     }

@@ -1,12 +1,13 @@
 import {Injectable} from '@nestjs/common';
-import sql, {empty, raw, type Sql} from 'sql-template-tag';
+import sql, {raw, type Sql} from 'sql-template-tag';
+import type {NewestFirstQuery} from '../common/pagination.js';
+import {paginateDescending, selectBoundedCount} from '../common/pagination.sql.js';
 import {isDishListed, isUserVisible} from '../common/visibility.js';
 import {Database} from '../database/database.js';
 import {publishSocketEvent} from '../sockets/socket-events.js';
 import {selectMedia, selectUserSummary, type StoredMedia, type StoredUserSummary} from '../summaries/summaries.sql.js';
 import type {Notification, NotificationType} from './notification.entity.js';
-import type {NotificationsQuery} from './notifications.schemas.js';
-import {selectUnreadCount, type UnreadCount} from './unread-count.js';
+import {MAX_UNREAD_COUNT, type UnreadCount} from './unread-count.js';
 
 /** The column of `notification_preferences` that turns each type off. Moderation notices have none. */
 const TOGGLE_COLUMN_BY_TYPE: Record<NotificationType, string | null> = {
@@ -90,19 +91,19 @@ export class NotificationsRepository {
             WHERE id = ${notificationId} AND ${isNotificationVisible(viewerId)}`);
     }
 
-    findNotifications(viewerId: string, {cursor, limit}: NotificationsQuery): Promise<NotificationRow[]> {
+    findNotifications(viewerId: string, query: NewestFirstQuery): Promise<NotificationRow[]> {
         return this.database.queryRows(sql`
             SELECT ${NOTIFICATION_COLUMNS} FROM notifications
             WHERE ${isNotificationVisible(viewerId)}
-                ${cursor ? sql`AND (created_at, id) < (${cursor[0]}, ${cursor[1]})` : empty}
-            ORDER BY created_at DESC, id DESC
-            LIMIT ${limit + 1}`);
+                ${paginateDescending(['created_at', 'id'], query)}`);
     }
 
     countUnreadNotifications(viewerId: string): Promise<UnreadCount> {
         const unreadNotifications = sql`
             SELECT FROM notifications WHERE NOT is_read AND ${isNotificationVisible(viewerId)}`;
-        return this.database.queryRow(sql`SELECT ${selectUnreadCount(unreadNotifications)} AS unread_count`);
+        return this.database.queryRow(
+            sql`SELECT ${selectBoundedCount(unreadNotifications, MAX_UNREAD_COUNT)} AS unread_count`,
+        );
     }
 
     markReadUntil(userId: string, until: Date): Promise<void> {

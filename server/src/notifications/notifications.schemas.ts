@@ -1,6 +1,6 @@
 import {z} from 'zod';
-import {createPageQuerySchema, createPageSchema} from '../common/pagination.js';
-import {idSchema, instantInputSchema, instantOutputSchema} from '../common/schemas.js';
+import {createPageSchema} from '../common/pagination.js';
+import {instantInputSchema, instantOutputSchema} from '../common/schemas.js';
 import {mediaSchema, userSummarySchema} from '../summaries/summaries.schemas.js';
 
 const baseSchema = z.object({id: z.string(), isRead: z.boolean(), createdAt: instantOutputSchema});
@@ -21,9 +21,6 @@ export const notificationSchema = z
     ])
     .meta({id: 'Notification'});
 export type NotificationResponse = z.input<typeof notificationSchema>;
-
-export const notificationsQuerySchema = createPageQuerySchema(z.tuple([instantInputSchema, idSchema]));
-export type NotificationsQuery = z.output<typeof notificationsQuerySchema>;
 
 export const notificationPageSchema = createPageSchema(notificationSchema);
 

@@ -1,10 +1,10 @@
 import {Injectable, type OnModuleInit} from '@nestjs/common';
 import {Clock} from '../common/clock.js';
 import {DomainEvents} from '../common/domain-events.js';
-import {createPage, type Page} from '../common/pagination.js';
+import {createPage, type NewestFirstQuery, type Page} from '../common/pagination.js';
 import {SummaryPresenter} from '../summaries/summary-presenter.js';
 import {type NewNotification, type NotificationRow, NotificationsRepository} from './notifications.repository.js';
-import type {NotificationResponse, NotificationsQuery} from './notifications.schemas.js';
+import type {NotificationResponse} from './notifications.schemas.js';
 import type {UnreadCount} from './unread-count.js';
 
 @Injectable()
@@ -54,7 +54,7 @@ export class NotificationsService implements OnModuleInit {
         return row && this.toNotification(row);
     }
 
-    async listNotifications(viewerId: string, query: NotificationsQuery): Promise<Page<NotificationResponse>> {
+    async listNotifications(viewerId: string, query: NewestFirstQuery): Promise<Page<NotificationResponse>> {
         return createPage(
             await this.notificationsRepository.findNotifications(viewerId, query),
             query.limit,

@@ -2,7 +2,7 @@ import {Body, Controller, Get, type HttpRedirectResponse, Param, Post, Query, Re
 import {ApiConsumes} from '@nestjs/swagger';
 import {Public} from '../auth/access.decorators.js';
 import {type SessionToken, sessionTokenSchema} from '../auth/auth.schemas.js';
-import {RespondEmpty, RespondWith} from '../common/http.decorators.js';
+import {FORM_CONTENT_TYPE, RespondEmpty, RespondWith} from '../common/http.decorators.js';
 import {RateLimit} from '../rate-limits/rate-limit.guard.js';
 import {
     type AuthorizationQuery,
@@ -52,7 +52,7 @@ export class OidcController {
     }
 
     @Post('providers/:id/callback')
-    @ApiConsumes('application/x-www-form-urlencoded')
+    @ApiConsumes(FORM_CONTENT_TYPE)
     @Redirect()
     @RespondEmpty(SEE_OTHER)
     async receiveFormPostCallback(

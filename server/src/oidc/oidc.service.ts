@@ -6,6 +6,7 @@ import {SessionsService} from '../auth/sessions.service.js';
 import {ApiException} from '../common/api-error.js';
 import {Clock} from '../common/clock.js';
 import {calculateKeyedHash} from '../common/keyed-hash.js';
+import {addMilliseconds, MINUTE_MS} from '../common/time.js';
 import {Config} from '../config/config.js';
 import type {OidcProvider} from '../config/oidc-provider.schema.js';
 import {Jobs} from '../jobs/jobs.js';
@@ -15,8 +16,8 @@ import {OidcRepository} from './oidc.repository.js';
 import type {AuthorizationQuery, CallbackParameters, GrantExchange, SignInProviders} from './oidc.schemas.js';
 import {RelyingParty} from './relying-party.js';
 
-const FLOW_LIFETIME_MS = 15 * 60_000;
-const GRANT_LIFETIME_MS = 2 * 60_000;
+const FLOW_LIFETIME_MS = 15 * MINUTE_MS;
+const GRANT_LIFETIME_MS = 2 * MINUTE_MS;
 /** The standard code, and Apple's. */
 const CANCELLATION_ERRORS = ['access_denied', 'user_cancelled_authorize'];
 
@@ -76,7 +77,7 @@ export class OidcService implements OnModuleInit {
             appRedirectUri: query.redirect_uri,
             appState: query.state,
             appCodeChallenge: query.code_challenge,
-            expiresAt: new Date(this.clock.getNow().getTime() + FLOW_LIFETIME_MS),
+            expiresAt: addMilliseconds(this.clock.getNow(), FLOW_LIFETIME_MS),
         };
         await this.oidcRepository.insertFlow(flow);
         try {
@@ -141,7 +142,7 @@ export class OidcService implements OnModuleInit {
 
     private async createGrant(userId: string, {appCodeChallenge}: OidcFlow): Promise<string> {
         const code = randomBytes(32).toString('base64url');
-        const expiresAt = new Date(this.clock.getNow().getTime() + GRANT_LIFETIME_MS);
+        const expiresAt = addMilliseconds(this.clock.getNow(), GRANT_LIFETIME_MS);
         await this.oidcRepository.insertGrant({
             codeHash: this.hashGrantCode(code),
             userId,

@@ -19,7 +19,7 @@ function getClientSecret({clientSecret, clientId, issuer}: OidcProvider): string
     });
 }
 
-/** The server's side of the conversation with an OpenID Connect provider. */
+/** The client of an OpenID Connect provider. */
 @Injectable()
 export class RelyingParty {
     constructor(private readonly config: Config) {}

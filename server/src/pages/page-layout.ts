@@ -1,9 +1,4 @@
-import {applyDecorators, Header} from '@nestjs/common';
-import {ApiProduces, ApiResponse} from '@nestjs/swagger';
 import Handlebars from 'handlebars';
-
-const CONTENT_SECURITY_POLICY =
-    "default-src 'none'; img-src 'self'; style-src 'unsafe-inline'; form-action 'self'; frame-ancestors 'none'";
 
 const STYLES = `
     :root {
@@ -62,15 +57,4 @@ Cloche
 <main>${body}</main>
 </body>
 </html>`);
-}
-
-/** For a route that returns the output of `compilePage`. */
-export function RespondWithPage(): MethodDecorator {
-    return applyDecorators(
-        Header('Content-Type', 'text/html; charset=utf-8'),
-        Header('Content-Security-Policy', CONTENT_SECURITY_POLICY),
-        Header('Cache-Control', 'no-store'),
-        ApiProduces('text/html', 'application/json'),
-        ApiResponse({status: 200}),
-    );
 }

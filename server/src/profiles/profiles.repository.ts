@@ -2,7 +2,7 @@ import {Injectable} from '@nestjs/common';
 import sql from 'sql-template-tag';
 import {isUserVisible} from '../common/visibility.js';
 import {Database} from '../database/database.js';
-import {isFollowedBy} from '../follows/follow-conditions.js';
+import {isFollowedBy} from '../follows/follows.sql.js';
 import {selectLiveRank, selectRegionMemberCount} from '../rankings/ranks.sql.js';
 import {selectUserSummary, type StoredUserSummary} from '../summaries/summaries.sql.js';
 import type {Profile} from './profiles.schemas.js';

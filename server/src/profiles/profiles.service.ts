@@ -1,5 +1,5 @@
 import {Injectable} from '@nestjs/common';
-import {ApiException} from '../common/api-error.js';
+import {createNotFoundException} from '../common/api-error.js';
 import {FollowsService} from '../follows/follows.service.js';
 import {SummaryPresenter} from '../summaries/summary-presenter.js';
 import {ProfilesRepository} from './profiles.repository.js';
@@ -16,7 +16,7 @@ export class ProfilesService {
     async getProfile(userId: string, viewerId: string): Promise<Profile> {
         const profile = await this.profilesRepository.findProfile(userId, viewerId);
         if (!profile) {
-            throw new ApiException('not_found', `user ${userId} does not exist`);
+            throw createNotFoundException('user', userId);
         }
         const {user, ...attributes} = profile;
         return {

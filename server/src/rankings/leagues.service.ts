@@ -1,5 +1,5 @@
 import {Injectable} from '@nestjs/common';
-import {ApiException} from '../common/api-error.js';
+import {createNotFoundException} from '../common/api-error.js';
 import {Clock} from '../common/clock.js';
 import {SeasonsRepository} from '../seasons/seasons.repository.js';
 import {createRegionalLeague, createSeasonLeague, type League} from './league.js';
@@ -19,7 +19,7 @@ export class LeaguesService {
         return {
             regional: regionId === null ? null : await this.leaguesRepository.getRegionalLeague(regionId),
             currentSeason: await this.seasonsRepository.findOrCreateSeason(now),
-            pastSeasons: await this.seasonsRepository.listEndedSeasons(now),
+            pastSeasons: await this.seasonsRepository.findEndedSeasons(now),
         };
     }
 
@@ -31,11 +31,12 @@ export class LeaguesService {
 
     /** Without `seasonId`, the current season's league. */
     async getSeasonLeague(seasonId?: string): Promise<League> {
-        const season = seasonId
-            ? await this.seasonsRepository.findSeason(seasonId)
-            : await this.seasonsRepository.findOrCreateSeason(this.clock.getNow());
+        if (seasonId === undefined) {
+            return createSeasonLeague(await this.seasonsRepository.findOrCreateSeason(this.clock.getNow()));
+        }
+        const season = await this.seasonsRepository.findSeason(seasonId);
         if (!season) {
-            throw new ApiException('not_found', `season ${seasonId} does not exist`);
+            throw createNotFoundException('season', seasonId);
         }
         return createSeasonLeague(season);
     }

@@ -1,10 +1,10 @@
 import {z} from 'zod';
 import {createPageQuerySchema, createPageSchema} from '../common/pagination.js';
 import {idSchema, instantOutputSchema, ratingOutputSchema} from '../common/schemas.js';
+import {SUBJECT_TYPES} from '../common/subject-types.js';
 import {regionSchema} from '../locations/locations.schemas.js';
 import {dishSummarySchema, userSummarySchema} from '../summaries/summaries.schemas.js';
 import {LEAGUE_TYPES} from './league.js';
-import {SUBJECT_TYPES} from './ranks.sql.js';
 
 const leagueTypeSchema = z.enum(LEAGUE_TYPES).meta({id: 'LeagueType'});
 

@@ -1,5 +1,5 @@
 import {Injectable, type OnModuleInit} from '@nestjs/common';
-import type {AuthenticatedUser} from '../auth/authenticated-user.js';
+import {assertHasLocation, type AuthenticatedUser} from '../auth/authenticated-user.js';
 import {ApiException} from '../common/api-error.js';
 import {Clock} from '../common/clock.js';
 import {DomainEvents} from '../common/domain-events.js';
@@ -43,7 +43,7 @@ export class RankingsService implements OnModuleInit {
             return {items: [], nextCursor: null, ownStanding: null};
         }
         const page = createPage(
-            await this.standingsRepository.listStandings(league, query.subject, viewer.id, query),
+            await this.standingsRepository.findStandings(league, query.subject, viewer.id, query),
             query.limit,
             ({rating, id}) => [rating, id],
             standing => this.toStanding(league, standing),
@@ -80,9 +80,7 @@ export class RankingsService implements OnModuleInit {
         if (league === 'season') {
             return this.leaguesService.getSeasonLeague(seasonId);
         }
-        if (viewer.regionId === null) {
-            throw new ApiException('location_required', 'league regional requires a saved cityId');
-        }
+        assertHasLocation(viewer);
         return this.leaguesService.findRegionalLeague(viewer.regionId);
     }
 

@@ -1,7 +1,5 @@
 import sql, {raw, type Sql} from 'sql-template-tag';
-
-export const SUBJECT_TYPES = ['dish', 'chef'] as const;
-export type SubjectType = (typeof SUBJECT_TYPES)[number];
+import type {SubjectType} from '../common/subject-types.js';
 
 /** The live rank of one rating in one league, summed from `rating_counts`. */
 export function selectLiveRank(subjectType: SubjectType, leagueKey: Sql, ratingColumn: string): Sql {

@@ -1,18 +1,19 @@
 import {Injectable} from '@nestjs/common';
-import sql, {empty, type Sql} from 'sql-template-tag';
+import sql, {type Sql} from 'sql-template-tag';
 import type {PageQuery} from '../common/pagination.js';
+import {paginateDescending} from '../common/pagination.sql.js';
+import type {SubjectType} from '../common/subject-types.js';
 import {isDishListed, isNotBlocked} from '../common/visibility.js';
 import {Database} from '../database/database.js';
-import type {DishRecord} from '../votes/vote.entity.js';
 import {
-    selectDishSummary,
+    selectDishSummaryById,
     selectUserSummary,
     type StoredDishSummary,
     type StoredUserSummary,
 } from '../summaries/summaries.sql.js';
+import type {DishRecord} from '../votes/vote.entity.js';
 import type {League} from './league.js';
 import type {RankHistoryPoint} from './rankings.schemas.js';
-import type {SubjectType} from './ranks.sql.js';
 
 export interface StoredStanding {
     id: string;
@@ -77,17 +78,16 @@ function selectFinalRanks(seasonId: string, subjects: Sql): Sql {
 export class StandingsRepository {
     constructor(private readonly database: Database) {}
 
-    listStandings(
+    findStandings(
         league: League,
         subjectType: SubjectType,
         viewerId: string,
-        {cursor, limit}: PageQuery<[rating: number, id: string]>,
+        query: PageQuery<[rating: number, id: string]>,
     ): Promise<StoredStanding[]> {
         const subjects = sql`
             SELECT * FROM ${selectSubjects(league, subjectType)} subject
             WHERE ${isNotBlocked('subject.owner_id', viewerId)}
-                ${cursor ? sql`AND (rating, id) < (${cursor[0]}, ${cursor[1]})` : empty}
-            ORDER BY rating DESC, id DESC LIMIT ${limit + 1}`;
+                ${paginateDescending(['rating', 'id'], query)}`;
         return this.queryStandings(league, subjectType, subjects);
     }
 
@@ -141,10 +141,7 @@ export class StandingsRepository {
         const standings = league.finalSeasonId
             ? selectFinalRanks(league.finalSeasonId, subjects)
             : selectLiveRanks(league, subjectType, subjects);
-        const dish =
-            subjectType === 'dish'
-                ? sql`(SELECT ${selectDishSummary('dish')} FROM dishes dish WHERE dish.id = standing.id)`
-                : sql`NULL`;
+        const dish = subjectType === 'dish' ? selectDishSummaryById('standing.id') : sql`NULL`;
         return this.database.queryRows(sql`
             SELECT id, rating, rank, previous_rank, final_record,
                 ${selectUserSummary('standing.owner_id')} AS chef, ${dish} AS dish

@@ -1,12 +1,11 @@
 import {Injectable, type OnModuleInit} from '@nestjs/common';
-import sql from 'sql-template-tag';
 import {ApiException} from '../common/api-error.js';
 import {Clock} from '../common/clock.js';
 import {calculateKeyedHash} from '../common/keyed-hash.js';
+import {addMilliseconds} from '../common/time.js';
 import {Config} from '../config/config.js';
-import {Database} from '../database/database.js';
 import {Jobs} from '../jobs/jobs.js';
-import type {RateLimitWindow} from './rate-limit-window.entity.js';
+import {RateLimitsRepository} from './rate-limits.repository.js';
 
 export interface RateLimitRule {
     name: string;
@@ -20,15 +19,15 @@ export class RateLimiter implements OnModuleInit {
     constructor(
         private readonly config: Config,
         private readonly clock: Clock,
-        private readonly database: Database,
         private readonly jobs: Jobs,
+        private readonly rateLimitsRepository: RateLimitsRepository,
     ) {}
 
     onModuleInit(): void {
         this.jobs.registerJob({
             name: 'delete-expired-rate-limits',
             cron: '7 * * * *',
-            handle: () => this.deleteExpiredWindows(),
+            handle: () => this.rateLimitsRepository.deleteExpiredWindows(this.clock.getNow()),
         });
     }
 
@@ -36,13 +35,11 @@ export class RateLimiter implements OnModuleInit {
     async countRequest({name, maxRequestCount, windowSeconds}: RateLimitRule, subject: string): Promise<void> {
         const now = this.clock.getNow();
         const key = this.calculateKey(name, subject);
-        const {requestCount, expiresAt} = await this.database.queryRow<RateLimitWindow>(sql`
-            INSERT INTO rate_limit_windows AS stored (key, request_count, expires_at)
-            VALUES (${key}, 1, ${new Date(now.getTime() + windowSeconds * 1000)})
-            ON CONFLICT (key) DO UPDATE SET
-                request_count = CASE WHEN stored.expires_at > ${now} THEN stored.request_count + 1 ELSE 1 END,
-                expires_at = CASE WHEN stored.expires_at > ${now} THEN stored.expires_at ELSE excluded.expires_at END
-            RETURNING request_count, expires_at`);
+        const {requestCount, expiresAt} = await this.rateLimitsRepository.incrementRequestCount(
+            key,
+            now,
+            addMilliseconds(now, windowSeconds * 1000),
+        );
         if (requestCount > maxRequestCount) {
             const retryAfterSeconds = Math.ceil((expiresAt.getTime() - now.getTime()) / 1000);
             throw new ApiException(
@@ -54,18 +51,12 @@ export class RateLimiter implements OnModuleInit {
         }
     }
 
-    /** Reverses `countRequest`, for a request that failed through no fault of `subject`. */
+    /** Reverses `countRequest`, for a request that failed because of a server error. */
     async refundRequest({name}: RateLimitRule, subject: string): Promise<void> {
-        await this.database.execute(sql`
-            UPDATE rate_limit_windows SET request_count = request_count - 1
-            WHERE key = ${this.calculateKey(name, subject)} AND request_count > 0`);
+        await this.rateLimitsRepository.decrementRequestCount(this.calculateKey(name, subject));
     }
 
     private calculateKey(ruleName: string, subject: string): string {
         return calculateKeyedHash(this.config, `rate-limit:${ruleName}`, subject);
-    }
-
-    private async deleteExpiredWindows(): Promise<void> {
-        await this.database.execute(sql`DELETE FROM rate_limit_windows WHERE expires_at <= ${this.clock.getNow()}`);
     }
 }

@@ -11,3 +11,8 @@ export function calculateEloDelta(winnerRating: number, loserRating: number): nu
 export function calculateWinRate({wins, losses}: {wins: number; losses: number}): number | null {
     return wins + losses === 0 ? null : wins / (wins + losses);
 }
+
+/** The rounded change that members see for one dish of a decided matchup. */
+export function calculateRatingChange(ratingDelta: number, isWinner: boolean): number {
+    return Math.round(ratingDelta) * (isWinner ? 1 : -1);
+}

@@ -18,7 +18,7 @@ export class ReactionsRepository {
         await this.database.acquireLocks([`reactions:${dishId}`]);
     }
 
-    findReactions(dishId: string, viewerId: string): Promise<StoredDishReactions> {
+    getReactions(dishId: string, viewerId: string): Promise<StoredDishReactions> {
         return this.database.queryRow(sql`
             SELECT (SELECT json_object_agg(type, count) FROM reaction_counts WHERE dish_id = dish.id) AS counts_by_type,
                 ${selectOwnReaction('dish.id', viewerId)} AS own_reaction,

@@ -18,7 +18,7 @@ export class ReactionsService {
     /** Totals ignore blocks: a total that fell after a block would identify the voter. */
     async getReactions(viewer: AuthenticatedUser, dishId: string): Promise<DishReactions> {
         await this.dishesService.getVisibleDish(viewer, dishId);
-        const {countsByType, ...viewerState} = await this.reactionsRepository.findReactions(dishId, viewer.id);
+        const {countsByType, ...viewerState} = await this.reactionsRepository.getReactions(dishId, viewer.id);
         return {...viewerState, totals: REACTION_TYPES.map(type => ({type, count: countsByType?.[type] ?? 0}))};
     }
 

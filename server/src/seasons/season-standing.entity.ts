@@ -1,5 +1,5 @@
 import {Column, Entity, Index, PrimaryColumn} from 'typeorm';
-import type {SubjectType} from '../rankings/ranks.sql.js';
+import type {SubjectType} from '../common/subject-types.js';
 
 /** The final standing of a dish or chef. A foreign key would make freezing a season lock its dishes. */
 @Entity('season_standings')

@@ -31,7 +31,7 @@ export class SeasonsRepository {
     }
 
     /** Newest first. */
-    listEndedSeasons(now: Date): Promise<Season[]> {
+    findEndedSeasons(now: Date): Promise<Season[]> {
         return this.database.queryRows(sql`${SELECT_SEASONS} WHERE ends_at <= ${now} ORDER BY starts_at DESC`);
     }
 

@@ -19,7 +19,7 @@ export class SeasonsService implements OnModuleInit {
     }
 
     private async finalizeSeasons(): Promise<void> {
-        const endedSeasons = await this.seasonsRepository.listEndedSeasons(this.clock.getNow());
+        const endedSeasons = await this.seasonsRepository.findEndedSeasons(this.clock.getNow());
         for (const season of endedSeasons.filter(({isFinal}) => !isFinal)) {
             await this.seasonsRepository.finalizeSeason(season.id);
         }

@@ -2,7 +2,7 @@ import {Controller, Get, Res} from '@nestjs/common';
 import type {FastifyReply} from 'fastify';
 import {Public} from '../auth/access.decorators.js';
 import {IdParam} from '../common/http.decorators.js';
-import {RespondWithPage} from '../pages/page-layout.js';
+import {RespondWithPage, sendPage} from '../pages/page-responses.js';
 import {SharingService} from './sharing.service.js';
 
 @Controller('share')
@@ -13,7 +13,6 @@ export class SharingController {
     @Public()
     @RespondWithPage()
     async getDishPage(@IdParam() dishId: string, @Res() reply: FastifyReply): Promise<void> {
-        const {status, html} = await this.sharingService.renderSharedDish(dishId);
-        await reply.status(status).send(html);
+        await sendPage(reply, await this.sharingService.renderSharedDish(dishId));
     }
 }

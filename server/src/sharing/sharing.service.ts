@@ -1,6 +1,7 @@
-import {HttpStatus, Injectable} from '@nestjs/common';
+import {Injectable} from '@nestjs/common';
 import {Config} from '../config/config.js';
 import {MediaUrls} from '../media/media-urls.js';
+import type {RenderedPage} from '../pages/page-responses.js';
 import {renderDishPage, renderMissingDishPage} from './sharing.pages.js';
 import {SharingRepository} from './sharing.repository.js';
 
@@ -13,13 +14,13 @@ export class SharingService {
     ) {}
 
     /** The page omits the chef and the story, which could name the chef. */
-    async renderSharedDish(dishId: string): Promise<{status: HttpStatus; html: string}> {
+    async renderSharedDish(dishId: string): Promise<RenderedPage> {
         const {PUBLIC_URL, IOS_STORE_URL, ANDROID_STORE_URL} = this.config.env;
         const storeLinks = {iosStoreUrl: IOS_STORE_URL, androidStoreUrl: ANDROID_STORE_URL};
         const dish = await this.sharingRepository.findListedDish(dishId);
         if (!dish) {
             const html = renderMissingDishPage({title: 'This dish is off the menu', ...storeLinks});
-            return {status: HttpStatus.NOT_FOUND, html};
+            return {status: 404, html};
         }
         const {title, mediaKey} = dish;
         const imageUrl = this.mediaUrls.getUrl(mediaKey, 'detail.jpg');
@@ -31,6 +32,6 @@ export class SharingService {
             image: imageUrl,
             url: `${PUBLIC_URL}/share/dishes/${dishId}`,
         };
-        return {status: HttpStatus.OK, html: renderDishPage({title, dishId, imageUrl, openGraph, ...storeLinks})};
+        return {status: 200, html: renderDishPage({title, dishId, imageUrl, openGraph, ...storeLinks})};
     }
 }

@@ -4,7 +4,7 @@ import type {AuthenticatedUser} from '../auth/authenticated-user.js';
 import {ApiException} from '../common/api-error.js';
 import {type ServerFrame, serverFrameSchema} from './sockets.schemas.js';
 
-export const CLOSE_CODES = {goingAway: 1001, tooManyFrames: 1008, internalError: 1011, unauthenticated: 4401};
+const CLOSE_CODES = {goingAway: 1001, tooManyFrames: 1008, internalError: 1011, unauthenticated: 4401};
 const MAX_PENDING_FRAME_COUNT = 32;
 
 /** Returns the frame to send, if any. */

@@ -16,7 +16,3 @@ export function publishSocketEvent(type: SocketEvent['type'], userId: Sql, subje
         json_build_object('type', ${type}::text, 'userId', ${userId}, 'subjectId', ${subjectId})::text
     )`;
 }
-
-export function createSyncStatement(userIds: string[]): Sql {
-    return sql`SELECT ${publishSocketEvent('sync', sql`user_id`)} FROM unnest(${userIds}::uuid[]) user_id`;
-}

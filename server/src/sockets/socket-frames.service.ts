@@ -1,6 +1,7 @@
 import {Injectable} from '@nestjs/common';
 import type {AuthenticatedUser} from '../auth/authenticated-user.js';
 import {ApiException} from '../common/api-error.js';
+import {parseJson} from '../common/parse-json.js';
 import {createValidationException} from '../common/validation.js';
 import {MessagesService} from '../messages/messages.service.js';
 import {NotificationsService} from '../notifications/notifications.service.js';
@@ -11,14 +12,6 @@ import {clientFrameSchema, type ServerFrame} from './sockets.schemas.js';
 export const FRAMES_PER_USER = {name: 'socket-frames', maxRequestCount: 60, windowSeconds: 60};
 
 const clientIdSchema = clientFrameSchema.pick({clientId: true});
-
-function parseJson(text: string): unknown {
-    try {
-        return JSON.parse(text);
-    } catch {
-        return undefined;
-    }
-}
 
 /** Decides which frame answers a client's frame or an event. */
 @Injectable()

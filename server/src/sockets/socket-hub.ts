@@ -2,10 +2,10 @@ import {Injectable, type OnApplicationBootstrap, type OnModuleDestroy, type OnMo
 import type {WebSocket} from 'ws';
 import {SessionsService} from '../auth/sessions.service.js';
 import {DomainEvents} from '../common/domain-events.js';
-import {Database} from '../database/database.js';
 import {SocketConnection} from './socket-connection.js';
 import {SocketEventListener} from './socket-event-listener.js';
-import {createSyncStatement, type SocketEvent} from './socket-events.js';
+import type {SocketEvent} from './socket-events.js';
+import {SocketEventsRepository} from './socket-events.repository.js';
 import {SocketFramesService} from './socket-frames.service.js';
 
 const HEARTBEAT_INTERVAL_MS = 25_000;
@@ -17,19 +17,21 @@ export class SocketHub implements OnModuleInit, OnApplicationBootstrap, OnModule
     private heartbeatTimer: NodeJS.Timeout | undefined;
 
     constructor(
-        private readonly database: Database,
         private readonly events: DomainEvents,
         private readonly sessionsService: SessionsService,
         private readonly eventListener: SocketEventListener,
         private readonly framesService: SocketFramesService,
+        private readonly socketEventsRepository: SocketEventsRepository,
     ) {}
 
     onModuleInit(): void {
         // Delivering any event checks the socket's token, so `sync` also closes the sockets of a revoked session.
         for (const name of ['sessionEnded', 'userModerated', 'userDeleted'] as const) {
-            this.events.addListener(name, ({userId}) => this.publishSync([userId]));
+            this.events.addListener(name, ({userId}) => this.socketEventsRepository.publishSync([userId]));
         }
-        this.events.addListener('blockChanged', ({blockerId, blockedId}) => this.publishSync([blockerId, blockedId]));
+        this.events.addListener('blockChanged', ({blockerId, blockedId}) =>
+            this.socketEventsRepository.publishSync([blockerId, blockedId]),
+        );
     }
 
     async onApplicationBootstrap(): Promise<void> {
@@ -77,9 +79,5 @@ export class SocketHub implements OnModuleInit, OnApplicationBootstrap, OnModule
         for (const connection of this.connectionsByUserId.get(event.userId) ?? []) {
             void connection.enqueueTask(() => this.framesService.createEventFrame(event));
         }
-    }
-
-    private async publishSync(userIds: string[]): Promise<void> {
-        await this.database.execute(createSyncStatement(userIds));
     }
 }

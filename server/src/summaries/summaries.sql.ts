@@ -1,4 +1,4 @@
-import {raw, type Sql} from 'sql-template-tag';
+import sql, {raw, type Sql} from 'sql-template-tag';
 import type {Dish} from '../dishes/dish.entity.js';
 import type {Media} from '../media/media.entity.js';
 
@@ -45,4 +45,8 @@ export function selectDishSummary(alias: string): Sql {
         'rating', ${alias}.rating, 'wins', ${alias}.wins, 'losses', ${alias}.losses,
         'media', ${selectMedia(`${alias}.media_key`).text}, 'owner', ${selectUserSummary(`${alias}.owner_id`).text}
     )`);
+}
+
+export function selectDishSummaryById(dishIdColumn: string): Sql {
+    return sql`(SELECT ${selectDishSummary('dish')} FROM dishes dish WHERE dish.id = ${raw(dishIdColumn)})`;
 }

@@ -1,5 +1,6 @@
 import {Injectable} from '@nestjs/common';
 import sql from 'sql-template-tag';
+import {isUserVisible} from '../common/visibility.js';
 import {Database} from '../database/database.js';
 import {normalizeDisplayName} from './display-name.js';
 import type {Me} from './users.schemas.js';
@@ -31,6 +32,12 @@ export class UsersRepository {
             LEFT JOIN cities ON cities.id = users.city_id
             LEFT JOIN regions ON regions.id = users.region_id
             WHERE users.id = ${userId}`);
+    }
+
+    async isUserVisible(userId: string, viewerId: string): Promise<boolean> {
+        const rowCount = await this.database.execute(sql`
+            SELECT FROM users WHERE id = ${userId} AND ${isUserVisible('users', viewerId)}`);
+        return rowCount === 1;
     }
 
     async updateDisplayName(userId: string, displayName: string): Promise<void> {

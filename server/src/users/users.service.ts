@@ -1,5 +1,5 @@
 import {Injectable} from '@nestjs/common';
-import {ApiException} from '../common/api-error.js';
+import {ApiException, createNotFoundException} from '../common/api-error.js';
 import {Clock} from '../common/clock.js';
 import {DomainEvents} from '../common/domain-events.js';
 import {Database, isUniqueViolation} from '../database/database.js';
@@ -36,6 +36,12 @@ export class UsersService {
     async getMe(userId: string): Promise<Me> {
         const {avatarKey, ...me} = await this.usersRepository.getMe(userId);
         return {...me, avatarUrl: this.presenter.toAvatarUrl(avatarKey, me.isProfileHidden)};
+    }
+
+    async assertUserVisible(userId: string, viewerId: string): Promise<void> {
+        if (!(await this.usersRepository.isUserVisible(userId, viewerId))) {
+            throw createNotFoundException('user', userId);
+        }
     }
 
     async updateProfile(userId: string, {displayName, bio, cityId, avatarUploadId}: ProfileChanges): Promise<Me> {

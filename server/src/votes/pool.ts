@@ -1,8 +1,7 @@
 import sql, {type Sql} from 'sql-template-tag';
-import type {AuthenticatedUser} from '../auth/authenticated-user.js';
-import {ApiException} from '../common/api-error.js';
+import {assertHasLocation, type AuthenticatedUser} from '../auth/authenticated-user.js';
 import {isDishListed} from '../common/visibility.js';
-import {isCompetitionRunning} from '../competitions/competition-conditions.js';
+import {isCompetitionRunning} from '../competitions/competitions.sql.js';
 
 /** A set of dishes to pair. All pools share the pairing code, and differ only in `dishes`. */
 export interface Pool {
@@ -19,9 +18,7 @@ export function createPool(key: string, voter: AuthenticatedUser, now: Date): Po
         return {key, competitionId: null, dishes: sql`(${LISTED_DISHES})`};
     }
     if (key === 'regional') {
-        if (voter.regionId === null) {
-            throw new ApiException('location_required', 'pool regional requires a saved cityId');
-        }
+        assertHasLocation(voter);
         return {key, competitionId: null, dishes: sql`(${LISTED_DISHES} AND region_id = ${voter.regionId})`};
     }
     const dishes = sql`(

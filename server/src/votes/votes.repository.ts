@@ -1,7 +1,7 @@
 import {Injectable} from '@nestjs/common';
 import sql, {type Sql} from 'sql-template-tag';
 import {isDishVisible} from '../common/visibility.js';
-import {isCompetitionRunning} from '../competitions/competition-conditions.js';
+import {isCompetitionRunning} from '../competitions/competitions.sql.js';
 import {Database} from '../database/database.js';
 import {selectUserSummary, type StoredUserSummary} from '../summaries/summaries.sql.js';
 import type {Matchup} from './matchup.entity.js';

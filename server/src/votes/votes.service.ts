@@ -3,7 +3,7 @@ import {ApiException} from '../common/api-error.js';
 import {Clock} from '../common/clock.js';
 import {DomainEvents} from '../common/domain-events.js';
 import {Database} from '../database/database.js';
-import {calculateEloDelta, calculateWinRate} from '../ratings/elo.js';
+import {calculateEloDelta, calculateRatingChange, calculateWinRate} from '../ratings/elo.js';
 import {RatingsRepository} from '../ratings/ratings.repository.js';
 import {SummaryPresenter} from '../summaries/summary-presenter.js';
 import {type LockedDish, type LockedMatchup, type VoteOutcome, VotesRepository} from './votes.repository.js';
@@ -123,7 +123,7 @@ export class VotesService {
             ...record,
             dishId: dish.id,
             owner: this.presenter.toUserSummary(dish.owner),
-            ratingChange: Math.round(vote.ratingDelta) * (isWinner ? 1 : -1),
+            ratingChange: calculateRatingChange(vote.ratingDelta, isWinner),
             winRate: calculateWinRate(record),
         };
     }

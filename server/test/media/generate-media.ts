@@ -10,7 +10,7 @@ const execFileAsync = promisify(execFile);
 export type Rgb = [number, number, number];
 
 /** Top left, top right, bottom left, bottom right. */
-export const QUADRANT_COLORS: Rgb[] = [
+const QUADRANT_COLORS: Rgb[] = [
     [200, 40, 40],
     [40, 160, 60],
     [40, 70, 200],

@@ -6,7 +6,7 @@ import {type ClientOptions, WebSocket} from 'ws';
 const WAIT_OPTIONS = {timeout: 10_000, interval: 5};
 
 /** Records the frames that one socket receives. */
-export class SocketClient {
+class SocketClient {
     readonly frames: any[] = [];
     readonly closeCode: Promise<number>;
 

@@ -89,8 +89,8 @@ function measureDuration({format, packets}: Probe, streamIndex: number): number 
 function calculateDisplaySize(stream: Stream): Pick<VideoSource, 'displayWidth' | 'displayHeight'> {
     const [numerator = 0, denominator = 0] = stream.sample_aspect_ratio.split(':').map(Number);
     const width = numerator > 0 && denominator > 0 ? (stream.width * numerator) / denominator : stream.width;
-    const isSideways = stream.side_data_list.some(({rotation = 0}) => Math.abs(rotation) % 180 === 90);
-    return isSideways
+    const areAxesSwapped = stream.side_data_list.some(({rotation = 0}) => Math.abs(rotation) % 180 === 90);
+    return areAxesSwapped
         ? {displayWidth: stream.height, displayHeight: width}
         : {displayWidth: width, displayHeight: stream.height};
 }

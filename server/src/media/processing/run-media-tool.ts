@@ -10,7 +10,7 @@ const execFileAsync = promisify(execFile);
 
 interface MediaToolOptions {
     timeoutMs: number;
-    /** Leaves the CPU to requests whenever they need it. */
+    /** Runs the tool at a low CPU priority, so that it does not delay requests. */
     hasLowPriority?: boolean;
 }
 

@@ -1,4 +1,5 @@
 import {ApiException} from '../../common/api-error.js';
+import {MINUTE_MS} from '../../common/time.js';
 import {MAX_VIDEO_DURATION_SEC} from '../media-limits.js';
 import {buildInputArguments, type VideoSource} from './probe-video.js';
 import {runMediaTool} from './run-media-tool.js';
@@ -7,7 +8,7 @@ const MAX_LONG_EDGE = 1280;
 const MAX_SHORT_EDGE = 720;
 const THREAD_COUNT = '2';
 const POSTER_TIMEOUT_MS = 10_000;
-const TRANSCODE_TIMEOUT_MS = 10 * 60_000;
+const TRANSCODE_TIMEOUT_MS = 10 * MINUTE_MS;
 
 // 203 nits is HDR reference white (ITU-R BT.2408). The mobius curve keeps colors below it and compresses highlights.
 const TONE_MAPPING_FILTERS = [
@@ -79,7 +80,7 @@ export async function extractPoster(source: VideoSource): Promise<Buffer> {
 
 export async function transcodeVideo(source: VideoSource, outputPath: string): Promise<void> {
     const toolArguments = [
-        // The detour through RGB converts every input matrix and range to the one that the output is tagged with.
+        // The intermediate RGB format converts every input matrix and range to the one that the output is tagged with.
         buildFilterArguments(source, ['format=gbrp', 'scale=out_color_matrix=bt709:out_range=tv', 'format=yuv420p']),
         VIDEO_ARGUMENTS,
         source.audioStreamIndex === null ? [] : ['-map', `0:${source.audioStreamIndex}`, ...AUDIO_ARGUMENTS],

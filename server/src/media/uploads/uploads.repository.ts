@@ -11,6 +11,11 @@ const IS_UNFINISHED = sql`media_key IS NULL AND refusal_code IS NULL`;
 export class UploadsRepository {
     constructor(private readonly database: Database) {}
 
+    /** Serializes the owner's new uploads, so that the limit on unfinished ones holds. */
+    async lockUploads(ownerId: string): Promise<void> {
+        await this.database.acquireLocks([`uploads:${ownerId}`]);
+    }
+
     async countUnfinishedUploads(ownerId: string, now: Date): Promise<number> {
         const {count} = await this.database.queryRow<{count: number}>(sql`
             SELECT count(*)::int FROM uploads WHERE owner_id = ${ownerId} AND ${IS_UNFINISHED} AND expires_at > ${now}`);

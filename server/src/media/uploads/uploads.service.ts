@@ -10,6 +10,7 @@ import {noop} from 'es-toolkit';
 import {ApiException} from '../../common/api-error.js';
 import {Clock} from '../../common/clock.js';
 import type {ErrorCode} from '../../common/error-codes.js';
+import {addMilliseconds} from '../../common/time.js';
 import {Database} from '../../database/database.js';
 import {
     MAX_CHUNK_COUNT,
@@ -25,7 +26,7 @@ import type {Upload, UploadPurpose} from './upload.entity.js';
 import {UploadsRepository} from './uploads.repository.js';
 import {type CreatedUpload, type NewUpload, UPLOAD_OFFSET_HEADER} from './uploads.schemas.js';
 
-function createOffsetMismatch({id, storedOffset}: Upload, offset: number): ApiException {
+function createOffsetMismatchException({id, storedOffset}: Upload, offset: number): ApiException {
     return new ApiException(
         'upload_offset_mismatch',
         `offset ${offset} does not match stored offset ${storedOffset} for upload ${id}`,
@@ -65,7 +66,7 @@ export class UploadsService {
             );
         }
         return this.database.runInTransaction(async () => {
-            await this.database.acquireLocks([`uploads:${ownerId}`]);
+            await this.uploadsRepository.lockUploads(ownerId);
             const unfinishedCount = await this.uploadsRepository.countUnfinishedUploads(ownerId, this.clock.getNow());
             if (unfinishedCount >= MAX_UNFINISHED_UPLOAD_COUNT && !(await this.evictOldestUpload(ownerId))) {
                 throw new ApiException(
@@ -89,7 +90,7 @@ export class UploadsService {
     async appendChunk(ownerId: string, uploadId: string, offset: number, chunk: Buffer): Promise<number> {
         const upload = await this.getUpload(ownerId, uploadId);
         if (offset !== upload.storedOffset) {
-            throw createOffsetMismatch(upload, offset);
+            throw createOffsetMismatchException(upload, offset);
         }
         assertChunkFits(upload, chunk);
 
@@ -98,12 +99,12 @@ export class UploadsService {
         await this.storage.writeObject(getChunkKey(uploadId, chunkId), chunk);
         if (!(await this.uploadsRepository.appendChunk(upload, chunkId, chunk.length))) {
             await this.storage.deleteObject(getChunkKey(uploadId, chunkId));
-            throw createOffsetMismatch(await this.getUpload(ownerId, uploadId), offset);
+            throw createOffsetMismatchException(await this.getUpload(ownerId, uploadId), offset);
         }
         return offset + chunk.length;
     }
 
-    /** Leaves a finished upload alone: a video's chunks are still needed for transcoding. */
+    /** Ignores a finished upload: a video's chunks are still needed for transcoding. */
     async cancelUpload(ownerId: string, uploadId: string): Promise<void> {
         const upload = await this.getUpload(ownerId, uploadId);
         if (await this.uploadsRepository.cancelUpload(upload.id, this.clock.getNow())) {
@@ -149,7 +150,7 @@ export class UploadsService {
      */
     private async evictOldestUpload(ownerId: string): Promise<boolean> {
         const now = this.clock.getNow();
-        const latestExpiry = new Date(this.calculateExpiry().getTime() - MIN_EVICTED_UPLOAD_AGE_MS);
+        const latestExpiry = addMilliseconds(this.calculateExpiry(), -MIN_EVICTED_UPLOAD_AGE_MS);
         const upload = await this.uploadsRepository.findOldestUnfinishedUpload(ownerId, now);
         return (
             upload !== undefined &&
@@ -165,6 +166,6 @@ export class UploadsService {
     }
 
     private calculateExpiry(): Date {
-        return new Date(this.clock.getNow().getTime() + UPLOAD_LIFETIME_MS);
+        return addMilliseconds(this.clock.getNow(), UPLOAD_LIFETIME_MS);
     }
 }

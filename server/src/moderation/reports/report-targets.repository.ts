@@ -1,6 +1,6 @@
 import {Injectable} from '@nestjs/common';
 import sql, {type Sql} from 'sql-template-tag';
-import {isUserKnown} from '../../blocks/block-conditions.js';
+import {isUserKnown} from '../../blocks/blocks.sql.js';
 import {isDishVisible} from '../../common/visibility.js';
 import {Database} from '../../database/database.js';
 import type {CaseTarget} from '../moderation-case.entity.js';

@@ -1,5 +1,5 @@
 import {Injectable} from '@nestjs/common';
-import {ApiException} from '../../common/api-error.js';
+import {ApiException, createNotFoundException} from '../../common/api-error.js';
 import {CasesService} from '../cases.service.js';
 import {ReportTargetsRepository} from './report-targets.repository.js';
 import type {NewReport} from './reports.schemas.js';
@@ -16,7 +16,7 @@ export class ReportsService {
         const {targetType, targetId, reason, note} = report;
         const target = await this.reportTargetsRepository.findTarget(reporterId, report);
         if (!target) {
-            throw new ApiException('not_found', `${targetType} ${targetId} does not exist`);
+            throw createNotFoundException(targetType, targetId);
         }
         if (target.ownerId === reporterId) {
             throw new ApiException('invalid_request', `${targetType} ${targetId} belongs to the reporter`);
