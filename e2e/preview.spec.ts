@@ -24,7 +24,13 @@ test.describe('Preview side panel', () => {
         await expect(page.getByRole('status')).toHaveText(await server.getLatestCode('ada@example.com'));
     });
 
-    test('takes the app offline', async ({page}) => {
+    test('scales the text of the app', async ({page}) => {
+await page.getByLabel('Text size').selectOption('200%');
+
+await expect(page.frameLocator('iframe').getByText('Email me a code')).toHaveCSS('font-size', '30px');
+});
+
+test('takes the app offline', async ({page}) => {
         await page.getByLabel('Offline').check();
 
         await expect(page.frameLocator('iframe').getByText('Offline')).toBeVisible();

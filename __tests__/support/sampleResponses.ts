@@ -1,6 +1,6 @@
 import type {components} from '../../src/definitions/api';
 import {createTestUser} from './factories';
-import {createTestMatchup, createTestMedia, createTestNextMatchup} from './matchupFactories';
+import {createTestMatchup, createTestMedia, createTestNextMatchup, createTestVoteResult} from './matchupFactories';
 import {createTestMessage} from './messageFactories';
 
 type Schemas = components['schemas'];
@@ -136,7 +136,12 @@ export const SAMPLE_RESPONSES: Record<string, unknown> = {
     } satisfies Schemas['Document'],
     'GET /matchups/next': nextMatchup,
     'POST /matchups/nearby/matchup-1/serve': nextMatchup,
-    'GET /dishes/dish-1': dish,
+    'GET /matchups/nearby': createPage<Schemas['NearbyMatchup']>(
+{...createTestMatchup(), decidedAt: PAST_INSTANT, result: null},
+{...createTestMatchup({id: 'matchup-2'}), decidedAt: PAST_INSTANT, result: {...createTestVoteResult(), viewerChoice: 'left'}},
+),
+'POST /votes': {result: createTestVoteResult()},
+'GET /dishes/dish-1': dish,
     'GET /dishes/dish-1/entries': {entries: [entry], refusals: []} satisfies Schemas['DishEntries'],
     'GET /dishes/dish-1/matchups': createPage<Schemas['MatchupHistoryItem']>({
         matchupId: 'matchup-1',
@@ -170,12 +175,12 @@ export const SAMPLE_RESPONSES: Record<string, unknown> = {
     } satisfies Schemas['Leagues'],
     'GET /rankings': {
         ...createPage(...[1, 2, 3, 4].map(createTestStanding)),
-        ownStanding: null,
+        ownStanding: createTestStanding(57),
     } satisfies Schemas['RankingsPage'],
     'GET /competitions': createPage(competition),
     'GET /competitions/competition-1': {
         ...competition,
-        ownEntry: null,
+        ownEntry: entry,
         podium: [],
     } satisfies Schemas['CompetitionDetail'],
     'GET /competitions/competition-1/entries': createPage(entry),
@@ -203,7 +208,9 @@ export const SAMPLE_RESPONSES: Record<string, unknown> = {
     }),
     'GET /notifications/unread-count': {unreadCount: 1},
     'GET /moderation/summary': {openCaseCount: 1, countLimit: 99} satisfies Schemas['ModerationSummary'],
-    'GET /moderation/cases': createPage<Schemas['ModerationCase']>({
+    'GET /moderation/actions': createPage<Schemas['ModerationAction']>({
+id: 'action-1', type: 'suspend', target: {type: 'dish', owner: chef, text: dish.story, dish}, moderatorName: 'ada_cooks', suspensionReason: 'Repeated spam.', createdAt: PAST_INSTANT, undoneByName: null, undoneAt: null, canUndo: true}),
+'GET /moderation/cases': createPage<Schemas['ModerationCase']>({
         id: 'case-1',
         target: {type: 'dish', owner: chef, text: dish.story, dish},
         openedAt: PAST_INSTANT,

@@ -1,9 +1,12 @@
 import type {PermissionName} from '../../src/platform/Permissions';
 import type {PreviewPlatform} from '../fakes/browser/createPreviewPlatform';
+import {setFontScale} from './simulateAccessibility';
 
 /** The simulated device's switches. They are stored per browser tab, so they survive a restart of the app. */
 export interface DeviceSettings {
     isOffline: boolean;
+/** The system's text size, where 1 is 100%. */
+fontScale: number;
     deniedPermissions: PermissionName[];
 }
 
@@ -24,7 +27,7 @@ export const PERMISSION_NAMES: PermissionName[] = ['camera', 'microphone', 'phot
 const STORAGE_KEY = 'deviceSettings';
 
 export function readDeviceSettings(): DeviceSettings {
-    return {isOffline: false, deniedPermissions: [], ...JSON.parse(sessionStorage.getItem(STORAGE_KEY) ?? '{}')};
+    return {isOffline: false, fontScale: 1, deniedPermissions: [], ...JSON.parse(sessionStorage.getItem(STORAGE_KEY) ?? '{}')};
 }
 
 export function createPreviewControls(platform: PreviewPlatform): PreviewControls {
@@ -32,7 +35,8 @@ export function createPreviewControls(platform: PreviewPlatform): PreviewControl
         const settings = {...readDeviceSettings(), ...changes};
         sessionStorage.setItem(STORAGE_KEY, JSON.stringify(settings));
         platform.network.setOnline(navigator.onLine && !settings.isOffline);
-        for (const name of PERMISSION_NAMES) {
+        setFontScale(settings.fontScale);
+for (const name of PERMISSION_NAMES) {
             platform.permissions.setStatus(name, settings.deniedPermissions.includes(name) ? 'blocked' : 'granted');
         }
     }

@@ -6,6 +6,7 @@ import {createPreviewPlatform} from '../fakes/browser/createPreviewPlatform';
 import {createPreviewControls} from './deviceSettings';
 import {Device} from './navigator/Device';
 import {FakeNavigator} from './navigator/FakeNavigator';
+import {simulateAccessibility} from './simulateAccessibility';
 
 /** Starts the app with the browser's fakes. The `token` query parameter becomes the stored session. */
 export async function startPreviewApp(): Promise<ReactElement> {
@@ -19,7 +20,8 @@ export async function startPreviewApp(): Promise<ReactElement> {
     }
     history.replaceState(null, '', location.pathname);
 
-    window.previewControls = createPreviewControls(platform);
+    simulateAccessibility();
+window.previewControls = createPreviewControls(platform);
     startApp(platform);
     return <Device navigator={navigator} />;
 }

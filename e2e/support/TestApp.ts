@@ -38,7 +38,11 @@ export class TestApp {
         return this.updateSettings({isOffline});
     }
 
-    denyPermissions(...deniedPermissions: PermissionName[]): Promise<void> {
+    /** Sets the system's text size, where 1 is 100%. */
+setFontScale(fontScale: number): Promise<void> {
+return this.updateSettings({fontScale});}
+
+denyPermissions(...deniedPermissions: PermissionName[]): Promise<void> {
         return this.updateSettings({deniedPermissions});
     }
 

@@ -19,6 +19,8 @@ const VIEWPORTS = [
     {width: 320, height: 568},
     {width: 390, height: 844},
 ];
+/** Shows what a small phone reaches by scrolling. */
+const TALL_VIEWPORT = {width: 320, height: 1800};
 const COLOR_SCHEMES = ['dark', 'light'] as const;
 const ERROR_RESPONSE = {statusCode: 500, code: 'internal_error', message: 'simulated failure'};
 
@@ -56,7 +58,17 @@ class ScreenshotRecorder {
         }
     }
 
-    /** Captures the content, offline, loading, error and empty states. Sign in first. */
+    /** Writes the current screen to `<name>-<width>x<height>.png`, in the light scheme only, and also in full length. */
+async captureLayout(name: string): Promise<void> {
+await mkdir(OUTPUT_DIRECTORY, {recursive: true});
+for (const viewport of [...VIEWPORTS, TALL_VIEWPORT]) {
+await this.page.setViewportSize(viewport);
+const fileName = `${name}-${viewport.width}x${viewport.height}.png`;
+await writeFile(path.join(OUTPUT_DIRECTORY, fileName), await this.captureStableFrame());
+}
+}
+
+/** Captures the content, offline, loading, error and empty states. Sign in first. */
     async captureStates(name: string, {openScreen, requestPath, emptyResponse}: ScreenStates): Promise<void> {
         await openScreen();
         await this.captureScreen(`${name}-content`);

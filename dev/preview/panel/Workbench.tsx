@@ -20,6 +20,8 @@ const PERMISSION_LABELS: Record<PermissionName, string> = {
     notifications: 'Deny notifications',
 };
 
+const FONT_SCALES = [1, 1.35, 1.5, 2];
+
 /** The phone frame, and the development controls beside it. */
 export function Workbench(): ReactElement {
     const frameRef = useRef<HTMLIFrameElement>(null);
@@ -69,7 +71,11 @@ export function Workbench(): ReactElement {
                     />
                     Offline
                 </label>
-                {PERMISSION_NAMES.map(name => (
+                <label>Text size
+<select value={settings.fontScale} onChange={event => updateSettings({fontScale: Number(event.target.value)})}>
+{FONT_SCALES.map(fontScale => (<option key={fontScale} value={fontScale}>{`${Math.round(fontScale * 100)}%`}</option>))}
+</select></label>
+{PERMISSION_NAMES.map(name => (
                     <label key={name}>
                         <input
                             type="checkbox"
