@@ -25,12 +25,12 @@ test.describe('Preview side panel', () => {
     });
 
     test('scales the text of the app', async ({page}) => {
-await page.getByLabel('Text size').selectOption('200%');
+        await page.getByLabel('Text size').selectOption('200%');
 
-await expect(page.frameLocator('iframe').getByText('Email me a code')).toHaveCSS('font-size', '30px');
-});
+        await expect(page.frameLocator('iframe').getByText('Email me a code')).toHaveCSS('font-size', '30px');
+    });
 
-test('takes the app offline', async ({page}) => {
+    test('takes the app offline', async ({page}) => {
         await page.getByLabel('Offline').check();
 
         await expect(page.frameLocator('iframe').getByText('Offline')).toBeVisible();

@@ -137,11 +137,15 @@ export const SAMPLE_RESPONSES: Record<string, unknown> = {
     'GET /matchups/next': nextMatchup,
     'POST /matchups/nearby/matchup-1/serve': nextMatchup,
     'GET /matchups/nearby': createPage<Schemas['NearbyMatchup']>(
-{...createTestMatchup(), decidedAt: PAST_INSTANT, result: null},
-{...createTestMatchup({id: 'matchup-2'}), decidedAt: PAST_INSTANT, result: {...createTestVoteResult(), viewerChoice: 'left'}},
-),
-'POST /votes': {result: createTestVoteResult()},
-'GET /dishes/dish-1': dish,
+        {...createTestMatchup(), decidedAt: PAST_INSTANT, result: null},
+        {
+            ...createTestMatchup({id: 'matchup-2'}),
+            decidedAt: PAST_INSTANT,
+            result: {...createTestVoteResult(), viewerChoice: 'left'},
+        },
+    ),
+    'POST /votes': {result: createTestVoteResult()},
+    'GET /dishes/dish-1': dish,
     'GET /dishes/dish-1/entries': {entries: [entry], refusals: []} satisfies Schemas['DishEntries'],
     'GET /dishes/dish-1/matchups': createPage<Schemas['MatchupHistoryItem']>({
         matchupId: 'matchup-1',
@@ -209,8 +213,17 @@ export const SAMPLE_RESPONSES: Record<string, unknown> = {
     'GET /notifications/unread-count': {unreadCount: 1},
     'GET /moderation/summary': {openCaseCount: 1, countLimit: 99} satisfies Schemas['ModerationSummary'],
     'GET /moderation/actions': createPage<Schemas['ModerationAction']>({
-id: 'action-1', type: 'suspend', target: {type: 'dish', owner: chef, text: dish.story, dish}, moderatorName: 'ada_cooks', suspensionReason: 'Repeated spam.', createdAt: PAST_INSTANT, undoneByName: null, undoneAt: null, canUndo: true}),
-'GET /moderation/cases': createPage<Schemas['ModerationCase']>({
+        id: 'action-1',
+        type: 'suspend',
+        target: {type: 'dish', owner: chef, text: dish.story, dish},
+        moderatorName: 'ada_cooks',
+        suspensionReason: 'Repeated spam.',
+        createdAt: PAST_INSTANT,
+        undoneByName: null,
+        undoneAt: null,
+        canUndo: true,
+    }),
+    'GET /moderation/cases': createPage<Schemas['ModerationCase']>({
         id: 'case-1',
         target: {type: 'dish', owner: chef, text: dish.story, dish},
         openedAt: PAST_INSTANT,

@@ -63,4 +63,3 @@ export const SCREEN_CASES: {[Name in RouteName]: ScreenCase<RouteParams[Name]>} 
     'Vote/BlindDishViewer': {params: {matchup: createTestMatchup(), side: 'left'}, text: 'Shakshuka'},
     'Vote/Vote': {text: 'Shakshuka'},
 };
-

@@ -5,8 +5,8 @@ import {setFontScale} from './simulateAccessibility';
 /** The simulated device's switches. They are stored per browser tab, so they survive a restart of the app. */
 export interface DeviceSettings {
     isOffline: boolean;
-/** The system's text size, where 1 is 100%. */
-fontScale: number;
+    /** The system's text size, where 1 is 100%. */
+    fontScale: number;
     deniedPermissions: PermissionName[];
 }
 
@@ -27,7 +27,12 @@ export const PERMISSION_NAMES: PermissionName[] = ['camera', 'microphone', 'phot
 const STORAGE_KEY = 'deviceSettings';
 
 export function readDeviceSettings(): DeviceSettings {
-    return {isOffline: false, fontScale: 1, deniedPermissions: [], ...JSON.parse(sessionStorage.getItem(STORAGE_KEY) ?? '{}')};
+    return {
+        isOffline: false,
+        fontScale: 1,
+        deniedPermissions: [],
+        ...JSON.parse(sessionStorage.getItem(STORAGE_KEY) ?? '{}'),
+    };
 }
 
 export function createPreviewControls(platform: PreviewPlatform): PreviewControls {
@@ -36,7 +41,7 @@ export function createPreviewControls(platform: PreviewPlatform): PreviewControl
         sessionStorage.setItem(STORAGE_KEY, JSON.stringify(settings));
         platform.network.setOnline(navigator.onLine && !settings.isOffline);
         setFontScale(settings.fontScale);
-for (const name of PERMISSION_NAMES) {
+        for (const name of PERMISSION_NAMES) {
             platform.permissions.setStatus(name, settings.deniedPermissions.includes(name) ? 'blocked' : 'granted');
         }
     }

@@ -21,7 +21,7 @@ export async function startPreviewApp(): Promise<ReactElement> {
     history.replaceState(null, '', location.pathname);
 
     simulateAccessibility();
-window.previewControls = createPreviewControls(platform);
+    window.previewControls = createPreviewControls(platform);
     startApp(platform);
     return <Device navigator={navigator} />;
 }

@@ -39,10 +39,11 @@ export class TestApp {
     }
 
     /** Sets the system's text size, where 1 is 100%. */
-setFontScale(fontScale: number): Promise<void> {
-return this.updateSettings({fontScale});}
+    setFontScale(fontScale: number): Promise<void> {
+        return this.updateSettings({fontScale});
+    }
 
-denyPermissions(...deniedPermissions: PermissionName[]): Promise<void> {
+    denyPermissions(...deniedPermissions: PermissionName[]): Promise<void> {
         return this.updateSettings({deniedPermissions});
     }
 

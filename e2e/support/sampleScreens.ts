@@ -20,7 +20,8 @@ type ValueReplacer = (key: string, value: unknown) => unknown;
 const TAB_NAMES: TabName[] = ['Vote', 'Rankings', 'Competitions', 'Discover', 'Profile'];
 
 function pressButton(app: TestApp, name: string | RegExp): Promise<void> {
-return app.getButton(name).first().click();}
+    return app.getButton(name).first().click();
+}
 
 /** Every route, followed by the overlays and by the states that have controls or a layout of their own. */
 export const SAMPLE_SCREENS: Record<string, SampleScreen> = {
@@ -73,7 +74,9 @@ async function routeSampleResponses({page}: TestApp, replaceValue?: ValueReplace
 
 async function openRoute(app: TestApp, name: RouteName, replaceValue?: ValueReplacer): Promise<void> {
     const tabName = TAB_NAMES.find(candidate => name === `${candidate}/${candidate}`);
-if (tabName) {return app.selectTab(tabName);}
+    if (tabName) {
+        return app.selectTab(tabName);
+    }
     const params = JSON.parse(JSON.stringify(SCREEN_CASES[name].params ?? {}, replaceValue));
     await app.page.evaluate(
         async component => {

@@ -59,16 +59,16 @@ class ScreenshotRecorder {
     }
 
     /** Writes the current screen to `<name>-<width>x<height>.png`, in the light scheme only, and also in full length. */
-async captureLayout(name: string): Promise<void> {
-await mkdir(OUTPUT_DIRECTORY, {recursive: true});
-for (const viewport of [...VIEWPORTS, TALL_VIEWPORT]) {
-await this.page.setViewportSize(viewport);
-const fileName = `${name}-${viewport.width}x${viewport.height}.png`;
-await writeFile(path.join(OUTPUT_DIRECTORY, fileName), await this.captureStableFrame());
-}
-}
+    async captureLayout(name: string): Promise<void> {
+        await mkdir(OUTPUT_DIRECTORY, {recursive: true});
+        for (const viewport of [...VIEWPORTS, TALL_VIEWPORT]) {
+            await this.page.setViewportSize(viewport);
+            const fileName = `${name}-${viewport.width}x${viewport.height}.png`;
+            await writeFile(path.join(OUTPUT_DIRECTORY, fileName), await this.captureStableFrame());
+        }
+    }
 
-/** Captures the content, offline, loading, error and empty states. Sign in first. */
+    /** Captures the content, offline, loading, error and empty states. Sign in first. */
     async captureStates(name: string, {openScreen, requestPath, emptyResponse}: ScreenStates): Promise<void> {
         await openScreen();
         await this.captureScreen(`${name}-content`);

@@ -6,6 +6,7 @@ import {ListRow, type ListRowProps} from './ListRow';
 import {ModalOverlay} from './ModalOverlay';
 import {RowGroup} from './RowGroup';
 import {Text} from './Text';
+import {useAccessibilityFocus} from './useAccessibilityFocus';
 
 interface SheetAction extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon' | 'isDestructive' | 'isDisabled'> {
     onPress: () => void;
@@ -23,10 +24,11 @@ const styles = StyleSheet.create({
 });
 
 export function ActionSheet({title, actions, onDismiss}: ActionSheetProps): ReactElement {
+    const titleRef = useAccessibilityFocus();
     return (
         <ModalOverlay label={title ?? 'Actions'} position="bottom" onDismiss={onDismiss}>
             {title !== undefined && (
-                <Text role="heading" variant="heading" numberOfLines={3} style={styles.title}>
+                <Text ref={titleRef} role="heading" variant="heading" numberOfLines={3} style={styles.title}>
                     {title}
                 </Text>
             )}

@@ -4,6 +4,7 @@ import {spacing} from '../styles/metrics';
 import {Button} from './Button';
 import {ModalOverlay} from './ModalOverlay';
 import {Text} from './Text';
+import {useAccessibilityFocus} from './useAccessibilityFocus';
 
 interface ConfirmationDialogProps {
     title: string;
@@ -31,10 +32,11 @@ export function ConfirmationDialog({
     onConfirm,
     onDismiss,
 }: ConfirmationDialogProps): ReactElement {
+    const titleRef = useAccessibilityFocus();
     return (
         <ModalOverlay label={title} position="center" onDismiss={onDismiss}>
             <View style={styles.content}>
-                <Text role="heading" variant="title">
+                <Text ref={titleRef} role="heading" variant="title">
                     {title}
                 </Text>
                 <Text color="textMuted" style={styles.message}>

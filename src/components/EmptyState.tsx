@@ -2,6 +2,7 @@ import {makeStyles} from '@rneui/themed';
 import type {ReactElement} from 'react';
 import {useWindowDimensions, View} from 'react-native';
 import {radii, spacing} from '../styles/metrics';
+import {useIsLargeText} from './accessibilitySettings';
 import {Button, type ButtonProps} from './Button';
 import {Icon, type IconName} from './Icon';
 import {Logo} from './Logo';
@@ -28,6 +29,7 @@ const useStyles = makeStyles(({colors}) => ({
         borderRadius: radii.full,
         backgroundColor: colors.primaryMuted,
     },
+    wideContainer: {paddingHorizontal: spacing.sm},
     text: {maxWidth: 300},
     action: {marginTop: spacing.sm},
 }));
@@ -35,11 +37,12 @@ const useStyles = makeStyles(({colors}) => ({
 export function EmptyState({icon, title, message, action, isCompact = false}: EmptyStateProps): ReactElement {
     const styles = useStyles();
     const {height} = useWindowDimensions();
-    const isSmall = isCompact || height < SHORT_WINDOW_HEIGHT;
+    const isLargeText = useIsLargeText();
+    const isSmall = isCompact || isLargeText || height < SHORT_WINDOW_HEIGHT;
     const diameter = isSmall ? 80 : 140;
 
     return (
-        <View style={styles.container}>
+        <View style={[styles.container, isLargeText && styles.wideContainer]}>
             <View style={[styles.circle, {width: diameter, height: diameter}]}>
                 {icon ? <Icon name={icon} size={diameter * 0.42} color="primary" /> : <Logo size={diameter * 0.6} />}
             </View>

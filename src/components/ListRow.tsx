@@ -1,20 +1,26 @@
 import {makeStyles} from '@rneui/themed';
 import type {ReactElement, ReactNode} from 'react';
-import {View, type AccessibilityProps} from 'react-native';
+import {type PressableProps, View} from 'react-native';
 import {sizes, spacing} from '../styles/metrics';
+import {useIsLargeText} from './accessibilitySettings';
 import {Icon, type IconName} from './Icon';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 
-export interface ListRowProps extends Pick<AccessibilityProps, 'role' | 'aria-checked' | 'aria-expanded'> {
+export interface ListRowProps extends Pick<
+    PressableProps,
+    'tabIndex' | 'role' | 'aria-checked' | 'aria-expanded' | 'aria-hidden'
+> {
     title: string;
     subtitle?: string;
-    /** Maximum line count of `title` and of `subtitle`; 0 is unlimited. */
+    /** Maximum line count of `title` and of `subtitle`; 0 is unlimited. Large text gets twice as many. */
     numberOfLines?: number;
     icon?: IconName;
     leading?: ReactNode;
     value?: string;
-    /** Non-interactive content at the end of the row's touch area. */
+    /** Figures or a badge, at the end of the row. With large text they follow the subtitle. */
+    details?: ReactNode;
+    /** An icon at the end of the row's touch area. */
     trailing?: ReactNode;
     /** A control of its own, such as a button, beside the row's touch area. */
     action?: ReactNode;
@@ -43,7 +49,13 @@ const useStyles = makeStyles(({colors}) => ({
     },
     texts: {flex: 1},
     value: {maxWidth: '45%'},
+    details: {alignItems: 'flex-end'},
+    stackedDetails: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm},
     action: {maxWidth: '50%', paddingRight: ROW_PADDING},
+    // An icon button or a switch still fits beside the content, and a button with a title moves below it.
+    wrappingRow: {flexWrap: 'wrap'},
+    wideContent: {flexBasis: '72%', minWidth: '72%'},
+    wrappingAction: {maxWidth: '100%', marginLeft: 'auto', paddingLeft: spacing.xs, paddingVertical: spacing.xs},
 }));
 
 export function ListRow({
@@ -53,6 +65,7 @@ export function ListRow({
     icon,
     leading,
     value,
+    details,
     trailing,
     action,
     hasChevron,
@@ -64,51 +77,57 @@ export function ListRow({
     ...accessibilityProps
 }: ListRowProps): ReactElement {
     const styles = useStyles();
+    const isLargeText = useIsLargeText();
+    const lineCount = isLargeText ? 2 * numberOfLines : numberOfLines;
+    const contentStyle = [styles.content, isLargeText && styles.wideContent];
 
     const content = (
         <>
-            {icon && <Icon name={icon} color={isDestructive ? 'negative' : 'textMuted'} />}
+            {icon && !isLargeText && <Icon name={icon} color={isDestructive ? 'negative' : 'textMuted'} />}
             {leading}
             <View style={styles.texts}>
                 <Text
                     variant={subtitle || leading ? 'bodyStrong' : 'body'}
                     color={isDestructive ? 'negative' : 'text'}
-                    numberOfLines={numberOfLines}>
+                    numberOfLines={lineCount}>
                     {title}
                 </Text>
                 {Boolean(subtitle) && (
-                    <Text variant="caption" color="textMuted" numberOfLines={numberOfLines}>
+                    <Text variant="caption" color="textMuted" numberOfLines={lineCount}>
                         {subtitle}
                     </Text>
                 )}
+                {isLargeText && value !== undefined && <Text color="textMuted">{value}</Text>}
+                {isLargeText && details && <View style={styles.stackedDetails}>{details}</View>}
             </View>
-            {value !== undefined && (
+            {!isLargeText && value !== undefined && (
                 <Text color="textMuted" align="right" numberOfLines={2} style={styles.value}>
                     {value}
                 </Text>
             )}
+            {!isLargeText && details && <View style={styles.details}>{details}</View>}
             {trailing}
             {hasChevron && <Icon name="chevron-right" size={18} color="textMuted" />}
         </>
     );
 
     return (
-        <View style={[styles.row, isHighlighted && styles.highlightedRow]}>
+        <View style={[styles.row, isLargeText && styles.wrappingRow, isHighlighted && styles.highlightedRow]}>
             {onPress ? (
                 <Touchable
                     aria-label={label}
                     isDisabled={isDisabled}
                     onPress={() => onPress()}
-                    style={styles.content}
+                    style={contentStyle}
                     {...accessibilityProps}>
                     {content}
                 </Touchable>
             ) : (
-                <View accessible role="group" aria-label={label} style={styles.content}>
+                <View accessible role="group" aria-label={label} style={contentStyle}>
                     {content}
                 </View>
             )}
-            {action ? <View style={styles.action}>{action}</View> : null}
+            {action ? <View style={[styles.action, isLargeText && styles.wrappingAction]}>{action}</View> : null}
         </View>
     );
 }

@@ -3,10 +3,10 @@ import {Image, StyleSheet, View} from 'react-native';
 
 import {usePlatform} from '../platform/PlatformContext';
 import {radii, spacing} from '../styles/metrics';
+import {useReduceMotion} from './accessibilitySettings';
 import type {DishImageProps} from './DishImage';
 import {IconButton} from './IconButton';
 import {MediaGradient} from './MediaGradient';
-import {useReduceMotion} from './useReduceMotion';
 import {ZoomableView} from './ZoomableView';
 
 interface Props extends DishImageProps {

@@ -3,6 +3,7 @@ import {useEffect, type PropsWithChildren, type ReactElement} from 'react';
 import {Animated, BackHandler, Keyboard, Platform, Pressable, ScrollView, StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {radii, spacing} from '../styles/metrics';
+import {useIsLargeText} from './accessibilitySettings';
 import {useEntranceProgress} from './useEntranceProgress';
 
 interface Props {
@@ -31,6 +32,7 @@ const useStyles = makeStyles(({colors}) => ({
 export function ModalOverlay({label, position, onDismiss, children}: PropsWithChildren<Props>): ReactElement {
     const styles = useStyles();
     const insets = useSafeAreaInsets();
+    const isLargeText = useIsLargeText();
     const progress = useEntranceProgress();
     const translateY = progress.interpolate({inputRange: [0, 1], outputRange: [position === 'bottom' ? 80 : 12, 0]});
 
@@ -55,7 +57,7 @@ export function ModalOverlay({label, position, onDismiss, children}: PropsWithCh
             onAccessibilityEscape={onDismiss}
             style={[
                 styles.backdrop,
-                styles[position],
+                styles[isLargeText ? 'bottom' : position],
                 {opacity: progress, paddingTop: insets.top + spacing.lg, paddingBottom: insets.bottom + spacing.md},
             ]}>
             <Pressable aria-hidden tabIndex={-1} onPress={() => onDismiss()} style={StyleSheet.absoluteFill} />

@@ -1,9 +1,11 @@
 import {makeStyles} from '@rneui/themed';
 import type {ReactElement} from 'react';
-import {View} from 'react-native';
+import {Platform, View} from 'react-native';
 import {sizes, spacing} from '../styles/metrics';
+import {useIsLargeText} from './accessibilitySettings';
 import {Icon} from './Icon';
 import {Text} from './Text';
+import {useAnnouncement} from './useAnnouncement';
 
 interface Props {
     /** Lowercase phrase that follows "Offline", such as "standings from 9:12". */
@@ -25,6 +27,8 @@ const useStyles = makeStyles(({colors}) => ({
 
 export function OfflineBanner({detail}: Props): ReactElement {
     const styles = useStyles();
+    useAnnouncement(Platform.OS === 'ios' ? 'Offline' : null);
+    const isLargeText = useIsLargeText();
 
     return (
         <View accessible role="status" aria-live="polite" style={styles.banner}>
@@ -32,7 +36,7 @@ export function OfflineBanner({detail}: Props): ReactElement {
             <Text variant="captionStrong" color="background">
                 Offline
             </Text>
-            {detail !== undefined && (
+            {detail !== undefined && !isLargeText && (
                 <Text variant="caption" color="background" style={styles.detail}>
                     {`· ${detail}`}
                 </Text>

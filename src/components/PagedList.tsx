@@ -6,6 +6,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {getErrorMessage} from '../entities/errorMessages';
 import {sizes, spacing} from '../styles/metrics';
 import {useColors} from '../styles/useColors';
+import {useIsLargeText} from './accessibilitySettings';
 import {Notice} from './Notice';
 import {QueryFallback} from './QueryFallback';
 import {RowGroupItem} from './RowGroupItem';
@@ -20,7 +21,7 @@ interface Props<Item> {
     query: (UseQueryResult<Item[], unknown> | UseInfiniteQueryResult<Item[], unknown>) & Partial<PagingState>;
     keyExtractor: (item: Item) => string;
     renderItem: (item: Item, index: number) => ReactElement;
-    /** `grouped`: divided rows in one card. `grid`: two columns. `cards`: one spaced column. */
+    /** `grouped`: divided rows in one card. `grid`: two columns, or one with large text. `cards`: one spaced column. */
     layout?: 'grouped' | 'grid' | 'cards';
     /** Scrolls with the list and is visible in every state. */
     header?: ReactNode;
@@ -57,6 +58,7 @@ export function PagedList<Item>({
     ref,
 }: Props<Item>): ReactElement {
     const colors = useColors();
+    const isLargeText = useIsLargeText();
     const insets = useSafeAreaInsets();
     const refreshControl = useRefreshControl(() => Promise.all([query.refetch(), onRefresh?.()]));
 
@@ -113,7 +115,7 @@ export function PagedList<Item>({
             data={rows}
             keyExtractor={keyExtractor}
             renderItem={renderCell}
-            numColumns={layout === 'grid' ? 2 : 1}
+            numColumns={layout === 'grid' && !isLargeText ? 2 : 1}
             ListHeaderComponent={header ? <View style={[styles.spacedCell, styles.header]}>{header}</View> : null}
             ListEmptyComponent={
                 <View style={styles.cell}>

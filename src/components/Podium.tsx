@@ -4,9 +4,13 @@ import {View} from 'react-native';
 
 import type {Media} from '../entities/media';
 import {radii, spacing} from '../styles/metrics';
+import {useIsLargeText} from './accessibilitySettings';
 import {Avatar} from './Avatar';
 import {Badge} from './Badge';
 import {DishImage} from './DishImage';
+import {DishThumbnail} from './DishThumbnail';
+import {ListRow} from './ListRow';
+import {RowGroup} from './RowGroup';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 
@@ -55,17 +59,40 @@ const useStyles = makeStyles(({colors}) => ({
     },
 }));
 
+function RankBadge({rank, isOnPicture = false}: {rank: number; isOnPicture?: boolean}): ReactElement {
+    const styles = useStyles();
+    const otherTone = isOnPicture ? 'overlay' : 'neutral';
+    return (
+        <Badge
+            label={String(rank)}
+            icon={rank === 1 ? 'crown' : undefined}
+            tone={rank === 1 ? 'accent' : otherTone}
+            style={isOnPicture && styles.badge}
+        />
+    );
+}
+
+function PodiumRow({entry}: {entry: PodiumEntry}): ReactElement {
+    return (
+        <ListRow
+            title={entry.title}
+            label={entry.label}
+            leading={'media' in entry ? <DishThumbnail media={entry.media} /> : <Avatar user={entry.user} />}
+            details={
+                <>
+                    <RankBadge rank={entry.rank} />
+                    {entry.detail}
+                </>
+            }
+            onPress={entry.onPress}
+        />
+    );
+}
+
 function PodiumStep({entry, isLeader}: {entry: PodiumEntry; isLeader: boolean}): ReactElement {
     const styles = useStyles();
     const pictureStyle = [styles.picture, !isLeader && styles.lowerPicture];
-    const badge = (
-        <Badge
-            label={String(entry.rank)}
-            icon={entry.rank === 1 ? 'crown' : undefined}
-            tone={entry.rank === 1 ? 'accent' : 'overlay'}
-            style={styles.badge}
-        />
-    );
+    const badge = <RankBadge rank={entry.rank} isOnPicture />;
 
     return (
         <Touchable aria-label={entry.label} onPress={() => entry.onPress()} style={styles.entry}>
@@ -91,6 +118,18 @@ function PodiumStep({entry, isLeader}: {entry: PodiumEntry; isLeader: boolean}):
 
 export function Podium({entries}: Props): ReactElement {
     const styles = useStyles();
+
+    const isLargeText = useIsLargeText();
+
+    if (isLargeText) {
+        return (
+            <RowGroup>
+                {entries.map(entry => (
+                    <PodiumRow key={entry.key} entry={entry} />
+                ))}
+            </RowGroup>
+        );
+    }
 
     return (
         <View style={styles.podium}>

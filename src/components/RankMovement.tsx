@@ -8,10 +8,13 @@ interface Props {
     movement: number | null;
 }
 
+const MIN_ABBREVIATED_DISTANCE = 10_000;
+
 const styles = StyleSheet.create({
     row: {flexDirection: 'row', alignItems: 'center', gap: 1},
 });
 
+/** Not a screen reader stop: the label of the surrounding row includes `formatMovement`. */
 export function RankMovement({movement}: Props): ReactElement {
     if (movement === null) {
         return (
@@ -23,7 +26,7 @@ export function RankMovement({movement}: Props): ReactElement {
 
     if (movement === 0) {
         return (
-            <View accessible role="img" aria-label="No change">
+            <View role="img" aria-label="No change">
                 <Icon name="minus" size={14} color="textMuted" />
             </View>
         );
@@ -34,10 +37,10 @@ export function RankMovement({movement}: Props): ReactElement {
     const distance = Math.abs(movement);
 
     return (
-        <View accessible role="img" aria-label={`${isUp ? 'Up' : 'Down'} ${distance}`} style={styles.row}>
+        <View role="img" aria-label={`${isUp ? 'Up' : 'Down'} ${distance}`} style={styles.row}>
             <Icon name={isUp ? 'arrow-up' : 'arrow-down'} size={14} color={color} />
             <Text variant="captionStrong" color={color}>
-                {distance}
+                {distance < MIN_ABBREVIATED_DISTANCE ? distance : `${Math.floor(distance / 1000)}K`}
             </Text>
         </View>
     );

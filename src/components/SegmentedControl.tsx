@@ -2,6 +2,7 @@ import {makeStyles} from '@rneui/themed';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {radii, sizes, spacing} from '../styles/metrics';
+import {useIsLargeText} from './accessibilitySettings';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 
@@ -15,7 +16,8 @@ const THUMB_INSET = 3;
 
 const useStyles = makeStyles(({colors}) => ({
     track: {flexDirection: 'row', borderRadius: radii.field, backgroundColor: colors.surfaceMuted},
-    segment: {flex: 1, minHeight: sizes.touchTarget, padding: THUMB_INSET},
+    segment: {flexGrow: 1, flexShrink: 1, flexBasis: 0, minHeight: sizes.touchTarget, padding: THUMB_INSET},
+    fittedSegment: {flexBasis: 'auto'},
     thumb: {
         flexGrow: 1,
         justifyContent: 'center',
@@ -31,6 +33,7 @@ export function SegmentedControl<Value extends string | number>({
     onChange,
 }: Props<Value>): ReactElement {
     const styles = useStyles();
+    const isLargeText = useIsLargeText();
 
     return (
         <View role="tablist" style={styles.track}>
@@ -42,7 +45,7 @@ export function SegmentedControl<Value extends string | number>({
                         role="tab"
                         aria-selected={isSelected}
                         onPress={() => onChange(option.value)}
-                        style={styles.segment}>
+                        style={[styles.segment, isLargeText && styles.fittedSegment]}>
                         <View style={[styles.thumb, isSelected && styles.selectedThumb]}>
                             <Text
                                 variant="captionStrong"

@@ -2,10 +2,10 @@ import {makeStyles} from '@rneui/themed';
 import {useEffect, useState, type PropsWithChildren, type ReactElement} from 'react';
 import {Animated, View, type StyleProp, type ViewStyle} from 'react-native';
 import {radii, sizes, spacing} from '../styles/metrics';
+import {useReduceMotion} from './accessibilitySettings';
 import {TILE_ASPECT_RATIO} from './DishTile';
 import {Grid} from './Grid';
 import {RowGroup} from './RowGroup';
-import {useReduceMotion} from './useReduceMotion';
 
 const PULSE_DURATION_MS = 800;
 

@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {useIsLargeText} from './accessibilitySettings';
 import {Card} from './Card';
 import {Text} from './Text';
 
@@ -13,10 +14,16 @@ const styles = StyleSheet.create({
 });
 
 export function StatRow({stats}: Props): ReactElement {
+    const isLargeText = useIsLargeText();
     return (
-        <Card style={styles.card}>
+        <Card style={!isLargeText && styles.card}>
             {stats.map(({label, value}) => (
-                <View key={label} accessible role="group" aria-label={`${label}: ${value}`} style={styles.stat}>
+                <View
+                    key={label}
+                    accessible
+                    role="group"
+                    aria-label={`${label}: ${value}`}
+                    style={!isLargeText && styles.stat}>
                     <Text variant="title" align="center" numberOfLines={1} adjustsFontSizeToFit>
                         {value}
                     </Text>

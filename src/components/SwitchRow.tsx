@@ -16,6 +16,11 @@ export function SwitchRow({isOn, onChange, isDisabled, ...rowProps}: Props): Rea
         <ListRow
             {...rowProps}
             numberOfLines={0}
+            // The whole row is the touch target, and the switch alone is the accessible control.
+            aria-hidden
+            tabIndex={-1}
+            isDisabled={isDisabled}
+            onPress={() => onChange(!isOn)}
             action={
                 <Switch
                     aria-label={rowProps.title}

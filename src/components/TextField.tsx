@@ -27,7 +27,13 @@ export function TextField({
 
     return (
         <Field label={isLabelHidden ? undefined : label} counter={counter} hint={hint} error={error}>
-            <Input aria-label={label} value={value} isInvalid={Boolean(error) || isOverLimit} {...inputProps} />
+            <Input
+                aria-label={label}
+                accessibilityHint={error || hint}
+                value={value}
+                isInvalid={Boolean(error) || isOverLimit}
+                {...inputProps}
+            />
         </Field>
     );
 }

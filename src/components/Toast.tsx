@@ -4,7 +4,6 @@ import {Animated, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {radii, sizes, spacing} from '../styles/metrics';
 import {Text} from './Text';
-import {useAnnouncement} from './useAnnouncement';
 import {useEntranceProgress} from './useEntranceProgress';
 
 interface ToastProps {
@@ -37,7 +36,6 @@ export function Toast({message, onDismiss}: ToastProps): ReactElement {
     const styles = useStyles();
     const insets = useSafeAreaInsets();
     const progress = useEntranceProgress();
-    useAnnouncement(message);
 
     useEffect(() => {
         const timer = setTimeout(onDismiss, DURATION_MS);

@@ -1,6 +1,6 @@
 import {useEffect, useState} from 'react';
 import {Animated, Easing} from 'react-native';
-import {useReduceMotion} from './useReduceMotion';
+import {useReduceMotion} from './accessibilitySettings';
 
 const DURATION_MS = 250;
 

@@ -4,6 +4,7 @@ import {Keyboard, StyleSheet, View} from 'react-native';
 import type {Navigator} from '../platform/Navigator';
 import {usePlatform} from '../platform/PlatformContext';
 import type {Services} from '../services/Services';
+import {useOverlayFocusTrap} from './OverlayBackground';
 import {RootProviders} from './RootProviders';
 
 interface OverlayContent {
@@ -26,7 +27,7 @@ const styles = StyleSheet.create({
     passiveContent: {position: 'absolute', right: 0, bottom: 0, left: 0, height: 400},
 });
 
-function Overlay({componentId, renderContent, onDismiss}: Props): ReactNode {
+function Overlay({componentId, isModal, renderContent, onDismiss}: Props): ReactNode {
     const {navigator} = usePlatform();
     const isDismissedRef = useRef(false);
 
@@ -38,6 +39,7 @@ function Overlay({componentId, renderContent, onDismiss}: Props): ReactNode {
     }, [navigator, componentId]);
 
     useEffect(() => onDismiss, [onDismiss]);
+    useOverlayFocusTrap(isModal);
 
     return renderContent(dismissOverlay);
 }

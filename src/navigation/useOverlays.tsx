@@ -1,5 +1,7 @@
 import {type ComponentProps, useMemo} from 'react';
+import {AccessibilityInfo} from 'react-native';
 
+import {useIsScreenReaderEnabled} from '../components/accessibilitySettings';
 import {ActionSheet} from '../components/ActionSheet';
 import {ConfirmationDialog} from '../components/ConfirmationDialog';
 import {Toast} from '../components/Toast';
@@ -20,7 +22,7 @@ interface Overlays {
     showToast(message: string): void;
 }
 
-function createOverlays(navigator: Navigator): Overlays {
+function createOverlays(navigator: Navigator, isScreenReaderEnabled: boolean): Overlays {
     return {
         showActionSheet({actions, onClose, ...options}) {
             showOverlay(navigator, {
@@ -56,6 +58,11 @@ function createOverlays(navigator: Navigator): Overlays {
                 });
             }),
         showToast(message) {
+            // On iOS, any overlay hides the whole app from VoiceOver for as long as it is shown.
+            if (isScreenReaderEnabled) {
+                AccessibilityInfo.announceForAccessibilityWithOptions(message, {queue: true});
+                return;
+            }
             showOverlay(navigator, {
                 isModal: false,
                 renderContent: dismissOverlay => <Toast message={message} onDismiss={dismissOverlay} />,
@@ -66,5 +73,6 @@ function createOverlays(navigator: Navigator): Overlays {
 
 export function useOverlays(): Overlays {
     const {navigator} = usePlatform();
-    return useMemo(() => createOverlays(navigator), [navigator]);
+    const isScreenReaderEnabled = useIsScreenReaderEnabled();
+    return useMemo(() => createOverlays(navigator, isScreenReaderEnabled), [navigator, isScreenReaderEnabled]);
 }

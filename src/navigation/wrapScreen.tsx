@@ -3,6 +3,7 @@ import {type ReactElement, useState} from 'react';
 import type {Services} from '../services/Services';
 import {AlertBanner} from './AlertBanner';
 import type {LayoutProps} from './layouts';
+import {OverlayBackground} from './OverlayBackground';
 import {RootProviders} from './RootProviders';
 import type {ScreenComponent} from './routes';
 import {ScreenHost} from './ScreenHost';
@@ -18,8 +19,10 @@ export function wrapScreen(Screen: ScreenComponent<object>, services: Services):
         return (
             <RootProviders services={services}>
                 <ScreenHost componentId={componentId} presenterId={presenterId} isModalRoot={isModalRoot}>
-                    <Screen {...params} />
-                    {isSignedIn && <AlertBanner />}
+                    <OverlayBackground>
+                        <Screen {...params} />
+                        {isSignedIn && <AlertBanner />}
+                    </OverlayBackground>
                 </ScreenHost>
             </RootProviders>
         );

@@ -1,5 +1,5 @@
 import {fireEvent, screen} from '@testing-library/react-native';
-import {FlatList} from 'react-native';
+import {AccessibilityInfo, FlatList} from 'react-native';
 
 import type {Message} from '../../../src/entities/Message';
 import {createTestToken, createTestUser} from '../../support/factories';
@@ -34,6 +34,22 @@ describe('Thread', () => {
         fireEvent.press(await screen.findByRole('button', {name: 'Copy text'}));
 
         expect(platform.clipboard.text).toBe('200 g flour');
+    });
+
+    it('offers the long-press actions to screen readers', async () => {
+        const {bubble} = await renderThread(createTestMessage(1));
+
+        fireEvent(bubble, 'accessibilityAction', {
+            nativeEvent: {actionName: bubble.props.accessibilityActions[0].name},
+        });
+
+        expect(await screen.findByRole('button', {name: 'Report message'})).toBeOnTheScreen();
+    });
+
+    it('announces a received message', async () => {
+        await renderThread(createTestMessage(1, {body: 'More salt'}));
+
+        expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Ben: More salt');
     });
 
     it('replaces the text of a message that a moderator hides', async () => {

@@ -71,11 +71,17 @@ export function Workbench(): ReactElement {
                     />
                     Offline
                 </label>
-                <label>Text size
-<select value={settings.fontScale} onChange={event => updateSettings({fontScale: Number(event.target.value)})}>
-{FONT_SCALES.map(fontScale => (<option key={fontScale} value={fontScale}>{`${Math.round(fontScale * 100)}%`}</option>))}
-</select></label>
-{PERMISSION_NAMES.map(name => (
+                <label>
+                    Text size
+                    <select
+                        value={settings.fontScale}
+                        onChange={event => updateSettings({fontScale: Number(event.target.value)})}>
+                        {FONT_SCALES.map(fontScale => (
+                            <option key={fontScale} value={fontScale}>{`${Math.round(fontScale * 100)}%`}</option>
+                        ))}
+                    </select>
+                </label>
+                {PERMISSION_NAMES.map(name => (
                     <label key={name}>
                         <input
                             type="checkbox"

@@ -2,6 +2,7 @@ import {makeStyles} from '@rneui/themed';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 
+import {useIsLargeText} from '../../components/accessibilitySettings';
 import {Badge} from '../../components/Badge';
 import {DishImage} from '../../components/DishImage';
 import {Logo} from '../../components/Logo';
@@ -30,6 +31,7 @@ export function CompetitionCard({competition}: {competition: Competition}): Reac
     const navigation = useNavigation();
     const countdown = useCountdown(competition);
     const {id, title, state, cover, entryCount, prizeText} = competition;
+    const lineCount = useIsLargeText() ? 4 : 2;
     const isRunning = state === 'open' || state === 'voting';
     const summary = [
         formatScope(competition),
@@ -49,10 +51,10 @@ export function CompetitionCard({competition}: {competition: Competition}): Reac
     );
     const texts = (
         <View style={styles.texts}>
-            <Text variant="title" color={cover ? 'onMedia' : 'text'} numberOfLines={2}>
+            <Text variant="title" color={cover ? 'onMedia' : 'text'} numberOfLines={lineCount}>
                 {title}
             </Text>
-            <Text variant="caption" color={cover ? 'onMedia' : 'textMuted'} numberOfLines={2}>
+            <Text variant="caption" color={cover ? 'onMedia' : 'textMuted'} numberOfLines={lineCount}>
                 {summary}
             </Text>
         </View>

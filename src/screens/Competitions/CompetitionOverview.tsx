@@ -25,7 +25,7 @@ export function CompetitionOverview({competition}: {competition: CompetitionDeta
                 <Text variant="overline" color="primary">
                     {`${STATE_LABELS[state]} · ${formatScope(competition)}`}
                 </Text>
-                <Text role="heading" variant="display" maxFontSizeMultiplier={1.4}>
+                <Text role="heading" variant="display">
                     {title}
                 </Text>
             </View>

@@ -24,6 +24,7 @@ export function CompetitionRules({competition: {rules, regions}}: {competition: 
                 subtitle={isExpanded ? undefined : rules || STANDARD_RULES[0]}
                 numberOfLines={1}
                 label={isExpanded ? 'Hide the rules' : 'Show the rules'}
+                aria-expanded={isExpanded}
                 trailing={<Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={18} color="textMuted" />}
                 onPress={() => setIsExpanded(!isExpanded)}
             />

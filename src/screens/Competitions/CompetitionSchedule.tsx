@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
+import {useIsLargeText} from '../../components/accessibilitySettings';
 import {ProgressBar} from '../../components/ProgressBar';
 import {Text} from '../../components/Text';
 import {calculateProgress, type Competition} from '../../entities/Competition';
@@ -11,12 +12,14 @@ import {useCountdown} from './useCountdown';
 const styles = StyleSheet.create({
     schedule: {gap: spacing.sm, padding: spacing.md + 2},
     dates: {flexDirection: 'row', justifyContent: 'space-between', gap: spacing.xs},
+    stackedDates: {gap: spacing.md},
     date: {flexShrink: 1},
 });
 
 export function CompetitionSchedule({competition}: {competition: Competition}): ReactElement {
     const {label: countdown, now} = useCountdown(competition);
     const {state, opensAt, entriesCloseAt, votingEndsAt} = competition;
+    const isLargeText = useIsLargeText();
     const hasEntryDeadlinePassed = state === 'voting' || state === 'closed';
     const dates = [
         {label: state === 'upcoming' ? 'Opens' : 'Opened', instant: opensAt, align: undefined},
@@ -26,16 +29,16 @@ export function CompetitionSchedule({competition}: {competition: Competition}): 
 
     return (
         <View style={styles.schedule}>
-            <View style={styles.dates}>
+            <View style={isLargeText ? styles.stackedDates : styles.dates}>
                 {dates.map(({label, instant, align}) => (
                     <View key={label} accessible role="group" style={styles.date}>
-                        <Text variant="caption" color="textMuted" align={align}>
+                        <Text variant="caption" color="textMuted" align={isLargeText ? undefined : align}>
                             {label}
                         </Text>
-                        <Text variant="captionStrong" align={align}>
+                        <Text variant="captionStrong" align={isLargeText ? undefined : align}>
                             {formatWeekdayDate(instant, now)}
                         </Text>
-                        <Text variant="caption" color="textMuted" align={align}>
+                        <Text variant="caption" color="textMuted" align={isLargeText ? undefined : align}>
                             {formatTime(instant)}
                         </Text>
                     </View>

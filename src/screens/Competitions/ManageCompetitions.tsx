@@ -25,7 +25,7 @@ export default function ManageCompetitions(): ReactElement {
             <ListRow
                 title={title}
                 subtitle={`${formatDate(opensAt)} to ${formatDate(votingEndsAt)} · ${formatScope(competition)}`}
-                trailing={
+                details={
                     <Badge
                         label={STATE_LABELS[state]}
                         tone={state === 'open' || state === 'voting' ? 'accent' : 'neutral'}

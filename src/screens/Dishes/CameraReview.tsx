@@ -2,10 +2,10 @@ import type {ReactElement} from 'react';
 import {Image, StyleSheet, View} from 'react-native';
 
 import {Button} from '../../components/Button';
+import {ButtonRow} from '../../components/ButtonRow';
 import {useIsScreenVisible} from '../../navigation/useIsScreenVisible';
 import type {LocalMedia} from '../../platform/LocalMedia';
 import {usePlatform} from '../../platform/PlatformContext';
-import {spacing} from '../../styles/metrics';
 import {CameraLayout} from './CameraLayout';
 
 interface Props {
@@ -14,20 +14,15 @@ interface Props {
     onAccept(): void;
 }
 
-const styles = StyleSheet.create({
-    buttons: {flexDirection: 'row', gap: spacing.md, paddingHorizontal: spacing.xs},
-    button: {flex: 1},
-});
-
 export function CameraReview({media: {mediaType, uri}, onRetake, onAccept}: Props): ReactElement {
     const {Video} = usePlatform().views;
     const isVisible = useIsScreenVisible();
 
     const controls = (
-        <View style={styles.buttons}>
-            <Button title="Retake" variant="secondary" style={styles.button} onPress={onRetake} />
-            <Button title={`Use ${mediaType}`} style={styles.button} onPress={onAccept} />
-        </View>
+        <ButtonRow>
+            <Button title="Retake" variant="secondary" onPress={onRetake} />
+            <Button title={`Use ${mediaType}`} onPress={onAccept} />
+        </ButtonRow>
     );
 
     return (

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
+import {AdaptiveRow} from '../../components/AdaptiveRow';
 import {Avatar} from '../../components/Avatar';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
@@ -14,7 +15,7 @@ import {FollowButton} from '../Profile/FollowButton';
 
 const styles = StyleSheet.create({
     row: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
-    flexible: {flex: 1},
+    flexible: {flexGrow: 1, flexShrink: 1},
 });
 
 export function DishOwnerRow({dish}: {dish: Dish}): ReactElement {
@@ -24,7 +25,7 @@ export function DishOwnerRow({dish}: {dish: Dish}): ReactElement {
     const chefRank = profile?.worldwideRank && `Chef ${formatRank(profile.worldwideRank)}`;
 
     return (
-        <View style={styles.row}>
+        <AdaptiveRow>
             <Touchable
                 onPress={() => navigation.push('Profile/PublicProfile', {userId: owner.id})}
                 style={[styles.row, styles.flexible]}>
@@ -33,12 +34,12 @@ export function DishOwnerRow({dish}: {dish: Dish}): ReactElement {
                     <Text variant="bodyStrong" numberOfLines={1}>
                         {owner.displayName}
                     </Text>
-                    <Text variant="caption" color="textMuted" numberOfLines={1}>
+                    <Text variant="caption" color="textMuted" numberOfLines={2}>
                         {[dish.regionName, chefRank, formatDate(dish.createdAt)].filter(Boolean).join(' · ')}
                     </Text>
                 </View>
             </Touchable>
             {profile && <FollowButton user={owner} isFollowing={profile.isFollowing} />}
-        </View>
+        </AdaptiveRow>
     );
 }

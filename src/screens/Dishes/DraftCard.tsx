@@ -3,6 +3,7 @@ import type {ReactElement} from 'react';
 import {View} from 'react-native';
 
 import {Button} from '../../components/Button';
+import {ButtonRow} from '../../components/ButtonRow';
 import {Card} from '../../components/Card';
 import {Icon} from '../../components/Icon';
 import {ListRow} from '../../components/ListRow';
@@ -26,8 +27,6 @@ const useStyles = makeStyles(({colors}) => ({
         backgroundColor: colors.surfaceMuted,
     },
     footer: {gap: spacing.sm, paddingHorizontal: spacing.md + 2, paddingBottom: spacing.sm + 2},
-    buttons: {flexDirection: 'row', gap: spacing.sm},
-    button: {flex: 1},
 }));
 
 export function DraftCard({draft}: {draft: Draft}): ReactElement {
@@ -90,14 +89,13 @@ export function DraftCard({draft}: {draft: Draft}): ReactElement {
                 <View style={styles.footer}>
                     {status !== 'editing' && <ProgressBar progress={progress} label={`Upload progress of ${title}`} />}
                     {status !== 'uploading' && (
-                        <View style={styles.buttons}>
+                        <ButtonRow>
                             <Button
                                 title="Discard"
                                 label={`Discard ${title}`}
                                 variant="destructive"
                                 isCompact
                                 onPress={discardDraft}
-                                style={styles.button}
                             />
                             {status === 'paused' ? (
                                 <Button
@@ -106,7 +104,6 @@ export function DraftCard({draft}: {draft: Draft}): ReactElement {
                                     isCompact
                                     isDisabled={isOffline}
                                     onPress={resumeUpload}
-                                    style={styles.button}
                                 />
                             ) : (
                                 <Button
@@ -115,10 +112,9 @@ export function DraftCard({draft}: {draft: Draft}): ReactElement {
                                     variant="tonal"
                                     isCompact
                                     onPress={openDraft}
-                                    style={styles.button}
                                 />
                             )}
-                        </View>
+                        </ButtonRow>
                     )}
                 </View>
             )}

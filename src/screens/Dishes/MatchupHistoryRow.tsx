@@ -1,5 +1,4 @@
 import type {ReactElement} from 'react';
-import {View} from 'react-native';
 
 import {DishRow} from '../../components/DishRow';
 import {Text} from '../../components/Text';
@@ -19,15 +18,13 @@ export function MatchupHistoryRow({item}: {item: MatchupHistoryItem}): ReactElem
             dish={opponent}
             subtitle={`${opponent.owner.displayName} · ${day}`}
             label={`${result} against ${opponent.title} by ${opponent.owner.displayName}, rating ${ratingChange}, ${day}`}
-            trailing={
-                <View>
-                    <Text variant="bodyStrong" align="right">
-                        {result}
-                    </Text>
-                    <Text variant="captionStrong" color={isWin ? 'positive' : 'negative'} align="right">
+            details={
+                <>
+                    <Text variant="bodyStrong">{result}</Text>
+                    <Text variant="captionStrong" color={isWin ? 'positive' : 'negative'}>
                         {ratingChange}
                     </Text>
-                </View>
+                </>
             }
             onPress={() => navigation.push('Dishes/DishDetail', {dishId: opponent.id})}
         />

@@ -2,13 +2,13 @@ import {makeStyles} from '@rneui/themed';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 
+import {useReduceMotion} from '../../components/accessibilitySettings';
 import {Badge} from '../../components/Badge';
 import {Button} from '../../components/Button';
 import {Field} from '../../components/Field';
 import {Icon} from '../../components/Icon';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
-import {useReduceMotion} from '../../components/useReduceMotion';
 import type {StoredFile} from '../../entities/StoredFile';
 import {MAX_VIDEO_DURATION_SECONDS} from '../../entities/videoDuration';
 import {useIsScreenVisible} from '../../navigation/useIsScreenVisible';

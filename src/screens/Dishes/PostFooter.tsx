@@ -1,6 +1,8 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
+import {useIsLargeText} from '../../components/accessibilitySettings';
+import {AdaptiveRow} from '../../components/AdaptiveRow';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {Notice} from '../../components/Notice';
@@ -20,15 +22,15 @@ interface Props {
 }
 
 const styles = StyleSheet.create({
-    card: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
-    status: {flex: 1},
-    detail: {marginBottom: spacing.sm},
+    status: {flexGrow: 1, flexShrink: 1, gap: spacing.xs},
+    detail: {marginTop: -spacing.xs, marginBottom: spacing.xs},
 });
 
 export function PostFooter({draft, onSubmit, onPause}: Props): ReactElement {
     const {status, progress, errors} = draft;
     const isOffline = useIsOffline();
     const isSuspended = useCurrentUser().status === 'suspended';
+    const isLargeText = useIsLargeText();
     const isPaused = status === 'paused';
     const statusText = describeDraftStatus(draft);
     useAnnouncement(isPaused ? statusText : null);
@@ -53,19 +55,23 @@ export function PostFooter({draft, onSubmit, onPause}: Props): ReactElement {
     return (
         <>
             {errors.form !== undefined && <Notice tone="error" message={errors.form} />}
-            <Card style={styles.card}>
-                <View style={styles.status}>
-                    <Text variant="bodyStrong">{statusText}</Text>
-                    <Text variant="caption" color="textMuted" style={styles.detail}>
-                        {isPaused ? 'Saved as a draft. Nothing is lost.' : 'You can close this screen.'}
-                    </Text>
-                    <ProgressBar progress={progress} label="Upload progress" />
-                </View>
-                {isPaused ? (
-                    <Button title="Resume" isDisabled={isOffline} onPress={onSubmit} />
-                ) : (
-                    <Button title="Pause" variant="secondary" isLoading={progress === 1} onPress={onPause} />
-                )}
+            <Card>
+                <AdaptiveRow>
+                    <View style={styles.status}>
+                        <Text variant="bodyStrong">{statusText}</Text>
+                        {!isLargeText && (
+                            <Text variant="caption" color="textMuted" style={styles.detail}>
+                                {isPaused ? 'Saved as a draft. Nothing is lost.' : 'You can close this screen.'}
+                            </Text>
+                        )}
+                        <ProgressBar progress={progress} label="Upload progress" />
+                    </View>
+                    {isPaused ? (
+                        <Button title="Resume" isDisabled={isOffline} onPress={onSubmit} />
+                    ) : (
+                        <Button title="Pause" variant="secondary" isLoading={progress === 1} onPress={onPause} />
+                    )}
+                </AdaptiveRow>
             </Card>
         </>
     );

@@ -2,6 +2,7 @@ import {makeStyles} from '@rneui/themed';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 
+import {useIsLargeText} from '../../components/accessibilitySettings';
 import {Icon} from '../../components/Icon';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
@@ -20,7 +21,7 @@ interface Props {
 const useStyles = makeStyles(({colors}) => ({
     tile: {
         flexGrow: 1,
-        flexBasis: '40%',
+
         gap: 2,
         padding: spacing.sm + 2,
         borderWidth: 1,
@@ -28,6 +29,8 @@ const useStyles = makeStyles(({colors}) => ({
         borderRadius: radii.field,
         backgroundColor: colors.background,
     },
+    halfWidthTile: {flexBasis: '40%'},
+    fullWidthTile: {flexBasis: '100%'},
     pressableTile: {borderColor: colors.border},
     selectedTile: {borderColor: colors.primary, backgroundColor: colors.primaryMuted},
     countRow: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
@@ -38,14 +41,20 @@ export function ReactionTile({type, count, isSelected, onPress}: Props): ReactEl
     const styles = useStyles();
     const isOffline = useIsOffline();
     const {title, icon} = REACTION_PRESETS[type];
+    const tileStyle = [styles.tile, useIsLargeText() ? styles.fullWidthTile : styles.halfWidthTile];
     const label = `${title}: ${count}`;
 
     const content = (
         <>
             <View style={styles.countRow}>
                 <Icon name={icon} size={18} color={count > 0 ? 'primary' : 'textMuted'} />
-                <Text variant="heading" color={count > 0 ? 'text' : 'textMuted'} style={styles.count}>
-                    {count}
+                <Text
+                    variant="heading"
+                    color={count > 0 ? 'text' : 'textMuted'}
+                    numberOfLines={1}
+                    adjustsFontSizeToFit
+                    style={styles.count}>
+                    {count.toLocaleString('en-US')}
                 </Text>
                 {onPress && (
                     <Icon
@@ -66,11 +75,11 @@ export function ReactionTile({type, count, isSelected, onPress}: Props): ReactEl
             aria-checked={isSelected}
             isDisabled={isOffline}
             onPress={onPress}
-            style={[styles.tile, styles.pressableTile, isSelected && styles.selectedTile]}>
+            style={[tileStyle, styles.pressableTile, isSelected && styles.selectedTile]}>
             {content}
         </Touchable>
     ) : (
-        <View accessible role="group" aria-label={label} style={styles.tile}>
+        <View accessible role="group" aria-label={label} style={tileStyle}>
             {content}
         </View>
     );

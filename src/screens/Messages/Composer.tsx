@@ -6,6 +6,7 @@ import {useStore} from 'zustand';
 
 import {IconButton} from '../../components/IconButton';
 import {Text} from '../../components/Text';
+import {useAnnouncement} from '../../components/useAnnouncement';
 import {isMessageTooLong, MAX_MESSAGE_LENGTH} from '../../entities/Message';
 import {useAccount} from '../../services/ServicesContext';
 import {useCurrentUser} from '../../services/users/useCurrentUser';
@@ -57,6 +58,8 @@ export function Composer({peerId, onSend}: Props): ReactElement {
     const length = countCharacters(text);
     const isTooLong = isMessageTooLong(text);
 
+    useAnnouncement(isTooLong ? 'Too long to send' : null);
+
     function sendMessage(): void {
         outbox.enqueueMessage(peerId, text);
         outbox.saveDraft(peerId, '');
@@ -75,7 +78,7 @@ export function Composer({peerId, onSend}: Props): ReactElement {
     return (
         <View style={composerStyle}>
             {(isTooLong || length >= COUNTER_THRESHOLD) && (
-                <Text aria-live="polite" variant="caption" color={isTooLong ? 'negative' : 'textMuted'} align="right">
+                <Text variant="caption" color={isTooLong ? 'negative' : 'textMuted'} align="right">
                     {`${isTooLong ? 'Too long to send · ' : ''}${length}/${MAX_MESSAGE_LENGTH}`}
                 </Text>
             )}

@@ -26,6 +26,8 @@ const CAPTION_BY_STATUS: Record<TimelineEntry['status'], {text: string; icon?: I
     failed: {text: 'Not sent. Tap to try again.', icon: 'circle-alert', color: 'negative'},
 };
 
+const ACCESSIBILITY_ACTIONS = [{name: 'showActions', label: 'Message actions'}];
+
 const useStyles = makeStyles(({colors}) => ({
     dayLabel: {paddingTop: spacing.lg, paddingBottom: spacing.xs},
     message: {maxWidth: '80%', alignSelf: 'flex-start', alignItems: 'flex-start', gap: spacing.xs, marginTop: 6},
@@ -69,6 +71,8 @@ export function MessageBubble({entry, peer, isTimeShown, onPress, onLongPress}: 
                 aria-label={`${isOwn ? 'You' : peer.displayName}: ${body}, ${time}, ${caption.text}`}
                 onPress={onPress}
                 onLongPress={onLongPress}
+                accessibilityActions={ACCESSIBILITY_ACTIONS}
+                onAccessibilityAction={onLongPress}
                 style={[styles.message, isOwn && styles.ownMessage]}>
                 <View
                     style={[

@@ -3,9 +3,11 @@ import {type FlatList, StyleSheet, View} from 'react-native';
 import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
+import {useReduceMotion} from '../../components/accessibilitySettings';
 import {EmptyState} from '../../components/EmptyState';
 import {IS_KEYBOARD_AVOIDANCE_ENABLED, KeyboardScreen} from '../../components/KeyboardScreen';
 import {QueryFallback} from '../../components/QueryFallback';
+import {useAnnouncement} from '../../components/useAnnouncement';
 import {hasErrorCode} from '../../entities/ApiError';
 import {createTimeline, type TimelineEntry} from '../../entities/threadTimeline';
 import {createScreenOptions} from '../../navigation/options';
@@ -27,12 +29,20 @@ const styles = StyleSheet.create({
     content: {flex: 1},
 });
 
+function describeLatestEntry(entry: TimelineEntry | undefined, peerName: string): string | null {
+    if (entry?.status === 'failed') {
+        return 'Message not sent';
+    }
+    return entry?.status === 'received' && entry.message.body !== null ? `${peerName}: ${entry.message.body}` : null;
+}
+
 export default function Thread({peer: initialPeer}: ScreenProps<'Messages/Thread'>): ReactElement {
     const {userId, services} = useAccount();
     const navigation = useNavigation();
     const insets = useSafeAreaInsets();
     const isVisible = useIsScreenVisible();
     const isOffline = useIsOffline();
+    const isMotionReduced = useReduceMotion();
     const listRef = useRef<FlatList<TimelineEntry>>(null);
 
     const query = useConversation(initialPeer.id);
@@ -48,6 +58,8 @@ export default function Thread({peer: initialPeer}: ScreenProps<'Messages/Thread
     const menuButton = useThreadMenu(peer);
     useTopBar(isUnavailable ? {title: 'Messages', buttons: []} : {title: peer.displayName, buttons: [menuButton]});
     useMarkConversationRead(query.data, isVisible && !isOffline);
+    // The open thread shows no alert, so a screen reader has no other sign of a new or refused message.
+    useAnnouncement(isVisible ? describeLatestEntry(entries[0], peer.displayName) : null);
     useEffect(
         () => (isVisible ? services.push.suppressMessageAlerts(peer.id) : undefined),
         [isVisible, services, peer.id],
@@ -83,7 +95,10 @@ export default function Thread({peer: initialPeer}: ScreenProps<'Messages/Thread
                 {isUnavailable ? (
                     <View style={{height: insets.bottom}} />
                 ) : (
-                    <Composer peerId={peer.id} onSend={() => listRef.current?.scrollToOffset({offset: 0})} />
+                    <Composer
+                        peerId={peer.id}
+                        onSend={() => listRef.current?.scrollToOffset({offset: 0, animated: !isMotionReduced})}
+                    />
                 )}
             </KeyboardAvoidingView>
         </KeyboardScreen>

@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 
 import {Avatar} from '../../components/Avatar';
 import {Badge} from '../../components/Badge';
@@ -18,7 +18,7 @@ interface Props {
 const MAX_SHOWN_COUNT = 99;
 
 const styles = StyleSheet.create({
-    trailing: {alignItems: 'flex-end', gap: spacing.xs},
+    unreadBadge: {marginTop: spacing.xs},
 });
 
 function formatPreview({peer, lastMessage}: ThreadSummary, outboxMessage: OutboxMessage | undefined): string {
@@ -46,13 +46,13 @@ export function ThreadRow({thread, onPress}: Props): ReactElement {
                 .filter(Boolean)
                 .join(', ')}
             leading={<Avatar user={peer} size={sizes.thumbnail} />}
-            trailing={
-                <View style={styles.trailing}>
+            details={
+                <>
                     <Text variant="caption" color={unreadCount > 0 ? 'primary' : 'textMuted'}>
                         {time}
                     </Text>
-                    {unreadCount > 0 && <Badge tone="primary" label={countText} />}
-                </View>
+                    {unreadCount > 0 && <Badge tone="primary" label={countText} style={styles.unreadBadge} />}
+                </>
             }
             onPress={onPress}
         />

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
+import {AdaptiveRow} from '../../components/AdaptiveRow';
 import {Badge} from '../../components/Badge';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
@@ -24,8 +25,7 @@ const DISPLAY_BY_ACTION_TYPE: Record<ModerationAction['type'], {verb: string; ic
 
 const styles = StyleSheet.create({
     card: {gap: spacing.md},
-    decision: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
-    texts: {flex: 1},
+    texts: {flexGrow: 1, flexShrink: 1},
 });
 
 function describeEvent(verb: string, moderatorName: string | null, instant: string): string {
@@ -50,7 +50,7 @@ export function ActionCard({action}: {action: ModerationAction}): ReactElement {
         <Card role="group" aria-label={getTargetTitle(target)} style={styles.card}>
             <TargetSummary target={target} />
             {target.type !== 'dish' && <TargetText target={target} />}
-            <View style={styles.decision}>
+            <AdaptiveRow>
                 <Icon name={icon} size={18} color="textMuted" />
                 <View style={styles.texts}>
                     <Text variant="captionStrong">{describeEvent(verb, moderatorName, createdAt)}</Text>
@@ -74,7 +74,7 @@ export function ActionCard({action}: {action: ModerationAction}): ReactElement {
                         onPress={undoAction}
                     />
                 )}
-            </View>
+            </AdaptiveRow>
         </Card>
     );
 }

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
+import {AdaptiveRow} from '../../components/AdaptiveRow';
 import {Avatar} from '../../components/Avatar';
 import {Button} from '../../components/Button';
 import {Logo} from '../../components/Logo';
@@ -17,7 +18,7 @@ interface Props {
 const AVATAR_SIZE = 84;
 
 const styles = StyleSheet.create({
-    row: {flexDirection: 'row', alignItems: 'center', gap: spacing.lg},
+    row: {gap: spacing.lg},
     placeholder: {
         width: AVATAR_SIZE,
         height: AVATAR_SIZE,
@@ -25,7 +26,7 @@ const styles = StyleSheet.create({
         justifyContent: 'center',
         borderRadius: radii.full,
     },
-    buttons: {flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs},
+    buttons: {flexGrow: 1, flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs},
 });
 
 export function AvatarField({displayName, avatar}: Props): ReactElement {
@@ -34,7 +35,7 @@ export function AvatarField({displayName, avatar}: Props): ReactElement {
     const user = {id, displayName: displayName.trim(), avatarUrl: avatar.uri};
 
     return (
-        <View style={styles.row}>
+        <AdaptiveRow style={styles.row}>
             {user.displayName === '' && avatar.uri === null ? (
                 <View style={[styles.placeholder, {backgroundColor: colors.primaryMuted}]}>
                     <Logo size={AVATAR_SIZE * 0.55} />
@@ -60,6 +61,6 @@ export function AvatarField({displayName, avatar}: Props): ReactElement {
                     />
                 )}
             </View>
-        </View>
+        </AdaptiveRow>
     );
 }

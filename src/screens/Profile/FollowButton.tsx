@@ -1,5 +1,4 @@
 import type {ReactElement} from 'react';
-import type {StyleProp, ViewStyle} from 'react-native';
 
 import {Button} from '../../components/Button';
 import {useIsOffline} from '../../platform/useIsOffline';
@@ -11,11 +10,10 @@ interface Props {
     /** The value from the server. */
     isFollowing: boolean;
     variant?: 'row' | 'prominent';
-    style?: StyleProp<ViewStyle>;
 }
 
 /** Renders nothing for the signed-in user. */
-export function FollowButton({user, isFollowing, variant = 'row', style}: Props): ReactElement | null {
+export function FollowButton({user, isFollowing, variant = 'row'}: Props): ReactElement | null {
     const {userId} = useAccount();
     const isOffline = useIsOffline();
     const follow = useFollowAction(user.id, isFollowing);
@@ -34,7 +32,6 @@ export function FollowButton({user, isFollowing, variant = 'row', style}: Props)
             isCompact={variant === 'row'}
             isDisabled={isOffline}
             onPress={follow.toggleFollow}
-            style={style}
         />
     );
 }

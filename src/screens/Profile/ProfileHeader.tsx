@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
+import {AdaptiveRow} from '../../components/AdaptiveRow';
 import {Avatar} from '../../components/Avatar';
 import {Icon} from '../../components/Icon';
 import {Text} from '../../components/Text';
@@ -17,8 +18,8 @@ interface Props {
 export const PROFILE_AVATAR_SIZE = 84;
 
 const styles = StyleSheet.create({
-    row: {flexDirection: 'row', alignItems: 'center', gap: spacing.lg},
-    texts: {flex: 1, gap: spacing.xs},
+    row: {gap: spacing.lg},
+    texts: {flexGrow: 1, flexShrink: 1, gap: spacing.xs},
     region: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
     regionName: {flex: 1},
 });
@@ -26,7 +27,7 @@ const styles = StyleSheet.create({
 export function ProfileHeader({user, profile}: Props): ReactElement {
     return (
         <>
-            <View style={styles.row}>
+            <AdaptiveRow style={styles.row}>
                 <Avatar user={user} size={PROFILE_AVATAR_SIZE} />
                 <View style={styles.texts}>
                     <Text role="heading" variant="title">
@@ -42,7 +43,7 @@ export function ProfileHeader({user, profile}: Props): ReactElement {
                     )}
                     {profile && <FollowCounts profile={profile} />}
                 </View>
-            </View>
+            </AdaptiveRow>
             {user.bio !== '' && <Text>{user.bio}</Text>}
         </>
     );

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
 
 import {Button} from '../../components/Button';
+import {ButtonRow} from '../../components/ButtonRow';
 import {EmptyState} from '../../components/EmptyState';
 import {QueryFallback} from '../../components/QueryFallback';
 import {Screen} from '../../components/Screen';
@@ -12,7 +12,6 @@ import type {ScreenProps} from '../../navigation/routes';
 import {useNavigation} from '../../navigation/useNavigation';
 import {useProfile} from '../../services/profiles/useProfile';
 import {useAccount} from '../../services/ServicesContext';
-import {spacing} from '../../styles/metrics';
 import {ChefStats} from './ChefStats';
 import {FollowButton} from './FollowButton';
 import {ProfileDishGrid} from './ProfileDishGrid';
@@ -20,11 +19,6 @@ import {ProfileHeader} from './ProfileHeader';
 import {ProfileSkeleton} from './ProfileSkeleton';
 import {useProfileTopBar} from './useProfileTopBar';
 import {AwardList} from '../Competitions/AwardList';
-
-const styles = StyleSheet.create({
-    buttons: {flexDirection: 'row', gap: spacing.md},
-    button: {flex: 1},
-});
 
 export default function PublicProfile({userId}: ScreenProps<'Profile/PublicProfile'>): ReactElement {
     const navigation = useNavigation();
@@ -57,22 +51,16 @@ export default function PublicProfile({userId}: ScreenProps<'Profile/PublicProfi
             <ProfileDishGrid userId={userId} emptyState={emptyState}>
                 <ProfileHeader user={profile} profile={profile} />
                 {userId !== currentUserId && (
-                    <View style={styles.buttons}>
-                        <FollowButton
-                            user={profile}
-                            isFollowing={profile.isFollowing}
-                            variant="prominent"
-                            style={styles.button}
-                        />
+                    <ButtonRow>
+                        <FollowButton user={profile} isFollowing={profile.isFollowing} variant="prominent" />
                         <Button
                             title="Message"
                             label={`Message ${profile.displayName}`}
                             variant="secondary"
                             icon="message-circle"
                             onPress={() => navigation.push('Messages/Thread', {peer: profile})}
-                            style={styles.button}
                         />
-                    </View>
+                    </ButtonRow>
                 )}
                 <ChefStats profile={profile} />
                 <AwardList userId={userId} />

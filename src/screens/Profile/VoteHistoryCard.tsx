@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
+import {useIsLargeText} from '../../components/accessibilitySettings';
 import {Badge} from '../../components/Badge';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
@@ -24,6 +25,7 @@ interface Props {
 
 const styles = StyleSheet.create({
     dishes: {flexDirection: 'row', gap: 2},
+    stackedDishes: {gap: spacing.md},
     dish: {flex: 1},
     picture: {alignItems: 'flex-start', padding: spacing.sm, borderRadius: 0},
     texts: {paddingHorizontal: spacing.md, paddingTop: spacing.sm + 2},
@@ -40,12 +42,13 @@ const styles = StyleSheet.create({
 
 function VotedDish({dish, isWinner = false}: {dish: DishSummary; isWinner?: boolean}): ReactElement {
     const navigation = useNavigation();
+    const isLargeText = useIsLargeText();
 
     return (
         <Touchable
             aria-label={`${dish.title} by ${dish.owner.displayName}${isWinner ? ', your pick' : ''}`}
             onPress={() => navigation.push('Dishes/DishDetail', {dishId: dish.id})}
-            style={styles.dish}>
+            style={!isLargeText && styles.dish}>
             <DishImage media={dish.media} aspectRatio={1.55} style={styles.picture}>
                 {isWinner && <Badge label="Your pick" icon="crown" tone="accent" />}
             </DishImage>
@@ -96,9 +99,10 @@ function ReactionButton({item: {winner, ownReaction}}: Props): ReactElement {
 }
 
 export function VoteHistoryCard({item}: Props): ReactElement {
+    const isLargeText = useIsLargeText();
     return (
         <Card isPadded={false}>
-            <View style={styles.dishes}>
+            <View style={isLargeText ? styles.stackedDishes : styles.dishes}>
                 <VotedDish dish={item.winner} isWinner />
                 <VotedDish dish={item.loser} />
             </View>

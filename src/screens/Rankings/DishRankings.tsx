@@ -1,4 +1,5 @@
 import {type ComponentProps, type ReactElement, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
 
 import {Card} from '../../components/Card';
 import {ListRow} from '../../components/ListRow';
@@ -13,6 +14,7 @@ import {formatMovement, formatRank} from '../../entities/rank';
 import type {LeagueRank, LeagueType} from '../../entities/Standing';
 import {useOverlays} from '../../navigation/useOverlays';
 import {useDishRankings} from '../../services/rankings/useRankings';
+import {spacing} from '../../styles/metrics';
 import {ProvisionalLegend} from './ProvisionalMark';
 import {RankChart} from './RankChart';
 
@@ -22,6 +24,10 @@ const LEAGUE_ICONS: Record<LeagueType, ComponentProps<typeof ListRow>['icon']> =
     season: 'calendar',
 };
 
+const styles = StyleSheet.create({
+    figures: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.md},
+});
+
 function LeagueRankRow({leagueRank: {league, name, rank, movement, isFinal}}: {leagueRank: LeagueRank}): ReactElement {
     const title = `${name} ${league === 'season' ? 'Season' : 'League'}`;
 
@@ -30,8 +36,8 @@ function LeagueRankRow({leagueRank: {league, name, rank, movement, isFinal}}: {l
             icon={LEAGUE_ICONS[league]}
             title={title}
             label={`${title}: rank ${rank}, ${isFinal ? 'final' : formatMovement(movement)}`}
-            trailing={
-                <>
+            details={
+                <View style={styles.figures}>
                     {isFinal ? (
                         <Text variant="caption" color="textMuted">
                             Final
@@ -40,7 +46,7 @@ function LeagueRankRow({leagueRank: {league, name, rank, movement, isFinal}}: {l
                         <RankMovement movement={movement} />
                     )}
                     <Text variant="heading">{formatRank(rank)}</Text>
-                </>
+                </View>
             }
         />
     );

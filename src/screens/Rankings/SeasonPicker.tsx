@@ -15,9 +15,15 @@ interface Props {
 }
 
 const styles = StyleSheet.create({
-    row: {flexDirection: 'row', alignItems: 'center', gap: spacing.md, marginVertical: -spacing.sm},
+    row: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'center',
+        justifyContent: 'space-between',
+        columnGap: spacing.md,
+        marginVertical: -spacing.sm,
+    },
     picker: {minHeight: sizes.touchTarget, flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
-    status: {flex: 1},
 });
 
 export function SeasonPicker({season, seasons, onSelect}: Props): ReactElement {
@@ -41,7 +47,7 @@ export function SeasonPicker({season, seasons, onSelect}: Props): ReactElement {
                 <Text variant="heading">{season.name}</Text>
                 <Icon name="chevron-down" size={18} color="textMuted" />
             </Touchable>
-            <Text variant="caption" color="textMuted" align="right" style={styles.status}>
+            <Text variant="caption" color="textMuted">
                 {describeSeasonStatus(season)}
             </Text>
         </View>

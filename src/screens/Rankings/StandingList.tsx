@@ -3,6 +3,8 @@ import {type ReactElement, type ReactNode, useEffect} from 'react';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
+import {useIsLargeText} from '../../components/accessibilitySettings';
+import {Card} from '../../components/Card';
 import {EmptyState} from '../../components/EmptyState';
 import {PagedList} from '../../components/PagedList';
 import {PODIUM_SIZE} from '../../components/Podium';
@@ -28,12 +30,14 @@ interface Props {
 const useStyles = makeStyles(({colors}) => ({
     // The extra point is the border of the list's card, so that the columns line up.
     pinnedRow: {paddingHorizontal: sizes.screenMargin + 1, backgroundColor: colors.primaryMuted},
+    ownCard: {backgroundColor: colors.primaryMuted},
 }));
 
 export function StandingList({filter, isClosed = false, header, onUpdate, onRefresh}: Props): ReactElement {
     const styles = useStyles();
     const insets = useSafeAreaInsets();
     const navigation = useNavigation();
+    const isLargeText = useIsLargeText();
     const isOffline = useIsOffline();
     const {query, ownStanding} = useStandings(filter);
     const standings = query.data ?? [];
@@ -68,6 +72,12 @@ export function StandingList({filter, isClosed = false, header, onUpdate, onRefr
                 header={
                     <>
                         {header}
+                        {/* With large text, a pinned row would leave no room for the list. */}
+                        {ownStanding && isLargeText && (
+                            <Card isPadded={false} style={styles.ownCard}>
+                                <StandingRow standing={ownStanding} isPinned />
+                            </Card>
+                        )}
                         {hasPodium && <StandingPodium standings={standings.slice(0, PODIUM_SIZE)} />}
                         {standings.some(standing => standing.isProvisional) && <ProvisionalLegend />}
                     </>
@@ -77,7 +87,7 @@ export function StandingList({filter, isClosed = false, header, onUpdate, onRefr
                 empty={emptyState}
                 onRefresh={onRefresh}
             />
-            {ownStanding && (
+            {ownStanding && !isLargeText && (
                 <View style={[styles.pinnedRow, {paddingBottom: insets.bottom}]}>
                     <StandingRow standing={ownStanding} isPinned />
                 </View>

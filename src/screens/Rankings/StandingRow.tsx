@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
+import {useIsLargeText} from '../../components/accessibilitySettings';
 import {Avatar} from '../../components/Avatar';
 import {DishThumbnail} from '../../components/DishThumbnail';
 import {ListRow} from '../../components/ListRow';
@@ -18,15 +19,20 @@ interface Props {
     isPinned?: boolean;
 }
 
+const MIN_WIDE_RANK = 1000;
+
 const styles = StyleSheet.create({
     rank: {minWidth: spacing.xl, marginRight: -spacing.xs},
-    figures: {alignItems: 'flex-end'},
+
     rating: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
 });
 
 export function StandingRow({standing, isPinned = false}: Props): ReactElement {
     const openStanding = useStandingNavigation();
     const {rank, rating, movement, isFinal, isProvisional, dish, chef} = standing;
+    const isLargeText = useIsLargeText();
+    const isRankWide = rank >= MIN_WIDE_RANK;
+    const picture = dish ? <DishThumbnail media={dish.media} /> : <Avatar user={chef} />;
     const pinnedSubtitle = dish ? 'Your best dish' : 'Your chef rank';
     const subtitle = dish ? `${chef.displayName} · ${formatRecord(dish)}` : undefined;
 
@@ -38,20 +44,24 @@ export function StandingRow({standing, isPinned = false}: Props): ReactElement {
             label={`${isPinned ? `${pinnedSubtitle}: ` : ''}${describeStanding(standing)}`}
             leading={
                 <>
-                    <Text variant="heading" color={isPinned ? 'primary' : 'textMuted'} style={styles.rank}>
+                    <Text
+                        variant={isRankWide ? 'subheading' : 'heading'}
+                        maxFontSizeMultiplier={1.4}
+                        color={isPinned ? 'primary' : 'textMuted'}
+                        style={styles.rank}>
                         {rank.toLocaleString('en-US')}
                     </Text>
-                    {dish ? <DishThumbnail media={dish.media} /> : <Avatar user={chef} />}
+                    {!isRankWide && !isLargeText && picture}
                 </>
             }
-            trailing={
-                <View style={styles.figures}>
+            details={
+                <>
                     <View style={styles.rating}>
                         {isProvisional && <ProvisionalMark />}
                         <Text variant="bodyStrong">{rating}</Text>
                     </View>
                     {!isFinal && <RankMovement movement={movement} />}
-                </View>
+                </>
             }
             onPress={() => openStanding(standing)}
         />

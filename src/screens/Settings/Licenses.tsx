@@ -27,6 +27,7 @@ export default function Licenses(): ReactElement {
                             <ListRow
                                 title={name}
                                 subtitle={license}
+                                aria-expanded={isExpanded}
                                 trailing={
                                     text && <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="textMuted" />
                                 }

@@ -1,9 +1,11 @@
 import {type ReactElement, useState} from 'react';
 import {Animated, StyleSheet, View} from 'react-native';
 
+import {useIsScreenReaderEnabled} from '../../components/accessibilitySettings';
 import {Button} from '../../components/Button';
 import {Notice} from '../../components/Notice';
 import {SectionHeader} from '../../components/SectionHeader';
+import {useAccessibilityFocus} from '../../components/useAccessibilityFocus';
 import {useAnnouncement} from '../../components/useAnnouncement';
 import {useEntranceProgress} from '../../components/useEntranceProgress';
 import {hasErrorCode} from '../../entities/ApiError';
@@ -35,7 +37,7 @@ const styles = StyleSheet.create({
     container: {flexGrow: 1, gap: spacing.md},
     cards: {flexGrow: 1, flexDirection: 'row', gap: CARD_GAP},
     footer: {minHeight: sizes.button, alignItems: 'center', justifyContent: 'center'},
-    skipButton: {minWidth: 150},
+    footerButton: {minWidth: 150},
 });
 
 /** One matchup, from the blind pair to the end of the reveal. Key it by `matchup.id`, inside a `ScrollScreen`. */
@@ -45,6 +47,8 @@ export function MatchupView({matchup, answeredCount, revealCaption, onSubmit, on
     const isOffline = useIsOffline();
     const isVisible = useIsScreenVisible();
     const entranceProgress = useEntranceProgress();
+    const isScreenReaderEnabled = useIsScreenReaderEnabled();
+    const promptRef = useAccessibilityFocus();
     const [isHeld, setIsHeld] = useState(false);
     const vote = useVote(matchup.id);
     const result = vote.data ?? null;
@@ -77,6 +81,7 @@ export function MatchupView({matchup, answeredCount, revealCaption, onSubmit, on
     return (
         <View style={styles.container}>
             <SectionHeader
+                titleRef={promptRef}
                 title={result ? 'Lids off!' : prompt}
                 detail={answeredCount === undefined ? undefined : `${answeredCount + (result ? 1 : 0)} judged today`}
             />
@@ -108,9 +113,14 @@ export function MatchupView({matchup, answeredCount, revealCaption, onSubmit, on
                 />
             )}
             <View style={styles.footer}>
-                {result ? (
+                {/* A screen reader needs longer than the countdown to speak the result and reach the bookmarks. */}
+                {result && isScreenReaderEnabled && (
+                    <Button title="Continue" onPress={onFinish} style={styles.footerButton} />
+                )}
+                {result && !isScreenReaderEnabled && (
                     <RevealCountdown caption={revealCaption} isPaused={isHeld || !isVisible} onFinish={onFinish} />
-                ) : (
+                )}
+                {!result && (
                     <Button
                         title="Skip"
                         variant="secondary"
@@ -118,7 +128,7 @@ export function MatchupView({matchup, answeredCount, revealCaption, onSubmit, on
                         isLoading={pendingChoice === 'skip'}
                         isDisabled={isOffline}
                         onPress={() => submitChoice('skip')}
-                        style={styles.skipButton}
+                        style={styles.footerButton}
                     />
                 )}
             </View>

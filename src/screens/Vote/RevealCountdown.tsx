@@ -2,6 +2,7 @@ import {makeStyles} from '@rneui/themed';
 import {type ReactElement, useEffect, useEffectEvent, useRef, useState} from 'react';
 import {Animated, Easing, View} from 'react-native';
 
+import {useReduceMotion} from '../../components/accessibilitySettings';
 import {Text} from '../../components/Text';
 import {radii, spacing} from '../../styles/metrics';
 
@@ -28,6 +29,7 @@ const useStyles = makeStyles(({colors}) => ({
 
 export function RevealCountdown({caption, isPaused, onFinish}: Props): ReactElement {
     const styles = useStyles();
+    const isMotionReduced = useReduceMotion();
     const [translateX] = useState(() => new Animated.Value(-TRACK_WIDTH));
     const remainingMsRef = useRef(REVEAL_DURATION_MS);
     const finishReveal = useEffectEvent(onFinish);
@@ -56,9 +58,11 @@ export function RevealCountdown({caption, isPaused, onFinish}: Props): ReactElem
 
     return (
         <View style={styles.container}>
-            <View style={styles.track}>
-                <Animated.View style={[styles.bar, {transform: [{translateX}]}]} />
-            </View>
+            {!isMotionReduced && (
+                <View style={styles.track}>
+                    <Animated.View style={[styles.bar, {transform: [{translateX}]}]} />
+                </View>
+            )}
             <Text variant="caption" color="textMuted" maxFontSizeMultiplier={1.5}>
                 {isPaused ? 'Paused' : caption}
             </Text>
