@@ -71,6 +71,16 @@ describe('awards', () => {
     });
 });
 
+test("a dish's entries return 404 to a moderator whom its owner has blocked", async () => {
+    const {winner} = await createStandings();
+    const moderator = await server.factories.createUser({role: 'moderator'});
+    await server.factories.createBlock(winner.user.id, moderator.id);
+
+    const {status} = await server.getClient(moderator).get(`/dishes/${winner.dish.id}/entries`);
+
+    expect(status).toBe(404);
+});
+
 test('an auto-hidden entry keeps its rank and award, and hides its dish', async () => {
     const {id, winner} = await createStandings();
     await server.factories.setDishStatus(winner.dish, 'hidden');
