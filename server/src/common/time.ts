@@ -1,5 +1,3 @@
-import {DateTime} from 'luxon';
-
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
@@ -9,5 +7,5 @@ export function addMilliseconds(instant: Date, durationMs: number): Date {
 }
 
 export function getUtcDayStart(instant: Date): Date {
-    return DateTime.fromJSDate(instant, {zone: 'utc'}).startOf('day').toJSDate();
+    return new Date(Math.floor(instant.getTime() / DAY_MS) * DAY_MS);
 }

@@ -1,8 +1,9 @@
 import {randomInt} from 'node:crypto';
 import {Injectable} from '@nestjs/common';
 import type {AuthenticatedUser} from '../auth/authenticated-user.js';
-import {ApiException} from '../common/api-error.js';
+import {ApiException, createNotFoundException} from '../common/api-error.js';
 import {Clock} from '../common/clock.js';
+import {addMilliseconds, DAY_MS, getUtcDayStart} from '../common/time.js';
 import {Database, isUniqueViolation} from '../database/database.js';
 import {SummaryPresenter} from '../summaries/summary-presenter.js';
 import {MatchupsRepository, type StoredBlindMatchup, type VoterActivity} from './matchups.repository.js';
@@ -12,7 +13,6 @@ import type {BlindMatchup, NextMatchup} from './votes.schemas.js';
 
 const MAX_DAILY_MATCHUP_COUNT = 200;
 const PREFERRED_RATING_GAP = 300;
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 function shuffleSides([first, second]: DishPair): DishPair {
     return randomInt(2) === 0 ? [first, second] : [second, first];
@@ -35,7 +35,7 @@ export class MatchupsService {
     async serveNextMatchup(voter: AuthenticatedUser, poolKey: string): Promise<NextMatchup> {
         const pool = createPool(poolKey, voter, this.clock.getNow());
         if (pool.competitionId && !(await this.matchupsRepository.hasCompetition(pool.competitionId))) {
-            throw new ApiException('not_found', `competition ${pool.competitionId} does not exist`);
+            throw createNotFoundException('competition', pool.competitionId);
         }
         return this.serveMatchup(
             voter.id,
@@ -66,11 +66,11 @@ export class MatchupsService {
         voterId: string,
         selectMatchup: (activity: VoterActivity) => Promise<StoredBlindMatchup | undefined>,
     ): Promise<NextMatchup> {
-        const dayStartMs = Math.floor(this.clock.getNow().getTime() / DAY_MS) * DAY_MS;
+        const dayStart = getUtcDayStart(this.clock.getNow());
         const {activity, stored} = await this.database.runInTransaction(async () => {
             const [, voterActivity] = await Promise.all([
                 this.matchupsRepository.lockVoter(voterId),
-                this.matchupsRepository.getVoterActivity(voterId, new Date(dayStartMs)),
+                this.matchupsRepository.getVoterActivity(voterId, dayStart),
             ]);
             return {activity: voterActivity, stored: await selectMatchup(voterActivity)};
         });
@@ -85,7 +85,7 @@ export class MatchupsService {
                 answeredCount: activity.answeredCount,
                 maxCount: MAX_DAILY_MATCHUP_COUNT,
                 isReached: !matchup && hasReachedLimit(activity),
-                resetsAt: new Date(dayStartMs + DAY_MS),
+                resetsAt: addMilliseconds(dayStart, DAY_MS),
             },
         };
     }

@@ -1,19 +1,20 @@
 import {range, sortBy} from 'es-toolkit';
 import {Clock} from '../../../src/common/clock.js';
+import {DAY_MS} from '../../../src/common/time.js';
 import {CompetitionEditorService} from '../../../src/competitions/competition-editor.service.js';
 import {competitionInputSchema, type CompetitionResponse} from '../../../src/competitions/competitions.schemas.js';
 import {CompetitionsService} from '../../../src/competitions/competitions.service.js';
 import {EntrySubmissionService} from '../../../src/entries/entry-submission.service.js';
 import {Jobs} from '../../../src/jobs/jobs.js';
-import competitionData from '../data/competitions.json' with {type: 'json'};
 import {getSeededUser, type SeedContext, type SeededDish, type SeededUser, TEST_COOK_EMAIL} from '../seed-context.js';
 import {castVotes} from './cast-votes.js';
+
+import competitionData from '../data/competitions.json' with {type: 'json'};
 
 const ADMIN_EMAIL = 'admin@cloche.test';
 const DAILY_VOTER_COUNT = 4;
 const VOTES_PER_VOTER = 4;
 const MIN_LEADER_QUALITY = 1600;
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 export async function createCompetitions(context: SeedContext): Promise<void> {
     const admin = getSeededUser(context, ADMIN_EMAIL);
