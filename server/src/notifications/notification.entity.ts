@@ -17,6 +17,7 @@ export type NotificationType = (typeof NOTIFICATION_TYPES)[number];
 @Entity('notifications')
 @Index('notifications_occurrence_key', ['userId', 'type', 'occurrenceKey'], {unique: true})
 @Index('notifications_recent_idx', ['userId', 'createdAt', 'id'])
+@Index('notifications_created_at_idx', ['createdAt'], {where: `type <> 'new_follower'`})
 @Index('notifications_unread_idx', ['userId'], {where: 'NOT is_read'})
 @Index('notifications_actor_idx', ['actorId'], {where: 'actor_id IS NOT NULL'})
 @Index('notifications_dish_idx', ['dishId'], {where: 'dish_id IS NOT NULL'})

@@ -1,6 +1,7 @@
 import {Module} from '@nestjs/common';
 import {AudiencesRepository} from './audiences.repository.js';
-import {CompetitionNoticesService} from './competition-notices.service.js';
+import {CompetitionNotificationsService} from './competition-notifications.service.js';
+import {NotificationCleanupService} from './notification-cleanup.service.js';
 import {NotificationsController} from './notifications.controller.js';
 import {NotificationsRepository} from './notifications.repository.js';
 import {NotificationsService} from './notifications.service.js';
@@ -12,7 +13,8 @@ import {PreferencesService} from './preferences.service.js';
     controllers: [NotificationsController, PreferencesController],
     providers: [
         AudiencesRepository,
-        CompetitionNoticesService,
+        CompetitionNotificationsService,
+        NotificationCleanupService,
         NotificationsRepository,
         NotificationsService,
         PreferencesRepository,

@@ -9,7 +9,7 @@ import {selectMedia, selectUserSummary, type StoredMedia, type StoredUserSummary
 import type {Notification, NotificationType} from './notification.entity.js';
 import {MAX_UNREAD_COUNT, type UnreadCount} from './unread-count.js';
 
-/** The column of `notification_preferences` that turns each type off. Moderation notices have none. */
+/** The column of `notification_preferences` that turns each type off. Moderation types have none. */
 const TOGGLE_COLUMN_BY_TYPE: Record<NotificationType, string | null> = {
     first_vote: 'first_vote',
     rank_change: 'rank_change',
@@ -116,6 +116,18 @@ export class NotificationsRepository {
 
     markReadByOccurrence(userId: string, type: NotificationType, occurrenceKey: string): Promise<void> {
         return this.markRead(userId, sql`type = ${type} AND occurrence_key = ${occurrenceKey}`);
+    }
+
+    /**
+     * Returns the number of deleted rows. Keeps `new_follower` rows, because nothing else prevents a second one after
+     * an unfollow. Skips a `new_message` row that a message is renewing.
+     */
+    deleteOldNotifications(createdBefore: Date, limit: number): Promise<number> {
+        return this.database.execute(sql`
+            DELETE FROM notifications WHERE id = ANY (array(
+                SELECT id FROM notifications WHERE created_at < ${createdBefore} AND type <> 'new_follower'
+                ORDER BY created_at LIMIT ${limit} FOR UPDATE SKIP LOCKED
+            ))`);
     }
 
     private async markRead(userId: string, condition: Sql): Promise<void> {

@@ -3,7 +3,7 @@ import sql from 'sql-template-tag';
 import {describe, expect, it} from 'vitest';
 import {CompetitionFactories} from '../../dev/competition-factories.js';
 import {DomainEvents} from '../../src/common/domain-events.js';
-import {NOTICE_BATCH_SIZE} from '../../src/notifications/competition-notices.service.js';
+import {RECIPIENT_BATCH_SIZE} from '../../src/notifications/competition-notifications.service.js';
 import {BURLINGTON_VERMONT, PORTLAND_OREGON} from '../support/cities.js';
 import {createMessagingPair} from '../support/messaging.js';
 import {connectSocket} from '../support/socket-client.js';
@@ -162,7 +162,7 @@ describe('repeated events', () => {
     });
 });
 
-describe('competition notices', () => {
+describe('competition notifications', () => {
     it('follow from the scheduled job, once at the start and once at the end', async () => {
         const {user} = await createEntrant();
 
@@ -203,12 +203,12 @@ describe('competition notices', () => {
         await server.database.execute(sql`UPDATE competitions SET scope = 'worldwide'`);
         await server.database.execute(sql`
             INSERT INTO users (display_name, rules_accepted_at, created_at)
-            SELECT 'cook_' || number, '2030-01-01', '2030-01-01' FROM generate_series(1, ${NOTICE_BATCH_SIZE}::int) number`);
+            SELECT 'cook_' || number, '2030-01-01', '2030-01-01' FROM generate_series(1, ${RECIPIENT_BATCH_SIZE}::int) number`);
 
         await emitEvent('competitionOpened', entry);
         await emitEvent('competitionOpened', entry);
 
-        expect(await server.database.execute(sql`SELECT FROM notifications`)).toBe(NOTICE_BATCH_SIZE + 1);
+        expect(await server.database.execute(sql`SELECT FROM notifications`)).toBe(RECIPIENT_BATCH_SIZE + 1);
     });
 });
 

@@ -5,18 +5,18 @@ import {Jobs} from '../jobs/jobs.js';
 import {AudiencesRepository} from './audiences.repository.js';
 import {NotificationsService} from './notifications.service.js';
 
-const JOB_NAME = 'send-competition-notices';
+const JOB_NAME = 'send-competition-notifications';
 
-export const NOTICE_BATCH_SIZE = 1000;
+export const RECIPIENT_BATCH_SIZE = 1000;
 
-interface CompetitionNotice {
+interface CompetitionNotification {
     type: 'competition_opened' | 'competition_closed';
     competitionId: string;
 }
 
 /** A competition can concern every member, so a job notifies them in batches, outside the emitter's transaction. */
 @Injectable()
-export class CompetitionNoticesService implements OnModuleInit {
+export class CompetitionNotificationsService implements OnModuleInit {
     constructor(
         private readonly events: DomainEvents,
         private readonly jobs: Jobs,
@@ -25,29 +25,32 @@ export class CompetitionNoticesService implements OnModuleInit {
     ) {}
 
     onModuleInit(): void {
-        this.jobs.registerJob({name: JOB_NAME, handle: (notice: CompetitionNotice) => this.sendNotices(notice)});
+        this.jobs.registerJob({
+            name: JOB_NAME,
+            handle: (notification: CompetitionNotification) => this.sendNotifications(notification),
+        });
         this.events.addListener('competitionOpened', ({competitionId}) =>
-            this.enqueueNotice({type: 'competition_opened', competitionId}),
+            this.enqueueNotification({type: 'competition_opened', competitionId}),
         );
         this.events.addListener('competitionClosed', ({competitionId}) =>
-            this.enqueueNotice({type: 'competition_closed', competitionId}),
+            this.enqueueNotification({type: 'competition_closed', competitionId}),
         );
     }
 
-    private enqueueNotice(notice: CompetitionNotice): Promise<void> {
-        return this.jobs.enqueueJob(JOB_NAME, notice);
+    private enqueueNotification(notification: CompetitionNotification): Promise<void> {
+        return this.jobs.enqueueJob(JOB_NAME, notification);
     }
 
-    private async sendNotices({type, competitionId}: CompetitionNotice): Promise<void> {
+    private async sendNotifications({type, competitionId}: CompetitionNotification): Promise<void> {
         let afterUserId: string | undefined = NIL_UUID;
         while (afterUserId) {
-            const batch = {competitionId, afterUserId, limit: NOTICE_BATCH_SIZE};
+            const batch = {competitionId, afterUserId, limit: RECIPIENT_BATCH_SIZE};
             const userIds: string[] =
                 type === 'competition_opened'
                     ? await this.audiencesRepository.findEligibleUserIds(batch)
                     : await this.audiencesRepository.findEntrantIds(batch);
             await this.notificationsService.notifyUsers(userIds, {type, occurrenceKey: competitionId, competitionId});
-            afterUserId = userIds[NOTICE_BATCH_SIZE - 1];
+            afterUserId = userIds[RECIPIENT_BATCH_SIZE - 1];
         }
     }
 }
