@@ -9,8 +9,11 @@ const CONNECTION_TIMEOUT_MS = 10_000;
 const KEEP_ALIVE_DELAY_MS = 30_000;
 const UNIQUE_VIOLATION = '23505';
 
-/** JIT compilation starts from a plan's estimated cost, and then takes far longer than any request's query. */
-export const SESSION_OPTIONS = '-c jit=off';
+/**
+ * Both features start from a plan's estimated cost. JIT compilation then takes longer than any request's query, and a
+ * parallel plan can replace an index walk with a scan of the whole table on every core.
+ */
+export const SESSION_OPTIONS = '-c jit=off -c max_parallel_workers_per_gather=0';
 
 const toPropertyName = memoize(camelCase);
 

@@ -12,8 +12,15 @@ export interface PairingConstraints {
     excludedDishIds: string[];
 }
 
-/** Limits nothing, but makes the planner walk the index row by row instead of sorting the whole pool first. */
-const UNKNOWN_LIMIT = sql`LIMIT (SELECT NULL::int)`;
+/**
+ * The pool's dishes in `range` that meet `condition`, read from an index one at a time. The limit that limits nothing
+ * and the scalar subquery keep the planner from filtering and sorting the whole range, whatever it estimates.
+ */
+function walkPool(pool: Pool, range: Sql, order: Sql, condition: Sql): Sql {
+    return sql`
+        SELECT * FROM (SELECT * FROM ${pool.dishes} dish WHERE ${range} ORDER BY ${order} LIMIT (SELECT NULL::int)) dish
+        WHERE (SELECT ${condition}) ORDER BY ${order}`;
+}
 
 function isEligibleForVoter(alias: string, voterId: string): Sql {
     return sql`(${raw(alias)}.owner_id <> ${voterId} AND ${isNotBlocked(`${alias}.owner_id`, voterId)})`;
@@ -32,40 +39,27 @@ export class PairingRepository {
         // Ties are entered at a random id, so that concurrent voters do not all lock the same dish.
         const pivotId = randomUUID();
         const isCandidate = sql`${isEligibleForVoter('dish', voterId)} AND dish.id <> ALL (${excludedDishIds})`;
-        // A scalar subquery, because the planner may turn NOT EXISTS into a join with the voter's whole history.
         const isOpponent = sql`${isCandidate} AND dish.owner_id <> anchor.owner_id AND (
             SELECT true FROM matchups
             WHERE voter_id = ${voterId}
                 AND least(left_dish_id, right_dish_id) = least(anchor.id, dish.id)
                 AND greatest(left_dish_id, right_dish_id) = greatest(anchor.id, dish.id)
-        ) IS NOT TRUE`;
+        ) IS NULL`;
+        const isLeastServed = sql`serve_count = (SELECT serve_count FROM ${pool.dishes} dish ORDER BY serve_count, id LIMIT 1)`;
+        const isAbove = sql`(rating, id) >= (anchor.rating, ${pivotId}) AND rating <= anchor.rating + ${maxRatingGap}`;
+        const isBelow = sql`(rating, id) < (anchor.rating, ${pivotId}) AND rating >= anchor.rating - ${maxRatingGap}`;
         const row = await this.database.queryOptionalRow<{anchorId: string; opponentId: string}>(sql`
             SELECT anchor.id AS anchor_id, opponent.id AS opponent_id
             FROM (
-                (
-                    SELECT dish.* FROM ${pool.dishes} dish
-                    WHERE dish.serve_count = (SELECT serve_count FROM ${pool.dishes} dish ORDER BY serve_count, id LIMIT 1)
-                        AND dish.id >= ${pivotId} AND ${isCandidate}
-                    ORDER BY dish.id LIMIT 1
-                )
+                (${walkPool(pool, sql`${isLeastServed} AND id >= ${pivotId}`, sql`id`, isCandidate)} LIMIT 1)
                 UNION ALL
-                (SELECT dish.* FROM ${pool.dishes} dish WHERE ${isCandidate} ORDER BY dish.serve_count, dish.id ${UNKNOWN_LIMIT})
+                (${walkPool(pool, sql`true`, sql`serve_count, id`, isCandidate)})
             ) anchor,
             LATERAL (
                 SELECT id FROM (
-                    (
-                        SELECT dish.id, dish.rating FROM ${pool.dishes} dish
-                        WHERE (dish.rating, dish.id) >= (anchor.rating, ${pivotId})
-                            AND dish.rating <= anchor.rating + ${maxRatingGap} AND ${isOpponent}
-                        ORDER BY dish.rating, dish.id LIMIT 1
-                    )
+                    (${walkPool(pool, isAbove, sql`rating, id`, isOpponent)} LIMIT 1)
                     UNION ALL
-                    (
-                        SELECT dish.id, dish.rating FROM ${pool.dishes} dish
-                        WHERE (dish.rating, dish.id) < (anchor.rating, ${pivotId})
-                            AND dish.rating >= anchor.rating - ${maxRatingGap} AND ${isOpponent}
-                        ORDER BY dish.rating DESC, dish.id DESC LIMIT 1
-                    )
+                    (${walkPool(pool, isBelow, sql`rating DESC, id DESC`, isOpponent)} LIMIT 1)
                 ) neighbors
                 ORDER BY abs(rating - anchor.rating) LIMIT 1
             ) opponent
