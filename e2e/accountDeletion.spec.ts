@@ -1,5 +1,5 @@
 import {expect, test} from './support/fixtures';
-import {confirmDialog, openSettingsRow} from './support/safety';
+import {confirmDialog, openSettingsRow} from './support/navigation';
 import type {TestApp} from './support/TestApp';
 import type {TestUser} from './support/TestServer';
 

@@ -1,5 +1,6 @@
 import {expect, test} from './support/fixtures';
-import {chooseMenuAction, confirmDialog, openChefProfile, openSettingsRow, sendReport} from './support/safety';
+import {chooseMenuAction, confirmDialog, openChefProfile, openSettingsRow} from './support/navigation';
+import {blockUser, sendReport} from './support/safety';
 import type {TestApp} from './support/TestApp';
 import type {TestUser} from './support/TestServer';
 
@@ -77,7 +78,7 @@ test('removes the blocker from the stored cache of a phone that was offline duri
     await openChefProfile(app, 'ada_cooks');
     await app.waitUntilStored('ada_cooks');
     await app.setOffline(true);
-    await ada.api.PUT('/users/{id}/block', {params: {path: {id: ben.id}}});
+    await blockUser(ada, ben);
     await app.launch();
 
     await app.setOffline(false);
@@ -97,7 +98,7 @@ test('blocks from a thread, and leaves it', async ({app}) => {
 });
 
 test('unblocks from the blocked list', async ({app}) => {
-    await ada.api.PUT('/users/{id}/block', {params: {path: {id: ben.id}}});
+    await blockUser(ada, ben);
     await app.signInAs(ada);
     await openSettingsRow(app, 'Blocked members');
 
@@ -109,7 +110,7 @@ test('unblocks from the blocked list', async ({app}) => {
 
 test('reports a message from a member who is already blocked', async ({app, server}) => {
     await server.sendMessages(ben, ada, ['Buy my knives']);
-    await ada.api.PUT('/users/{id}/block', {params: {path: {id: ben.id}}});
+    await blockUser(ada, ben);
     await app.signInAs(ada);
     await openSettingsRow(app, 'Blocked members');
 

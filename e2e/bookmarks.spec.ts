@@ -1,5 +1,6 @@
-import {createPair, getRecipeItems, openFromProfile} from './support/feedback';
+import {createPair, getRecipeItems} from './support/feedback';
 import {expect, test} from './support/fixtures';
+import {openFromProfile} from './support/navigation';
 import {voteForDish} from './support/rankings';
 
 const SAVE_LABEL = 'Save Shakshuka to Want to cook';

@@ -1,10 +1,11 @@
 import {unwrapData} from '../src/services/api/apiClient';
-import {createCompetition, createEntrant, getTimeInDays, openCompetition, openEditor} from './support/competitions';
+import {createCompetition, createEntrant, openCompetition, openCompetitionEditor} from './support/competitions';
 import {expect, test} from './support/fixtures';
 import type {TestApp} from './support/TestApp';
+import {getTimeInDays} from './support/time';
 
 async function fillNewCompetition(app: TestApp) {
-    await openEditor(app);
+    await openCompetitionEditor(app);
     await app.getButton('New competition').click();
     await app.getField('Title').fill('Soup Week');
     await app.getField('Theme').fill('Anything in a bowl.');
@@ -12,7 +13,7 @@ async function fillNewCompetition(app: TestApp) {
 }
 
 async function chooseAdminAction(app: TestApp, action: string) {
-    await openEditor(app);
+    await openCompetitionEditor(app);
     await app.screen.getByRole('button', {name: 'Soup Week'}).click();
     await app.overlay.getByRole('button', {name: action}).click();
 }
@@ -31,9 +32,9 @@ test('runs a whole competition, from the editor to the trophy', async ({app, ser
 
     await server.setClock(getTimeInDays(2));
     for (const title of titles.toReversed()) {
-        const cook = await server.createUser({displayName: `${title} cook`});
-        await server.createDish(cook, {title});
-        await app.signInAs(cook);
+        const entrant = await server.createUser({displayName: `${title} cook`});
+        await server.createDish(entrant, {title});
+        await app.signInAs(entrant);
         await openCompetition(app);
         await app.getButton('Enter a dish').click();
         await app.getButton(`Enter ${title}`).click();
@@ -115,7 +116,7 @@ test('cancels a competition before it opens', async ({app, server}) => {
 
 test("shows the admin's reason to the owner of a disqualified entry", async ({app, secondApp, server}) => {
     const {id} = await createCompetition(server);
-    const cook = await createEntrant(server, id, 'Pho', 'ada');
+    const entrant = await createEntrant(server, id, 'Pho', 'ada');
     await app.signInAs(await server.createUser({role: 'admin'}));
     await chooseAdminAction(app, 'Manage entries');
 
@@ -124,7 +125,7 @@ test("shows the admin's reason to the owner of a disqualified entry", async ({ap
     await app.getButton('Disqualify').click();
 
     await expect(app.screen.getByText('No entries')).toBeVisible();
-    await secondApp.signInAs(cook);
+    await secondApp.signInAs(entrant);
     await openCompetition(secondApp);
     await expect(secondApp.screen.getByText('This is a restaurant photo.')).toBeVisible();
 });

@@ -1,8 +1,6 @@
+import {PORTLAND_CITY_ID, SALEM_CITY_ID} from './support/cities';
 import {expect, test} from './support/fixtures';
 import type {TestApp} from './support/TestApp';
-
-const PORTLAND_CITY_ID = 5746545;
-const SALEM_CITY_ID = 5750162;
 
 async function openDiscover(app: TestApp, user: {token: string}) {
     await app.signInAs(user);

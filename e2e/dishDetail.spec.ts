@@ -1,5 +1,6 @@
 import type {Dish} from '../src/entities/Dish';
 import {expect, test} from './support/fixtures';
+import {getDishLink} from './support/navigation';
 import {fillDishForm, generatePhoto, generateVideo, overrideDishResponse} from './support/posting';
 import type {TestApp} from './support/TestApp';
 
@@ -16,7 +17,7 @@ test.afterEach(({page}) => page.unrouteAll({behavior: 'wait'}));
 
 test('shows a dish from the cache after an offline restart', async ({app, server}) => {
     const dish = await server.createDish(await server.createUser(), {title: 'Laksa', story: 'Extra sambal.'});
-    const link = `cloche://dishes/${dish.id}`;
+    const link = getDishLink(dish.id);
     await app.launch({link});
     await app.waitUntilStored('Extra sambal.');
 
@@ -31,7 +32,7 @@ test('shows a dish from the cache after an offline restart', async ({app, server
 test('says that a deleted dish is unavailable, although it was cached', async ({app, server}) => {
     const owner = await server.createUser();
     const dish = await server.createDish(owner, {story: 'Extra sambal.'});
-    const link = `cloche://dishes/${dish.id}`;
+    const link = getDishLink(dish.id);
     await app.launch({link});
     await app.waitUntilStored('Extra sambal.');
 

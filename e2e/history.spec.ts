@@ -1,5 +1,6 @@
-import {createPair, openFromProfile} from './support/feedback';
+import {createPair} from './support/feedback';
 import {expect, test} from './support/fixtures';
+import {openFromProfile} from './support/navigation';
 import {voteForDish} from './support/rankings';
 
 test.describe('Judging history', () => {

@@ -1,12 +1,6 @@
 import {expect, test} from './support/fixtures';
-import {
-    addReports,
-    chooseMenuAction,
-    confirmDialog,
-    openChefProfile,
-    openModerationQueue,
-    sendReport,
-} from './support/safety';
+import {chooseMenuAction, confirmDialog, getDishLink, openChefProfile} from './support/navigation';
+import {addReports, openModerationQueue, sendReport} from './support/safety';
 import type {TestApp} from './support/TestApp';
 import type {TestServer, TestUser} from './support/TestServer';
 
@@ -21,7 +15,7 @@ async function signInAsModerator(app: TestApp, server: TestServer) {
 test.beforeEach(async ({server}) => {
     owner = await server.createUser({displayName: 'ada_cooks'});
     const dish = await server.createDish(owner, {title: 'Laksa'});
-    dishLink = `cloche://dishes/${dish.id}`;
+    dishLink = getDishLink(dish.id);
     await server.createDish(await server.createUser(), {title: 'Paella'});
     await addReports(server, 'dish', dish.id, 2);
 });

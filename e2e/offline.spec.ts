@@ -1,5 +1,6 @@
+import {PORTLAND_CITY_ID} from './support/cities';
 import {expect, test} from './support/fixtures';
-import {createDecidedPair, getStanding, PORTLAND_CITY_ID, selectView, voteForDish} from './support/rankings';
+import {createDecidedPair, getStanding, selectView, voteForDish} from './support/rankings';
 import type {TestApp} from './support/TestApp';
 
 function getBanner(app: TestApp) {

@@ -1,4 +1,5 @@
 import {expect, test} from './support/fixtures';
+import {openFromProfile} from './support/navigation';
 import {chooseMedia, fillDishForm, generatePhoto, generateVideo} from './support/posting';
 import type {TestUser} from './support/TestServer';
 
@@ -85,16 +86,14 @@ test.describe('an unposted form', () => {
 
     test('opens again as a draft after a restart', async ({app}) => {
         await app.launch();
-        await app.selectTab('Profile');
-        await app.getButton('Edit Miso Short Rib').click();
+        await openFromProfile(app, 'Edit Miso Short Rib');
 
         await expect(app.getField('Title')).toHaveValue('Miso Short Rib');
         await expect(app.getButton('Change photo')).toBeVisible();
     });
 
     test('can be discarded', async ({app}) => {
-        await app.selectTab('Profile');
-        await app.getButton('Discard Miso Short Rib').click();
+        await openFromProfile(app, 'Discard Miso Short Rib');
         await app.getButton('Discard').click();
 
         await expect(app.screen.getByRole('heading', {name: 'Drafts'})).toBeHidden();

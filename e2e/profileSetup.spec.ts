@@ -1,11 +1,11 @@
 import sharp from 'sharp';
 
 import {unwrapData} from '../src/services/api/apiClient';
+import {PORTLAND_CITY_ID, selectPortland} from './support/cities';
 import {expect, test} from './support/fixtures';
+import {openFromProfile} from './support/navigation';
 import type {TestApp} from './support/TestApp';
 import type {TestUser} from './support/TestServer';
-
-const PORTLAND_CITY_ID = 5746545;
 
 async function completeSetup(app: TestApp) {
     await app.getButton('Start judging').click();
@@ -36,8 +36,7 @@ test.describe('Profile setup', () => {
         await app.getField('Display name').fill('  Zoë Bakes ');
         await app.getField('Bio').fill('Sourdough, mostly.');
         await app.getButton('Choose your city').click();
-        await app.screen.getByLabel('Search for a city').fill('portland oregon');
-        await app.getButton('Portland, Oregon, United States').click();
+        await selectPortland(app);
 
         await completeSetup(app);
 
@@ -104,8 +103,7 @@ test.describe('Edit profile', () => {
     test.beforeEach(async ({app, server}) => {
         user = await server.createUser({displayName: 'ada_cooks', cityId: PORTLAND_CITY_ID});
         await app.signInAs(user);
-        await app.selectTab('Profile');
-        await app.getButton('Edit profile').click();
+        await openFromProfile(app, 'Edit profile');
     });
 
     test('shows the new name on the profile', async ({app}) => {

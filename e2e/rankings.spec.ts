@@ -1,12 +1,12 @@
 import {AxeBuilder} from '@axe-core/playwright';
 import {DateTime} from 'luxon';
 
+import {PORTLAND_CITY_ID, selectPortland} from './support/cities';
 import {expect, test} from './support/fixtures';
 import {
     createDecidedPair,
     createDishOfNewChef,
     getStanding,
-    PORTLAND_CITY_ID,
     selectLeague,
     selectView,
     voteForDish,
@@ -35,8 +35,7 @@ test.describe('Acceptance check 7: Regional eligibility', () => {
         await selectLeague(app, 'Regional');
 
         await app.getButton('Choose a city').click();
-        await app.screen.getByLabel('Search for a city').fill('portland oregon');
-        await app.getButton('Portland, Oregon, United States').click();
+        await selectPortland(app);
 
         await expect(app.screen.getByRole('tab', {name: 'Oregon', selected: true})).toBeVisible();
         await expect(getStanding(app, 1, 'Soup')).toBeVisible();

@@ -1,5 +1,6 @@
-import {createPair, getRecipeItems, openFromProfile} from './support/feedback';
+import {createPair, getRecipeItems} from './support/feedback';
 import {expect, test} from './support/fixtures';
+import {openFromProfile} from './support/navigation';
 import {fillDishForm, generatePhoto} from './support/posting';
 
 test.describe('in Post dish', () => {

@@ -1,14 +1,14 @@
 import {unwrapData} from '../src/services/api/apiClient';
+import {PORTLAND_CITY_ID} from './support/cities';
 import {expect, test} from './support/fixtures';
+import {openFromProfile} from './support/navigation';
+import {NEWER_RELEASE} from './support/responses';
 import type {TestApp} from './support/TestApp';
-
-const PORTLAND_CITY_ID = 5746545;
-const DAY_MS = 24 * 60 * 60 * 1000;
+import {getTimeInDays} from './support/time';
 
 async function openSettings(app: TestApp, user: {token: string}) {
     await app.signInAs(user);
-    await app.selectTab('Profile');
-    await app.getButton('Settings').click();
+    await openFromProfile(app, 'Settings');
 }
 
 test('saves a notification toggle', async ({app, server}) => {
@@ -57,12 +57,7 @@ test.describe('update reminder', () => {
     const BANNER_TEXT = 'A new version of Cloche is ready.';
 
     test.beforeEach(async ({app}) => {
-        const release = {
-            minimumSuggestedVersion: '99.0.0',
-            iosStoreUrl: null,
-            androidStoreUrl: 'https://store.example',
-        };
-        await app.page.route('**/app-release', route => route.fulfill({json: release}));
+        await app.page.route('**/app-release', route => route.fulfill({json: NEWER_RELEASE}));
     });
 
     async function launchAndWaitForVoteTab(app: TestApp, token?: string) {
@@ -88,7 +83,7 @@ test.describe('update reminder', () => {
             await app.signInAs(await server.createUser());
             await expect(app.screen.getByText(BANNER_TEXT)).toBeVisible();
 
-            await app.page.clock.setSystemTime(Date.now() + dayCount * DAY_MS);
+            await app.page.clock.setSystemTime(getTimeInDays(dayCount));
             await launchAndWaitForVoteTab(app);
 
             await expect(app.screen.getByText(BANNER_TEXT)).toBeVisible({visible: isVisible});

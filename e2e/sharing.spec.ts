@@ -1,4 +1,5 @@
 import {expect, test} from './support/fixtures';
+import {getDishLink} from './support/navigation';
 import type {TestUser} from './support/TestServer';
 
 let dish: {id: string};
@@ -16,13 +17,13 @@ test('the public page shows the picture of the dish', async ({page, server}) => 
 });
 
 test('a link opens the dish at a cold start', async ({app}) => {
-    await app.launch({token: viewer.token, link: `cloche://dishes/${dish.id}`});
+    await app.launch({token: viewer.token, link: getDishLink(dish.id)});
 
     await expect(app.screen.getByRole('heading', {name: 'Miso Short Rib'})).toBeVisible();
 });
 
 test('a link opens the dish after signing in', async ({app, server}) => {
-    await app.launch({link: `cloche://dishes/${dish.id}`});
+    await app.launch({link: getDishLink(dish.id)});
 
     await app.getField('Email address').fill(viewer.email);
     await app.getButton('Email me a code').click();
@@ -34,7 +35,7 @@ test('a link opens the dish after signing in', async ({app, server}) => {
 
 test('deleting a dish that a link opened returns to the tabs', async ({app, server}) => {
     const ownDish = await server.createDish(viewer);
-    await app.launch({token: viewer.token, link: `cloche://dishes/${ownDish.id}`});
+    await app.launch({token: viewer.token, link: getDishLink(ownDish.id)});
 
     await app.getButton('More actions').click();
     await app.getButton('Delete dish').click();

@@ -10,7 +10,7 @@ async function requestCode(app: TestApp, email = EMAIL) {
     await app.expectScreen('Auth/CodeEntry');
 }
 
-function createWrongCode(code: string) {
+function createIncorrectCode(code: string) {
     return code === '000000' ? '111111' : '000000';
 }
 
@@ -55,7 +55,7 @@ test.describe('Sign in', () => {
     test('accepts the right code after a wrong one', async ({app, server}) => {
         await requestCode(app);
         const code = await server.getLatestCode(EMAIL);
-        await app.getField('6-digit code').fill(createWrongCode(code));
+        await app.getField('6-digit code').fill(createIncorrectCode(code));
         await expect(app.screen.getByText("That code isn't right")).toBeVisible();
 
         await app.getField('6-digit code').pressSequentially(code);

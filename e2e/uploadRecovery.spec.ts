@@ -1,4 +1,5 @@
 import {expect, test} from './support/fixtures';
+import {openFromProfile} from './support/navigation';
 import {fillDishForm, generatePhoto, generateVideo, interruptUpload} from './support/posting';
 import type {TestUser} from './support/TestServer';
 
@@ -55,8 +56,7 @@ test.describe('Acceptance check 9: Upload recovery', () => {
         test.beforeEach(async ({app}) => {
             await app.setOffline(false);
             await app.launch();
-            await app.selectTab('Profile');
-            await app.getButton('Resume Hand-Pulled Noodles').click();
+            await openFromProfile(app, 'Resume Hand-Pulled Noodles');
             await waitUntilLive();
         });
 

@@ -18,7 +18,7 @@ async function registerGateway({status = 'granted' as PermissionStatus, storage 
 }
 
 describe('SocketPushGateway', () => {
-    it('emits the same token after a restart', async () => {
+    test('emits the same token after a restart', async () => {
         const storage = new MemoryStorage();
         const firstLaunch = await registerGateway({storage});
 
@@ -27,11 +27,11 @@ describe('SocketPushGateway', () => {
         expect(secondLaunch.tokens).toEqual([firstLaunch.tokens[0]]);
     });
 
-    it('emits a different token for another installation', async () => {
+    test('emits a different token for another installation', async () => {
         expect((await registerGateway()).tokens).not.toEqual((await registerGateway()).tokens);
     });
 
-    it('delivers the alerts of its source', async () => {
+    test('delivers the alerts of its source', async () => {
         const {source, messages} = await registerGateway();
 
         source.emit('first vote');
@@ -39,7 +39,7 @@ describe('SocketPushGateway', () => {
         expect(messages).toEqual(['first vote']);
     });
 
-    it('delivers no alert when notifications are denied', async () => {
+    test('delivers no alert when notifications are denied', async () => {
         const {source, messages} = await registerGateway({status: 'denied'});
 
         source.emit('first vote');

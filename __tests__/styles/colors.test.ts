@@ -22,7 +22,7 @@ function calculateContrastRatio(...hexColors: [string, string]) {
     return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
 }
 
-it.each([
+test.each([
     ['light', lightColors],
     ['dark', darkColors],
 ])('gives every text color the WCAG AA contrast on its surfaces in the %s theme', (_, colors) => {
@@ -33,7 +33,7 @@ it.each([
     expect(failingPairs).toEqual([]);
 });
 
-it('gives the initial the WCAG AA contrast on every avatar color', () => {
+test('gives the initial the WCAG AA contrast on every avatar color', () => {
     const failingColors = avatarColors.filter(
         color => calculateContrastRatio(lightColors.onMedia, color) < MIN_CONTRAST_RATIO,
     );

@@ -1,5 +1,5 @@
 import type {Matchup, NextMatchup, VoteResult} from '../../src/entities/Matchup';
-import type {Media} from '../../src/entities/media';
+import type {Media} from '../../src/entities/Media';
 
 export function createTestMedia(overrides: Partial<Media> = {}): Media {
     return {

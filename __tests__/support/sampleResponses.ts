@@ -1,9 +1,7 @@
-import type {components} from '../../src/definitions/api';
+import type {Schemas} from '../../src/entities/ApiTypes';
 import {createTestUser} from './factories';
 import {createTestMatchup, createTestMedia, createTestNextMatchup, createTestVoteResult} from './matchupFactories';
 import {createTestMessage} from './messageFactories';
-
-type Schemas = components['schemas'];
 
 const PAST_INSTANT = '2026-10-05T09:00:00.000Z';
 const FUTURE_INSTANT = '2099-10-05T09:00:00.000Z';

@@ -4,15 +4,15 @@ const frame = {width: 400, height: 600};
 const center = {x: 200, y: 300};
 
 describe('scaleZoom', () => {
-    it('keeps the content under the focal point in position', () => {
+    test('keeps the content under the focal point in position', () => {
         expect(scaleZoom(INITIAL_ZOOM, 2, {x: 100, y: 400}, frame)).toEqual({scale: 2, x: 100, y: -100});
     });
 
-    it('limits the scale to 4', () => {
+    test('limits the scale to 4', () => {
         expect(scaleZoom(INITIAL_ZOOM, 10, center, frame).scale).toBe(4);
     });
 
-    it('centers the content when it is zoomed out fully', () => {
+    test('centers the content when it is zoomed out fully', () => {
         const {scale, x, y} = scaleZoom({scale: 2, x: 150, y: 200}, 0.1, center, frame);
 
         expect([scale, x, y]).toEqual([1, 0, 0]);
@@ -20,7 +20,7 @@ describe('scaleZoom', () => {
 });
 
 describe('translateZoom', () => {
-    it('stops at the edges of the content', () => {
+    test('stops at the edges of the content', () => {
         expect(translateZoom({scale: 2, x: 0, y: 0}, {x: 900, y: -900}, frame)).toEqual({scale: 2, x: 200, y: -300});
     });
 });

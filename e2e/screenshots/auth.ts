@@ -1,4 +1,5 @@
 import {expect} from '../support/fixtures';
+import {openFromProfile} from '../support/navigation';
 import {test} from '../support/screenshots';
 
 test('sign in', async ({app, screenshots}) => {
@@ -34,8 +35,7 @@ test('profile setup', async ({app, server, screenshots}) => {
 
 test('edit profile', async ({app, server, screenshots}) => {
     await app.signInAs(await server.createSession('cook@cloche.test'));
-    await app.selectTab('Profile');
-    await app.getButton('Edit profile').click();
+    await openFromProfile(app, 'Edit profile');
     await screenshots.captureScreen('edit-profile');
 
     await app.getField('Bio').fill('Mostly soup.');

@@ -1,7 +1,6 @@
-import {createCompetition, openCompetition, openEditor} from '../support/competitions';
+import {createCompetition, openCompetition, openCompetitionEditor} from '../support/competitions';
+import {EMPTY_PAGE} from '../support/responses';
 import {test} from '../support/screenshots';
-
-const EMPTY_PAGE = {items: [], nextCursor: null};
 
 test.describe('as a cook', () => {
     test.beforeEach(async ({app, server}) => {
@@ -71,7 +70,7 @@ test.describe('as a cook', () => {
 
 test('competition editor', async ({app, server, screenshots}) => {
     await app.signInAs(await server.createSession('admin@cloche.test'));
-    await openEditor(app);
+    await openCompetitionEditor(app);
     await screenshots.captureScreen('competition-editor-list');
     await app.screen.getByText('Coast to Coast').click();
     await app.overlay.getByText('Edit').click();
@@ -81,7 +80,7 @@ test('competition editor', async ({app, server, screenshots}) => {
     await app.screen.getByText('Oregon, Vermont').click();
     await screenshots.captureScreen('competition-editor-regions');
     await app.launch();
-    await openEditor(app);
+    await openCompetitionEditor(app);
     await app.screen.getByText('Pantry Raid').click();
     await app.overlay.getByText('Manage entries').click();
     await screenshots.captureScreen('competition-editor-entries');

@@ -1,6 +1,5 @@
+import {EMPTY_PAGE} from '../support/responses';
 import {test} from '../support/screenshots';
-
-const EMPTY_PAGE = {items: [], nextCursor: null};
 
 test.beforeEach(async ({app, server}) => {
     await app.signInAs(await server.createSession('cook@cloche.test'));

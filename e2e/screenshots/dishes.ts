@@ -1,4 +1,6 @@
+import {PORTLAND_CITY_ID} from '../support/cities';
 import {expect} from '../support/fixtures';
+import {getDishLink} from '../support/navigation';
 import {chooseMedia, fillDishForm, generateVideo, interruptUpload, overrideDishResponse} from '../support/posting';
 import {test} from '../support/screenshots';
 import type {TestServer} from '../support/TestServer';
@@ -17,7 +19,7 @@ async function downloadSeededPhoto(server: TestServer) {
     return {name: 'dish.jpg', mimeType: 'image/jpeg', buffer: Buffer.from(await response.arrayBuffer())};
 }
 
-test.beforeEach(async ({app, server}) => app.signInAs(await server.createUser({cityId: 5746545})));
+test.beforeEach(async ({app, server}) => app.signInAs(await server.createUser({cityId: PORTLAND_CITY_ID})));
 
 test.afterEach(({page}) => page.unrouteAll({behavior: 'wait'}));
 
@@ -56,7 +58,7 @@ test('post dish', async ({app, server, screenshots}) => {
 test('dish detail', async ({app, server, screenshots}) => {
     const {id} = await findSeededDish(server);
     await screenshots.captureStates('dish-detail', {
-        openScreen: () => app.launch({link: `cloche://dishes/${id}`}),
+        openScreen: () => app.launch({link: getDishLink(id)}),
         requestPath: `/dishes/${id}`,
     });
 });

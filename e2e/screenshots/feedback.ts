@@ -1,9 +1,8 @@
-import {openFromProfile} from '../support/feedback';
 import {expect} from '../support/fixtures';
+import {openFromProfile} from '../support/navigation';
+import {EMPTY_PAGE} from '../support/responses';
 import {test} from '../support/screenshots';
 import type {TestApp} from '../support/TestApp';
-
-const EMPTY_PAGE = {items: [], nextCursor: null};
 
 async function scrollToHeading(app: TestApp, name: string): Promise<void> {
     const heading = app.screen.getByRole('heading', {name, exact: true});

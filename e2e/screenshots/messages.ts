@@ -1,8 +1,7 @@
 import {expect} from '../support/fixtures';
 import {openThread, sendMessage} from '../support/messaging';
+import {EMPTY_PAGE} from '../support/responses';
 import {test} from '../support/screenshots';
-
-const EMPTY_PAGE = {items: [], nextCursor: null};
 
 test.beforeEach(async ({app, server}) => {
     await app.signInAs(await server.createSession('cook@cloche.test'));

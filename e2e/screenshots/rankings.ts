@@ -1,8 +1,7 @@
+import {BURLINGTON_CITY_ID} from '../support/cities';
 import {selectLeague, selectView} from '../support/rankings';
+import {EMPTY_PAGE} from '../support/responses';
 import {test} from '../support/screenshots';
-
-const BURLINGTON_CITY_ID = 5234372;
-const EMPTY_PAGE = {items: [], nextCursor: null};
 
 test.describe('as the test cook', () => {
     test.beforeEach(async ({app, server}) => {

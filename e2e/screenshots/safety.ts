@@ -1,7 +1,7 @@
-import {chooseMenuAction, openChefProfile, openModerationQueue, openSettingsRow} from '../support/safety';
+import {chooseMenuAction, openChefProfile, openSettingsRow} from '../support/navigation';
+import {EMPTY_PAGE} from '../support/responses';
+import {openModerationQueue} from '../support/safety';
 import {test} from '../support/screenshots';
-
-const EMPTY_PAGE = {items: [], nextCursor: null};
 
 test('moderation queue', async ({app, server, screenshots}) => {
     await app.signInAs(await server.createSession('moderator@cloche.test'));

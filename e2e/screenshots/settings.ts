@@ -1,4 +1,6 @@
 import {expect} from '../support/fixtures';
+import {openFromProfile, openSettingsRow} from '../support/navigation';
+import {NEWER_RELEASE} from '../support/responses';
 import {test} from '../support/screenshots';
 
 test.beforeEach(async ({app, server}) => {
@@ -8,17 +10,14 @@ test.beforeEach(async ({app, server}) => {
 test('settings', async ({app, screenshots}) => {
     await screenshots.captureStates('settings', {
         async openScreen() {
-            await app.selectTab('Profile');
-            await app.getButton('Settings').click();
+            await openFromProfile(app, 'Settings');
         },
         requestPath: '/me/notification-preferences',
     });
 });
 
 test('about and licenses', async ({app, screenshots}) => {
-    await app.selectTab('Profile');
-    await app.getButton('Settings').click();
-    await app.getButton('About').click();
+    await openSettingsRow(app, 'About');
     await screenshots.captureScreen('settings-about');
     await app.getButton(/^Open-source licenses/).click();
     await app.getButton(/^Lucide/).click();
@@ -26,8 +25,7 @@ test('about and licenses', async ({app, screenshots}) => {
 });
 
 test('update reminder', async ({app, screenshots}) => {
-    const release = {minimumSuggestedVersion: '99.0.0', iosStoreUrl: null, androidStoreUrl: 'https://store.example'};
-    await app.page.route('**/app-release', route => route.fulfill({json: release}));
+    await app.page.route('**/app-release', route => route.fulfill({json: NEWER_RELEASE}));
     await app.page.clock.setSystemTime(Date.now() + 2 * 60 * 60 * 1000);
     await app.launch();
     await expect(app.getButton('Update')).toBeVisible();

@@ -1,6 +1,6 @@
-import {MAX_TEXT_LENGTHS} from '../../src/entities/competitionForm';
-import {MAX_STORY_LENGTH, MAX_TITLE_LENGTH} from '../../src/entities/dishText';
-import {MAX_BIO_LENGTH, MAX_DISPLAY_NAME_LENGTH} from '../../src/entities/profile';
+import {MAX_TEXT_LENGTHS} from '../../src/entities/CompetitionForm';
+import {MAX_STORY_LENGTH, MAX_TITLE_LENGTH} from '../../src/entities/DishText';
+import {MAX_BIO_LENGTH, MAX_DISPLAY_NAME_LENGTH} from '../../src/entities/ProfileForm';
 import {openSampleScreen, SAMPLE_SCREENS} from '../support/sampleScreens';
 import {test} from '../support/screenshots';
 

@@ -1,11 +1,9 @@
 import type {CompetitionInput} from '../../src/entities/Competition';
 import {unwrapData} from '../../src/services/api/apiClient';
+import {openFromProfile} from './navigation';
 import type {TestApp} from './TestApp';
 import type {TestServer, TestUser} from './TestServer';
-
-export function getTimeInDays(dayCount: number): Date {
-    return new Date(Date.now() + dayCount * 24 * 60 * 60 * 1000);
-}
+import {getTimeInDays} from './time';
 
 /** By default, a worldwide competition that opened a day ago. */
 export async function createCompetition(
@@ -44,7 +42,8 @@ export async function openCompetition(app: TestApp, title = 'Soup Week', segment
     await app.getButton(new RegExp(`^${title}, `)).click();
 }
 
-export async function openEditor(app: TestApp): Promise<void> {
-    await app.selectTab('Profile');
-    await app.getButton(/Competition editor/).click();
+export async function openCompetitionEditor(app: TestApp): Promise<void> {
+    await openFromProfile(app, /Competition editor/);
 }
+
+export {getTimeInDays};

@@ -12,12 +12,6 @@ export async function createPair(server: TestServer) {
     return {owner, params, voter: await server.createUser({displayName: 'quiet_judge'})};
 }
 
-/** Presses a row or a dish in the Profile tab. */
-export async function openFromProfile(app: TestApp, buttonName: string | RegExp): Promise<void> {
-    await app.selectTab('Profile');
-    await app.getButton(buttonName).first().click();
-}
-
 export function getRecipeItems(app: TestApp, listName: 'Ingredients' | 'Method') {
     return app.screen.getByRole('list', {name: listName}).getByRole('listitem');
 }

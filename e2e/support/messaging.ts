@@ -18,3 +18,10 @@ export async function sendMessage(app: TestApp, body: string): Promise<void> {
 export function getMessageBodies(app: TestApp): Locator {
     return app.screen.getByTestId('message-body');
 }
+
+/** Resolves once the app's socket is connected, so that it receives whatever happens next. */
+export async function signInAndConnect(app: TestApp, user: {token: string}): Promise<void> {
+    const firstFrame = app.page.waitForEvent('websocket').then(socket => socket.waitForEvent('framereceived'));
+    await app.signInAs(user);
+    await firstFrame;
+}

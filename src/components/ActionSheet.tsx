@@ -8,7 +8,10 @@ import {RowGroup} from './RowGroup';
 import {Text} from './Text';
 import {useAccessibilityFocus} from './useAccessibilityFocus';
 
-interface SheetAction extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon' | 'isDestructive' | 'isDisabled'> {
+export interface SheetAction extends Pick<
+    ListRowProps,
+    'title' | 'subtitle' | 'icon' | 'isDestructive' | 'isDisabled'
+> {
     onPress: () => void;
 }
 

@@ -1,12 +1,13 @@
 import type {ReactElement} from 'react';
 import {Image, StyleSheet, View} from 'react-native';
 import {splitGraphemes} from 'unicode-segmenter/grapheme';
+import type {UserSummary} from '../entities/User';
 import {avatarColors} from '../styles/colors';
 import {radii, sizes} from '../styles/metrics';
 import {Text} from './Text';
 
 interface Props {
-    user: {id: string; displayName: string; avatarUrl: string | null};
+    user: UserSummary;
     size?: number;
 }
 

@@ -12,7 +12,6 @@ interface Props {
     isSelected?: boolean;
     /** Defaults to `radio` when `isSelected` is given, otherwise to `button`. */
     role?: 'radio' | 'checkbox' | 'button';
-    icon?: IconName;
     trailingIcon?: IconName;
     isDisabled?: boolean;
 }
@@ -39,7 +38,6 @@ export function Chip({
     onPress,
     isSelected,
     role = isSelected === undefined ? 'button' : 'radio',
-    icon,
     trailingIcon,
     isDisabled,
 }: Props): ReactElement {
@@ -55,7 +53,6 @@ export function Chip({
             onPress={() => onPress()}
             style={styles.touchArea}>
             <View style={[styles.shape, isSelected && styles.selectedShape]}>
-                {icon && <Icon name={icon} size={15} color={color} />}
                 <Text variant="captionStrong" color={color} numberOfLines={1} style={styles.label}>
                     {label}
                 </Text>

@@ -1,16 +1,13 @@
 import type {PropsWithChildren, ReactElement} from 'react';
 import {Image, StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
-import type {Media} from '../entities/media';
+import type {Media} from '../entities/Media';
 import {radii} from '../styles/metrics';
-import {MediaGradient} from './MediaGradient';
 
 export interface DishImageProps {
     media: Media;
     rendition?: 'thumbnail' | 'card' | 'poster';
     /** Omit it when `style` sets the height. */
     aspectRatio?: number;
-    /** Darkens the lower part for `onMedia` text in `children`. */
-    hasGradient?: boolean;
     style?: StyleProp<ViewStyle>;
 }
 
@@ -23,7 +20,6 @@ export function DishImage({
     media,
     rendition = 'card',
     aspectRatio,
-    hasGradient = false,
     style,
     children,
 }: PropsWithChildren<DishImageProps>): ReactElement {
@@ -46,7 +42,6 @@ export function DishImage({
                 fadeDuration={0}
                 style={StyleSheet.absoluteFill}
             />
-            {hasGradient && <MediaGradient />}
             {children}
         </View>
     );

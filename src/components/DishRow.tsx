@@ -1,10 +1,10 @@
 import type {ReactElement} from 'react';
-import type {Media} from '../entities/media';
+import type {DishSummary} from '../entities/Dish';
 import {DishThumbnail} from './DishThumbnail';
 import {ListRow, type ListRowProps} from './ListRow';
 
 interface Props extends Omit<ListRowProps, 'title' | 'icon'> {
-    dish: {title: string; media: Media};
+    dish: Pick<DishSummary, 'title' | 'media'>;
 }
 
 /** `leading`, such as a rank, precedes the thumbnail. */

@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import type {Media} from '../entities/media';
+import type {Media} from '../entities/Media';
 import {sizes} from '../styles/metrics';
 import {DishImage} from './DishImage';
 

@@ -1,7 +1,7 @@
 import {makeStyles} from '@rneui/themed';
 import type {ReactElement, ReactNode} from 'react';
 import {View} from 'react-native';
-import type {Media} from '../entities/media';
+import type {DishSummary} from '../entities/Dish';
 import {radii, spacing} from '../styles/metrics';
 import {Badge, type BadgeProps} from './Badge';
 import {DishImage} from './DishImage';
@@ -10,7 +10,7 @@ import {Text} from './Text';
 import {Touchable} from './Touchable';
 
 interface Props {
-    dish: {title: string; media: Media};
+    dish: Pick<DishSummary, 'title' | 'media'>;
     subtitle?: string;
     badge?: BadgeProps;
     /** A control of its own below the tile's touch area. */

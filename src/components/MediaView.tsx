@@ -6,10 +6,9 @@ import {radii, spacing} from '../styles/metrics';
 import {useReduceMotion} from './accessibilitySettings';
 import type {DishImageProps} from './DishImage';
 import {IconButton} from './IconButton';
-import {MediaGradient} from './MediaGradient';
 import {ZoomableView} from './ZoomableView';
 
-interface Props extends DishImageProps {
+interface Props extends Omit<DishImageProps, 'aspectRatio'> {
     resizeMode?: 'cover' | 'contain';
     isPaused?: boolean;
     isZoomable?: boolean;
@@ -27,12 +26,10 @@ const styles = StyleSheet.create({
 export function MediaView({
     media,
     rendition = 'poster',
-    aspectRatio,
     resizeMode = 'cover',
     isPaused = false,
     isZoomable = false,
     hasSoundControl = false,
-    hasGradient = false,
     style,
     children,
 }: PropsWithChildren<Props>): ReactElement {
@@ -74,15 +71,8 @@ export function MediaView({
     );
 
     return (
-        <View
-            style={[
-                styles.frame,
-                {aspectRatio},
-                resizeMode === 'cover' && {backgroundColor: media.dominantColor},
-                style,
-            ]}>
+        <View style={[styles.frame, resizeMode === 'cover' && {backgroundColor: media.dominantColor}, style]}>
             {isZoomable ? <ZoomableView>{layers}</ZoomableView> : layers}
-            {hasGradient && <MediaGradient />}
             {children}
             {isVideo && hasSoundControl && (
                 <View style={styles.controls}>

@@ -10,7 +10,7 @@ import {IconButton} from './IconButton';
 import {Text} from './Text';
 import {useAnnouncement} from './useAnnouncement';
 
-type Tone = 'info' | 'warning' | 'error' | 'success';
+type Tone = 'info' | 'warning' | 'error';
 
 interface Props {
     message: string;
@@ -25,7 +25,6 @@ const tones: Record<Tone, {icon: IconName; iconColor: ColorName; background: Col
     info: {icon: 'info', iconColor: 'textMuted', background: 'surfaceMuted'},
     warning: {icon: 'triangle-alert', iconColor: 'primary', background: 'primaryMuted'},
     error: {icon: 'circle-alert', iconColor: 'negative', background: 'primaryMuted'},
-    success: {icon: 'circle-check', iconColor: 'positive', background: 'surfaceMuted'},
 };
 
 const styles = StyleSheet.create({

@@ -1,6 +1,6 @@
-import {FlashList, type FlashListRef} from '@shopify/flash-list';
+import {FlashList} from '@shopify/flash-list';
 import type {UseInfiniteQueryResult, UseQueryResult} from '@tanstack/react-query';
-import {useEffect, useMemo, useState, type ReactElement, type ReactNode, type Ref} from 'react';
+import {type ReactElement, type ReactNode, useEffect, useMemo, useState} from 'react';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {getErrorMessage} from '../entities/errorMessages';
@@ -31,7 +31,6 @@ interface Props<Item> {
     empty: ReactNode;
     /** Refetches the data of `header` on pull to refresh. */
     onRefresh?: () => Promise<unknown>;
-    ref?: Ref<FlashListRef<Item>>;
 }
 
 /** Half of the gap between grid columns. Every cell has it on both sides. */
@@ -55,7 +54,6 @@ export function PagedList<Item>({
     skeleton,
     empty,
     onRefresh,
-    ref,
 }: Props<Item>): ReactElement {
     const colors = useColors();
     const isLargeText = useIsLargeText();
@@ -111,7 +109,6 @@ export function PagedList<Item>({
 
     return (
         <FlashList
-            ref={ref}
             data={rows}
             keyExtractor={keyExtractor}
             renderItem={renderCell}

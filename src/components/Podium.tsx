@@ -1,8 +1,9 @@
 import {makeStyles} from '@rneui/themed';
-import type {ComponentProps, ReactElement, ReactNode} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {View} from 'react-native';
 
-import type {Media} from '../entities/media';
+import type {Media} from '../entities/Media';
+import type {UserSummary} from '../entities/User';
 import {radii, spacing} from '../styles/metrics';
 import {useIsLargeText} from './accessibilitySettings';
 import {Avatar} from './Avatar';
@@ -22,7 +23,7 @@ export type PodiumEntry = {
     label: string;
     detail: ReactNode;
     onPress: () => void;
-} & ({media: Media} | {user: ComponentProps<typeof Avatar>['user']});
+} & ({media: Media} | {user: UserSummary});
 
 interface Props {
     /** The first `PODIUM_SIZE` entries, best first. */
@@ -30,7 +31,7 @@ interface Props {
 }
 
 export const PODIUM_SIZE = 3;
-/** The leader stands in the middle. */
+/** The entry at index 0 is drawn in the middle. */
 const DISPLAY_ORDER = [1, 0, 2];
 /** The leader's picture is this much taller than the others. */
 const STEP_HEIGHT = spacing.xl;

@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {countCharacters} from '../utils/graphemes';
+import {countCharacters} from '../utils/countCharacters';
 import {Field} from './Field';
 import {Input, type InputProps} from './Input';
 

@@ -1,6 +1,6 @@
-import type {components} from '../definitions/api';
+import type {Schemas} from './ApiTypes';
 
-export type ApiErrorBody = components['schemas']['ApiError'];
+export type ApiErrorBody = Schemas['ApiError'];
 
 /** The server's codes, and the client's own for a request that received no usable response. */
 export type ErrorCode = ApiErrorBody['code'] | 'network_unavailable' | 'request_timeout' | 'unexpected_response';

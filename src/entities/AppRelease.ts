@@ -1,8 +1,8 @@
 import {compare} from 'compare-versions';
 
-import type {components} from '../definitions/api';
+import type {Schemas} from './ApiTypes';
 
-export type AppRelease = components['schemas']['AppRelease'];
+export type AppRelease = Schemas['AppRelease'];
 
 const REMINDER_INTERVAL_MS = 7 * 24 * 60 * 60 * 1000;
 

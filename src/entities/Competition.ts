@@ -1,9 +1,8 @@
 import {DateTime} from 'luxon';
 
-import type {components} from '../definitions/api';
 import {formatDate, formatTimeUntil} from '../utils/dates';
-
-type Schemas = components['schemas'];
+import {clampValue, formatCount} from '../utils/numbers';
+import type {Schemas} from './ApiTypes';
 
 export type Competition = Schemas['Competition'];
 export type CompetitionDetails = Schemas['CompetitionDetail'];
@@ -39,7 +38,12 @@ export function formatScope({scope, regions}: Pick<Competition, 'scope' | 'regio
 }
 
 export function formatEntryCount(entryCount: number): string {
-    return entryCount === 1 ? '1 dish' : `${entryCount.toLocaleString('en-US')} dishes`;
+    return formatCount(entryCount, 'dish', 'dishes');
+}
+
+/** True while users can vote on the entries. */
+export function isRunning({state}: Competition): boolean {
+    return state === 'open' || state === 'voting';
 }
 
 /** When the state changes next, or null once the competition is closed. */
@@ -60,5 +64,5 @@ export function formatCountdown(competition: Competition, now: DateTime): string
 export function calculateProgress({opensAt, votingEndsAt}: Competition, now: DateTime): number {
     const start = DateTime.fromISO(opensAt);
     const progress = now.diff(start).toMillis() / DateTime.fromISO(votingEndsAt).diff(start).toMillis();
-    return Math.min(Math.max(progress, 0), 1);
+    return clampValue(progress, 0, 1);
 }

@@ -1,6 +1,6 @@
-import type {components} from '../definitions/api';
+import type {Schemas} from './ApiTypes';
 
-export type DiscoverResult = components['schemas']['DiscoverResult'];
+export type DiscoverResult = Schemas['DiscoverResult'];
 export type DiscoverSubject = 'chef' | 'dish';
 
 export const DISTANCES_KM = [10, 50, 200] as const;

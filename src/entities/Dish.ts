@@ -1,9 +1,10 @@
-import type {components} from '../definitions/api';
+import type {RequestBody, Schemas} from './ApiTypes';
 import {getErrorCodeMessage} from './errorMessages';
 
-export type Dish = components['schemas']['Dish'];
-export type DishSummary = components['schemas']['DishSummary'];
-export type NewDish = components['schemas']['NewDish'];
+export type Dish = Schemas['Dish'];
+export type DishSummary = Schemas['DishSummary'];
+export type NewDish = Schemas['NewDish'];
+export type DishChanges = RequestBody<'/dishes/{id}', 'patch'>;
 
 /** Why the dish's video could not be processed, in the user's words. Null for any other dish. */
 export function getFailureMessage({failureCode}: Dish): string | null {

@@ -1,6 +1,7 @@
-import type {components, paths} from '../definitions/api';
+import type {paths} from '../definitions/api';
+import type {Schemas} from './ApiTypes';
 
 type ExtractDocumentName<Path> = Path extends `/documents/${infer Name}` ? Name : never;
 
-export type DocumentContent = components['schemas']['Document'];
+export type DocumentContent = Schemas['Document'];
 export type DocumentName = ExtractDocumentName<keyof paths>;

@@ -1,10 +1,11 @@
 import {hasErrorCode} from './ApiError';
-import type {CuisineTag} from './cuisineTags';
+import type {CuisineTag} from './CuisineTag';
 import type {NewDish} from './Dish';
-import {validateStory, validateTitle} from './dishText';
+import {validateStory, validateTitle} from './DishText';
 import {getErrorMessage} from './errorMessages';
 import {isRecipeTooLong} from './Recipe';
 import type {StoredFile} from './StoredFile';
+import {hasErrors, INVALID_TEXT_MESSAGE} from './TextValidation';
 
 /** Sent as it is, with the upload id, to `POST /dishes`. */
 export interface DraftForm extends Omit<NewDish, 'uploadId'> {
@@ -37,8 +38,6 @@ export interface Draft {
     dishId: string | null;
 }
 
-const INVALID_TEXT_MESSAGE = "That text has characters we can't show.";
-
 export function createDraft(id: string, competitionIds: string[] = []): Draft {
     return {
         id,
@@ -59,10 +58,6 @@ export function isDraftEmpty({id, file, form}: Draft): boolean {
 /** `POST /dishes` got no response, so the dish may be live already. A repeated request would ignore any edit. */
 export function isPostUnconfirmed({status, progress, errors}: Draft): boolean {
     return status === 'paused' && progress === 1 && !hasErrors(errors);
-}
-
-export function hasErrors(errors: DraftErrors): boolean {
-    return Object.values(errors).some(Boolean);
 }
 
 export function validateDraft({file, form}: Draft): DraftErrors {

@@ -1,8 +1,7 @@
-import type {components} from '../definitions/api';
-import {formatRecord} from './dishRecord';
-import {formatRank} from './rank';
-
-type Schemas = components['schemas'];
+import {formatNumber} from '../utils/numbers';
+import type {Schemas} from './ApiTypes';
+import {formatRecord} from './DishRecord';
+import {formatRank} from './Rank';
 
 export type Entry = Schemas['Entry'];
 export type EntryWithCompetition = Schemas['EntryWithCompetition'];
@@ -31,7 +30,7 @@ export function describeEntryRank(entry: Entry, entryCount: number): string {
     if (entry.rank === null) {
         return 'Joins when your video is live';
     }
-    const rank = `${formatRank(entry.rank)} of ${entryCount.toLocaleString('en-US')}`;
+    const rank = `${formatRank(entry.rank)} of ${formatNumber(entryCount)}`;
     return `${rank} · ${entry.isUnderReview ? 'Under review' : formatRecord(entry)}`;
 }
 

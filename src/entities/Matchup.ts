@@ -1,7 +1,6 @@
-import type {components} from '../definitions/api';
-import {formatWinRate} from './dishRecord';
-
-type Schemas = components['schemas'];
+import {hasErrorCode} from './ApiError';
+import type {Schemas} from './ApiTypes';
+import {formatWinRate} from './DishRecord';
 
 export type Matchup = Schemas['Matchup'];
 export type BlindDish = Schemas['BlindDish'];
@@ -12,6 +11,15 @@ export type MatchupSide = Schemas['Side'];
 export type VoteChoice = MatchupSide | 'skip';
 
 export const MATCHUP_SIDES = ['left', 'right'] as const;
+
+export function getOppositeSide(side: MatchupSide): MatchupSide {
+    return side === 'left' ? 'right' : 'left';
+}
+
+/** True when the server will never accept an answer to this matchup, so that Retry is pointless. */
+export function isVoteRefused(error: unknown): boolean {
+    return hasErrorCode(error, 'matchup_unavailable', 'not_found', 'account_suspended');
+}
 
 /** Examples: "+16" and "−16", with a minus sign as wide as the plus. */
 export function formatRatingChange(ratingChange: number): string {
@@ -24,7 +32,7 @@ export function describeRevealedDish({title}: BlindDish, dish: RevealedDish): st
 
 export function describeVoteResult(matchup: Matchup, result: VoteResult): string {
     const {winner} = result;
-    const loser = winner === 'left' ? 'right' : 'left';
+    const loser = getOppositeSide(winner);
     const winnerText = describeRevealedDish(matchup[winner], result[winner]);
     return `Winner: ${winnerText}. It beat ${describeRevealedDish(matchup[loser], result[loser])}.`;
 }

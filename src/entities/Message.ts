@@ -1,13 +1,12 @@
-import type {components} from '../definitions/api';
-import {countCharacters} from '../utils/graphemes';
+import {countCharacters} from '../utils/countCharacters';
 import type {ApiErrorBody} from './ApiError';
+import type {Schemas} from './ApiTypes';
 
-export type Message = components['schemas']['Message'];
-export type ThreadSummary = components['schemas']['ThreadSummary'];
-export type Peer = components['schemas']['UserSummary'];
+export type Message = Schemas['Message'];
+export type ThreadSummary = Schemas['ThreadSummary'];
 
 /** A thread with its loaded messages, newest first. */
-export type Conversation = components['schemas']['Thread'] & {messages: Message[]};
+export type Conversation = Schemas['Thread'] & {messages: Message[]};
 
 /** A message in the outbox. It is waiting while `error` is null, and has failed otherwise. */
 export interface OutboxMessage extends Pick<Message, 'clientId' | 'recipientId' | 'createdAt'> {

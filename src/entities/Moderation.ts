@@ -1,10 +1,11 @@
-import type {components, paths} from '../definitions/api';
+import {formatCount} from '../utils/numbers';
+import type {RequestBody, Schemas} from './ApiTypes';
 
-export type ModerationCase = components['schemas']['ModerationCase'];
-export type ModerationAction = components['schemas']['ModerationAction'];
-export type ModerationTarget = components['schemas']['ModerationTarget'];
-export type ModeratedDish = components['schemas']['ModeratedDish'];
-export type NewAction = paths['/moderation/cases/{id}/actions']['post']['requestBody']['content']['application/json'];
+export type ModerationCase = Schemas['ModerationCase'];
+export type ModerationAction = Schemas['ModerationAction'];
+export type ModerationTarget = Schemas['ModerationTarget'];
+export type ModeratedDish = Schemas['ModeratedDish'];
+export type NewAction = RequestBody<'/moderation/cases/{id}/actions', 'post'>;
 
 export const MAX_SUSPENSION_REASON_LENGTH = 200;
 
@@ -27,8 +28,5 @@ export function describeTargetType({type, owner}: ModerationTarget): string {
 }
 
 export function formatReportCount(reportCount: number): string {
-    if (reportCount === 0) {
-        return 'Automatic flag';
-    }
-    return reportCount === 1 ? '1 report' : `${reportCount} reports`;
+    return reportCount === 0 ? 'Automatic flag' : formatCount(reportCount, 'report');
 }

@@ -1,3 +1,3 @@
-import type {components} from '../definitions/api';
+import type {Schemas} from './ApiTypes';
 
-export type NearbyMatchup = components['schemas']['NearbyMatchup'];
+export type NearbyMatchup = Schemas['NearbyMatchup'];

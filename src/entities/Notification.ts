@@ -1,7 +1,8 @@
-import type {components} from '../definitions/api';
+import type {Schemas} from './ApiTypes';
+import {formatRank} from './Rank';
 
-export type Notification = components['schemas']['Notification'];
-export type NotificationPreferences = components['schemas']['NotificationPreferences'];
+export type Notification = Schemas['Notification'];
+export type NotificationPreferences = Schemas['NotificationPreferences'];
 
 interface NotificationText {
     title: string;
@@ -15,8 +16,8 @@ export function getNotificationText(notification: Notification): NotificationTex
         case 'rank_change': {
             const {dish, competition, rank, previousRank} = notification;
             return {
-                title: `${dish.title} ${rank < previousRank ? 'climbed' : 'slipped'} to #${rank}`,
-                detail: `From #${previousRank} in ${competition.title}`,
+                title: `${dish.title} ${rank < previousRank ? 'climbed' : 'slipped'} to ${formatRank(rank)}`,
+                detail: `From ${formatRank(previousRank)} in ${competition.title}`,
             };
         }
         case 'new_follower':

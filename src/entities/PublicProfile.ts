@@ -1,11 +1,12 @@
-import type {components} from '../definitions/api';
+import {formatLimitedCount} from '../utils/numbers';
+import type {Schemas} from './ApiTypes';
 
-export type PublicProfile = components['schemas']['Profile'];
-export type FollowListItem = components['schemas']['FollowListItem'];
+export type PublicProfile = Schemas['Profile'];
+export type FollowListItem = Schemas['FollowListItem'];
 export type FollowDirection = 'followers' | 'following';
 
 /** Examples: "128", and "1,000+" for a count that has reached the server's limit. */
 export function formatFollowCount(profile: PublicProfile, direction: FollowDirection): string {
     const count = direction === 'followers' ? profile.followerCount : profile.followingCount;
-    return `${count.toLocaleString('en-US')}${count >= profile.followCountLimit ? '+' : ''}`;
+    return formatLimitedCount(count, profile.followCountLimit);
 }

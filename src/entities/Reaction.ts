@@ -1,7 +1,7 @@
-import type {components} from '../definitions/api';
+import type {Schemas} from './ApiTypes';
 
-export type ReactionType = components['schemas']['ReactionType'];
-export type DishReactions = components['schemas']['DishReactions'];
+export type ReactionType = Schemas['ReactionType'];
+export type DishReactions = Schemas['DishReactions'];
 
 export const REACTION_PRESETS = {
     beautiful_plating: {title: 'Beautiful plating', icon: 'sparkles'},

@@ -1,9 +1,9 @@
-import type {components} from '../definitions/api';
-import {validateLength} from './textValidation';
+import type {Schemas} from './ApiTypes';
+import {validateLength} from './TextValidation';
 
-export type Recipe = components['schemas']['Recipe'];
+export type Recipe = Schemas['Recipe'];
 /** What the user types, one item per line. The server turns it into a `Recipe`. */
-export type RecipeText = components['schemas']['RecipeText'];
+export type RecipeText = Schemas['RecipeText'];
 
 export const MAX_RECIPE_LENGTHS: Record<keyof RecipeText, number> = {ingredients: 2000, method: 4000};
 

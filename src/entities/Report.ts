@@ -1,8 +1,8 @@
-import type {components, paths} from '../definitions/api';
+import type {RequestBody, Schemas} from './ApiTypes';
 import type {MatchupSide} from './Matchup';
 
-export type BlockedMessage = components['schemas']['BlockedMessage'];
-export type NewReport = paths['/reports']['post']['requestBody']['content']['application/json'];
+export type BlockedMessage = Schemas['BlockedMessage'];
+export type NewReport = RequestBody<'/reports', 'post'>;
 export type ReportReason = NewReport['reason'];
 
 /** A blind dish is named by its matchup and side, because the app does not know its id. */

@@ -1,9 +1,7 @@
 import {DateTime} from 'luxon';
 
-import type {components} from '../definitions/api';
-import {formatMovement} from './rank';
-
-type Schemas = components['schemas'];
+import type {Schemas} from './ApiTypes';
+import {formatMovement} from './Rank';
 
 export type Standing = Schemas['Standing'];
 export type RankingsPage = Schemas['RankingsPage'];

@@ -1,4 +1,4 @@
-import type {Media} from './media';
+import type {Media} from './Media';
 
 /** A photo or video in the device's `FileStore`. */
 export interface StoredFile {

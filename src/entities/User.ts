@@ -1,8 +1,8 @@
-import type {components, paths} from '../definitions/api';
+import type {RequestBody, Schemas} from './ApiTypes';
 
-export type UserSummary = components['schemas']['UserSummary'];
-export type CurrentUser = components['schemas']['Me'];
-export type CurrentUserChanges = paths['/me']['patch']['requestBody']['content']['application/json'];
+export type UserSummary = Schemas['UserSummary'];
+export type CurrentUser = Schemas['Me'];
+export type CurrentUserChanges = RequestBody<'/me', 'patch'>;
 
 /** A suspended user has the privileges of a member, as on the server. */
 export function getEffectiveRole({role, status}: CurrentUser): CurrentUser['role'] {

@@ -1,5 +1,5 @@
 import {ApiError, type ErrorCode} from './ApiError';
-import {VIDEO_TOO_LONG_MESSAGE} from './videoDuration';
+import {VIDEO_TOO_LONG_MESSAGE} from './VideoDuration';
 
 const FALLBACK_MESSAGE = 'Something went wrong. Please try again.';
 

@@ -4,8 +4,7 @@ import type {Options} from 'react-native-navigation';
 import type {DiscoverSource} from '../entities/DiscoverResult';
 import type {DocumentName} from '../entities/Document';
 import type {Matchup, MatchupSide} from '../entities/Matchup';
-import type {Media} from '../entities/media';
-import type {Peer} from '../entities/Message';
+import type {Media} from '../entities/Media';
 import type {FollowDirection} from '../entities/PublicProfile';
 import type {Recipe} from '../entities/Recipe';
 import type {ReportTarget} from '../entities/Report';
@@ -45,7 +44,7 @@ export interface RouteParams {
     'Dishes/PostDish': {draftId?: string; competitionId?: string} | undefined;
     'Profile/Bookmarks': undefined;
     'Messages/Messages': undefined;
-    'Messages/Thread': {peer: Peer};
+    'Messages/Thread': {peer: UserSummary};
     'Notifications/Notifications': undefined;
     'Moderation/ModerationQueue': undefined;
     'Moderation/Report': {target: ReportTarget};

@@ -5,6 +5,7 @@ import {useIsScreenReaderEnabled} from '../components/accessibilitySettings';
 import {ActionSheet} from '../components/ActionSheet';
 import {ConfirmationDialog} from '../components/ConfirmationDialog';
 import {Toast} from '../components/Toast';
+import {getErrorMessage} from '../entities/errorMessages';
 import type {Navigator} from '../platform/Navigator';
 import {usePlatform} from '../platform/PlatformContext';
 import {showOverlay} from './Overlay';
@@ -20,9 +21,23 @@ interface Overlays {
     /** Resolves to true if the user confirms, and to false if the dialog is dismissed in any other way. */
     requestConfirmation(options: ConfirmationOptions): Promise<boolean>;
     showToast(message: string): void;
+    /** Shows the user's text for a failed action in a toast. */
+    showError(error: unknown): void;
 }
 
 function createOverlays(navigator: Navigator, isScreenReaderEnabled: boolean): Overlays {
+    function showToast(message: string): void {
+        // On iOS, any overlay hides the whole app from VoiceOver for as long as it is shown.
+        if (isScreenReaderEnabled) {
+            AccessibilityInfo.announceForAccessibilityWithOptions(message, {queue: true});
+            return;
+        }
+        showOverlay(navigator, {
+            isModal: false,
+            renderContent: dismissOverlay => <Toast message={message} onDismiss={dismissOverlay} />,
+        });
+    }
+
     return {
         showActionSheet({actions, onClose, ...options}) {
             showOverlay(navigator, {
@@ -57,17 +72,8 @@ function createOverlays(navigator: Navigator, isScreenReaderEnabled: boolean): O
                     onDismiss: () => resolve(false),
                 });
             }),
-        showToast(message) {
-            // On iOS, any overlay hides the whole app from VoiceOver for as long as it is shown.
-            if (isScreenReaderEnabled) {
-                AccessibilityInfo.announceForAccessibilityWithOptions(message, {queue: true});
-                return;
-            }
-            showOverlay(navigator, {
-                isModal: false,
-                renderContent: dismissOverlay => <Toast message={message} onDismiss={dismissOverlay} />,
-            });
-        },
+        showToast,
+        showError: error => showToast(getErrorMessage(error)),
     };
 }
 

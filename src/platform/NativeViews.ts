@@ -10,24 +10,19 @@ export interface VideoProps {
     isMuted: boolean;
     resizeMode: 'cover' | 'contain';
     style?: StyleProp<ViewStyle>;
-    testID?: string;
     /** Called when the first frame is visible, so that a poster can be removed. */
     onReadyForDisplay?(): void;
-    onError?(error: Error): void;
 }
 
 /** A top-to-bottom gradient. It takes no children and does not receive touches. */
 export interface GradientProps {
     colors: string[];
-    /** One value from 0 to 1 for each color. */
-    locations?: number[];
     style?: StyleProp<ViewStyle>;
 }
 
 /** Shows a local date and time, and opens the system picker when pressed. */
 export interface DatePickerProps {
     value: Date;
-    minimumDate?: Date;
     accessibilityLabel: string;
     textColor: string;
     accentColor: string;

@@ -9,6 +9,7 @@ export const sizes = {
     /** Visible height of chips and compact buttons, whose touch area is `touchTarget` high. */
     compactControl: 36,
     thumbnail: 48,
+    profileAvatar: 84,
 } as const;
 
 export const opacities = {pressed: 0.65, disabled: 0.45} as const;

@@ -1,7 +1,7 @@
 import {DateTime} from 'luxon';
 
-// The app's text is English, so month and weekday names do not follow the device's language.
-const LOCALE = 'en-US';
+import {LOCALE} from './locale';
+import {formatCount} from './numbers';
 
 function parseInstant(isoInstant: string): DateTime {
     return DateTime.fromISO(isoInstant, {locale: LOCALE});
@@ -47,8 +47,7 @@ export function formatTimeUntil(isoInstant: string, now: DateTime): string {
     }
     const shortUnit = remaining.as('hours') < 1 ? 'minute' : 'hour';
     const unit = remaining.as('days') < 2 ? shortUnit : 'day';
-    const count = Math.floor(remaining.as(unit));
-    return `in ${count} ${unit}${count === 1 ? '' : 's'}`;
+    return `in ${formatCount(Math.floor(remaining.as(unit)), unit)}`;
 }
 
 /** Examples: "Today", "Yesterday" and "Jan 8", in the device's time zone. */
@@ -58,4 +57,9 @@ export function formatDay(isoInstant: string, now: DateTime = DateTime.now()): s
         return 'Today';
     }
     return instant.hasSame(now.minus({days: 1}), 'day') ? 'Yesterday' : formatDate(isoInstant, now);
+}
+
+/** Examples: "9:12 AM" for today, and "Jan 8" for an earlier day. */
+export function formatTimeOrDate(isoInstant: string, now: DateTime = DateTime.now()): string {
+    return parseInstant(isoInstant).hasSame(now, 'day') ? formatTime(isoInstant) : formatDate(isoInstant, now);
 }

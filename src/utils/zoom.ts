@@ -1,3 +1,5 @@
+import {clampValue} from './numbers';
+
 interface Point {
     x: number;
     y: number;
@@ -16,10 +18,6 @@ export interface Zoom extends Point {
 export const INITIAL_ZOOM: Zoom = {scale: 1, x: 0, y: 0};
 
 const MAX_SCALE = 4;
-
-function clampValue(value: number, minimum: number, maximum: number): number {
-    return Math.min(Math.max(value, minimum), maximum);
-}
 
 /** Moves the content by `offset`, but no further than its edges. */
 export function translateZoom({scale, x, y}: Zoom, offset: Point, frame: Size): Zoom {

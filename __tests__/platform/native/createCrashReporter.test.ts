@@ -18,19 +18,19 @@ describe('createCrashReporter', () => {
         jest.mocked(getApps).mockReturnValue([{name: '[DEFAULT]'} as FirebaseApp]);
     });
 
-    it('sends an error to Crashlytics', () => {
+    test('sends an error to Crashlytics', () => {
         createCrashReporter().recordError(error);
 
         expect(recordError).toHaveBeenCalledWith('crashlytics', error);
     });
 
-    it('clears the user id with an empty string', () => {
+    test('clears the user id with an empty string', () => {
         createCrashReporter().setUserId(null);
 
         expect(setUserId).toHaveBeenCalledWith('crashlytics', '');
     });
 
-    it('drops reports in a build without Firebase credentials', () => {
+    test('drops reports in a build without Firebase credentials', () => {
         jest.mocked(getApps).mockReturnValue([]);
 
         createCrashReporter().recordError(error);

@@ -9,19 +9,19 @@ jest.mock('react-native-keychain', () => ({
 }));
 
 describe('keychainStorage', () => {
-    it('returns the stored password', async () => {
+    test('returns the stored password', async () => {
         jest.mocked(getGenericPassword).mockResolvedValue({password: 'secret'} as UserCredentials);
 
         expect(await keychainStorage.getSecret('token')).toBe('secret');
     });
 
-    it('returns null for a missing key', async () => {
+    test('returns null for a missing key', async () => {
         jest.mocked(getGenericPassword).mockResolvedValue(false);
 
         expect(await keychainStorage.getSecret('token')).toBeNull();
     });
 
-    it('rejects when the keychain does not store the secret', async () => {
+    test('rejects when the keychain does not store the secret', async () => {
         jest.mocked(setGenericPassword).mockResolvedValue(false);
 
         await expect(keychainStorage.setSecret('token', 'secret')).rejects.toThrow('key token');

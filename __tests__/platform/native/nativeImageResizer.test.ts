@@ -7,14 +7,14 @@ jest.mock('@bam.tech/react-native-image-resizer', () => ({
 }));
 
 describe('nativeImageResizer', () => {
-    it('returns the URI of the new file', async () => {
+    test('returns the URI of the new file', async () => {
         expect(await nativeImageResizer.convertToJpeg('file:///a.heic')).toEqual({
             mediaType: 'photo',
             uri: 'file:///cache/b.jpg',
         });
     });
 
-    it('requests a JPEG of at most 1600 px without metadata', async () => {
+    test('requests a JPEG of at most 1600 px without metadata', async () => {
         await nativeImageResizer.convertToJpeg('file:///a.heic');
 
         const [, width, height, format, , , , keepMeta, options] = jest.mocked(Resizer.createResizedImage).mock

@@ -7,13 +7,13 @@ jest.mock('react-native-image-picker', () => ({launchImageLibrary: jest.fn()}));
 const launchLibrary = jest.mocked(launchImageLibrary);
 
 describe('nativeMediaPicker', () => {
-    it('returns a photo', async () => {
+    test('returns a photo', async () => {
         launchLibrary.mockResolvedValue({assets: [{uri: 'file:///a.heic', type: 'image/heic'}]});
 
         expect(await nativeMediaPicker.pickMedia(['photo'])).toEqual({mediaType: 'photo', uri: 'file:///a.heic'});
     });
 
-    it('returns a video with its duration', async () => {
+    test('returns a video with its duration', async () => {
         launchLibrary.mockResolvedValue({assets: [{uri: 'file:///a.mov', duration: 12.5}]});
 
         expect(await nativeMediaPicker.pickMedia(['photo', 'video'])).toEqual({
@@ -23,13 +23,13 @@ describe('nativeMediaPicker', () => {
         });
     });
 
-    it('reports a duration of 0 as unknown', async () => {
+    test('reports a duration of 0 as unknown', async () => {
         launchLibrary.mockResolvedValue({assets: [{uri: 'file:///a.webm', duration: 0}]});
 
         expect(await nativeMediaPicker.pickMedia(['video'])).toMatchObject({mediaType: 'video', durationSeconds: null});
     });
 
-    it.each([
+    test.each([
         [['photo'], 'photo'],
         [['photo', 'video'], 'mixed'],
     ] as const)('filters %j as mediaType %s', async (mediaTypes, expectedMediaType) => {
@@ -40,13 +40,13 @@ describe('nativeMediaPicker', () => {
         expect(launchLibrary).toHaveBeenLastCalledWith(expect.objectContaining({mediaType: expectedMediaType}));
     });
 
-    it('returns null when the user cancels', async () => {
+    test('returns null when the user cancels', async () => {
         launchLibrary.mockResolvedValue({didCancel: true});
 
         expect(await nativeMediaPicker.pickMedia(['photo'])).toBeNull();
     });
 
-    it('rejects when the library resolves with an errorCode', async () => {
+    test('rejects when the library resolves with an errorCode', async () => {
         launchLibrary.mockResolvedValue({errorCode: 'others', errorMessage: 'Unsupported file type'});
 
         await expect(nativeMediaPicker.pickMedia(['photo'])).rejects.toThrow('others: Unsupported file type');

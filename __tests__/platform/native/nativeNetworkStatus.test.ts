@@ -5,7 +5,7 @@ import {nativeNetworkStatus} from '../../../src/platform/native/nativeNetworkSta
 jest.mock('@react-native-community/netinfo', () => ({addEventListener: jest.fn()}));
 
 describe('nativeNetworkStatus', () => {
-    it.each([
+    test.each([
         [true, true],
         [false, false],
         [null, true],

@@ -15,17 +15,17 @@ describe('nativeOidcClient', () => {
         jest.mocked(authorize).mockResolvedValue({authorizationCode: 'c1', codeVerifier: 'v1'} as AuthorizeResult);
     });
 
-    it('returns the code and its verifier', async () => {
+    test('returns the code and its verifier', async () => {
         expect(await nativeOidcClient.authorize(AUTHORIZATION_URL)).toEqual({code: 'c1', codeVerifier: 'v1'});
     });
 
-    it('uses PKCE and leaves the code exchange to the caller', async () => {
+    test('uses PKCE and leaves the code exchange to the caller', async () => {
         await nativeOidcClient.authorize(AUTHORIZATION_URL);
 
         expect(authorize).toHaveBeenLastCalledWith(expect.objectContaining({usePKCE: true, skipCodeExchange: true}));
     });
 
-    it.each([
+    test.each([
         ['closes the browser on iOS', 'authentication_failed', '(org.openid.appauth.general error -3.)'],
         ['closes the browser on French iOS', 'authentication_failed', '(org.openid.appauth.general erreur -3.)'],
         ['closes the browser on Android', 'authentication_error', 'User cancelled flow'],
@@ -36,7 +36,7 @@ describe('nativeOidcClient', () => {
         expect(await nativeOidcClient.authorize(AUTHORIZATION_URL)).toBeNull();
     });
 
-    it('rejects on a network error', async () => {
+    test('rejects on a network error', async () => {
         rejectAuthorization('authentication_failed', '(org.openid.appauth.general error -5.)');
 
         await expect(nativeOidcClient.authorize(AUTHORIZATION_URL)).rejects.toThrow('error -5');

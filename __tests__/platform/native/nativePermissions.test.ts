@@ -8,7 +8,7 @@ jest.mock('react-native-permissions', () => require('react-native-permissions/mo
 describe('nativePermissions', () => {
     afterEach(() => jest.restoreAllMocks());
 
-    it.each([
+    test.each([
         ['ios', 'camera', 'ios.permission.CAMERA'],
         ['ios', 'microphone', 'ios.permission.MICROPHONE'],
         ['ios', 'photoLibrary', 'ios.permission.PHOTO_LIBRARY'],
@@ -22,20 +22,20 @@ describe('nativePermissions', () => {
         expect(request).toHaveBeenLastCalledWith(expectedPermission);
     });
 
-    it('grants the photo library on Android without a prompt', async () => {
+    test('grants the photo library on Android without a prompt', async () => {
         jest.replaceProperty(Platform, 'OS', 'android');
         jest.mocked(request).mockResolvedValue('blocked');
 
         expect(await nativePermissions.requestPermission('photoLibrary')).toBe('granted');
     });
 
-    it('reports an unavailable capability as blocked', async () => {
+    test('reports an unavailable capability as blocked', async () => {
         jest.mocked(check).mockResolvedValue('unavailable');
 
         expect(await nativePermissions.checkPermission('camera')).toBe('blocked');
     });
 
-    it('returns the status of the notification prompt', async () => {
+    test('returns the status of the notification prompt', async () => {
         jest.mocked(requestNotifications).mockResolvedValue({status: 'denied', settings: {}});
 
         expect(await nativePermissions.requestPermission('notifications')).toBe('denied');

@@ -33,11 +33,11 @@ function startFakeRecording(recorder: Promise<FakeRecorder>) {
 describe('startRecording', () => {
     const recorder = Promise.resolve(new FakeRecorder());
 
-    it('passes the duration limit to the recorder', () => {
+    test('passes the duration limit to the recorder', () => {
         expect(startFakeRecording(recorder).createRecorder).toHaveBeenCalledWith({maxDuration: 30});
     });
 
-    it('resolves with a file URI when stopped before the recorder has started', async () => {
+    test('resolves with a file URI when stopped before the recorder has started', async () => {
         const {video, stop} = startFakeRecording(recorder);
 
         await stop();
@@ -45,14 +45,14 @@ describe('startRecording', () => {
         expect(await video).toMatchObject({mediaType: 'video', uri: 'file:///tmp/clip.mov'});
     });
 
-    it('ignores a stop after the recorder has reached the limit', async () => {
+    test('ignores a stop after the recorder has reached the limit', async () => {
         const {stop} = startFakeRecording(recorder);
         (await recorder).finish();
 
         await expect(stop()).resolves.toBeUndefined();
     });
 
-    it('rejects when the recorder fails', async () => {
+    test('rejects when the recorder fails', async () => {
         const {video} = startFakeRecording(recorder);
 
         (await recorder).fail(new Error('disk full'));
@@ -60,7 +60,7 @@ describe('startRecording', () => {
         await expect(video).rejects.toThrow('disk full');
     });
 
-    it('rejects when the recorder cannot be created', async () => {
+    test('rejects when the recorder cannot be created', async () => {
         const {video} = startFakeRecording(Promise.reject(new Error('output is not attached')));
 
         await expect(video).rejects.toThrow('output is not attached');

@@ -30,10 +30,6 @@ async function startCache() {
     return queryClient;
 }
 
-function waitForStoredKeyCount(expectedCount: number) {
-    return waitFor(async () => expect(await platform.keyValueStorage.getAllKeys()).toHaveLength(expectedCount));
-}
-
 /** Stores both pages, then makes the server unreachable. */
 async function storeBookmarks() {
     api.setHandler('GET /me/bookmarks', ({url}) =>
@@ -44,7 +40,7 @@ async function storeBookmarks() {
         ),
     );
     const queryClient = await startCache();
-    await waitForStoredKeyCount(3);
+    await waitFor(async () => expect(await platform.keyValueStorage.getAllKeys()).toHaveLength(3));
     api.removeHandlers();
     return queryClient;
 }
@@ -59,7 +55,7 @@ afterEach(() => {
     jest.useRealTimers();
 });
 
-it('restores the dishes of all pages in order without a connection', async () => {
+test('restores the dishes of all pages in order without a connection', async () => {
     await storeBookmarks();
 
     const queryClient = await startCache();
@@ -67,7 +63,7 @@ it('restores the dishes of all pages in order without a connection', async () =>
     expect(queryClient.getQueryData(queryKeys.bookmarks)).toEqual([FIRST_PAGE_DISH, SECOND_PAGE_DISH]);
 });
 
-it('restores each dish for Dish detail', async () => {
+test('restores each dish for Dish detail', async () => {
     await storeBookmarks();
 
     const queryClient = await startCache();
@@ -75,15 +71,15 @@ it('restores each dish for Dish detail', async () => {
     expect(queryClient.getQueryData(getDishQueryKey('dish-1'))).toEqual(FIRST_PAGE_DISH);
 });
 
-it('clears the device when the query cache is reset, as it is after a block', async () => {
+test('clears the device when the query cache is reset, as it is after a block', async () => {
     const queryClient = await storeBookmarks();
 
     await queryClient.resetQueries();
 
-    await waitForStoredKeyCount(0);
+    await waitFor(async () => expect(await platform.keyValueStorage.getAllKeys()).toEqual([]));
 });
 
-it('starts without bookmarks when the stored index is unreadable', async () => {
+test('starts without bookmarks when the stored index is unreadable', async () => {
     await platform.keyValueStorage.setItem('account.user-1.bookmarks.v1', '[');
 
     const queryClient = await startCache();

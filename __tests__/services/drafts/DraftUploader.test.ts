@@ -6,7 +6,7 @@ import {createTestPlatform, type TestPlatform} from '../../../dev/fakes/memory/c
 import {createDraft, type Draft} from '../../../src/entities/Draft';
 import {Account} from '../../../src/services/account/Account';
 import {createTestToken, createTestUser} from '../../support/factories';
-import {FakeUploadServer, UPLOAD_PATH} from './FakeUploadServer';
+import {FakeUploadServer, UPLOAD_PATH} from '../../support/FakeUploadServer';
 
 const CHUNK_BYTES = 512 * 1024;
 const content = randomBytes(2.5 * CHUNK_BYTES);
@@ -66,7 +66,7 @@ afterEach(async () => {
 });
 
 describe('uploading', () => {
-    it('sends the file in 512 kB chunks', async () => {
+    test('sends the file in 512 kB chunks', async () => {
         submitDraft();
         await waitForStatus(undefined);
 
@@ -74,13 +74,13 @@ describe('uploading', () => {
         expect(server.content.equals(content)).toBe(true);
     });
 
-    it('deletes the local file once the dish is live', async () => {
+    test('deletes the local file once the dish is live', async () => {
         submitDraft();
 
         await waitFor(() => expect(platform.files.hasFile(fileName)).toBe(false));
     });
 
-    it('stores the form and the upload id before the first byte is sent', async () => {
+    test('stores the form and the upload id before the first byte is sent', async () => {
         const storedDrafts = new Promise(resolve => {
             server.onChunkStored = async () => resolve(JSON.parse((await account.storage.getItem('drafts.v1'))!));
         });
@@ -89,7 +89,7 @@ describe('uploading', () => {
         expect(await storedDrafts).toMatchObject([{uploadId: 'upload-1', progress: 0, form: {title: 'Laksa'}}]);
     });
 
-    it('starts one upload for a double tap', async () => {
+    test('starts one upload for a double tap', async () => {
         submitDraft();
         submitDraft();
         await waitForStatus(undefined);
@@ -97,7 +97,7 @@ describe('uploading', () => {
         expect(server.getRequests('POST /media/uploads')).toHaveLength(1);
     });
 
-    it('continues from the offset of a 409 response', async () => {
+    test('continues from the offset of a 409 response', async () => {
         server.setHandler('POST /media/uploads', () => {
             server.content = content.subarray(0, 2 * CHUNK_BYTES);
             return Response.json({id: 'upload-1'});
@@ -108,7 +108,7 @@ describe('uploading', () => {
         expect(server.listSentOffsets()).toEqual([0, 2 * CHUNK_BYTES]);
     });
 
-    it('sends nothing for a draft without a title', async () => {
+    test('sends nothing for a draft without a title', async () => {
         await account.services.drafts.updateDraft('draft-1', {form: createDraft('draft-1').form});
 
         expect(submitDraft()).toBe(false);
@@ -117,7 +117,7 @@ describe('uploading', () => {
 });
 
 describe('interruptions', () => {
-    it("resumes from the server's offset after a lost response", async () => {
+    test("resumes from the server's offset after a lost response", async () => {
         await interruptSecondChunk();
 
         submitDraft();
@@ -126,7 +126,7 @@ describe('interruptions', () => {
         expect(server.listSentOffsets()).toEqual([0, CHUNK_BYTES, 2 * CHUNK_BYTES]);
     });
 
-    it('starts again from the local file when the upload has expired', async () => {
+    test('starts again from the local file when the upload has expired', async () => {
         await interruptSecondChunk();
         server.isExpired = true;
 
@@ -137,7 +137,7 @@ describe('interruptions', () => {
         expect(server.content.equals(content)).toBe(true);
     });
 
-    it('pauses as soon as the device goes offline', () => {
+    test('pauses as soon as the device goes offline', () => {
         submitDraft();
 
         onlineManager.setOnline(false);
@@ -145,7 +145,7 @@ describe('interruptions', () => {
         expect(findDraft()?.status).toBe('paused');
     });
 
-    it('restores a draft that was uploading when the app was killed as paused', async () => {
+    test('restores a draft that was uploading when the app was killed as paused', async () => {
         await account.services.drafts.updateDraft('draft-1', {status: 'uploading'});
         await stopAccount();
 
@@ -154,7 +154,7 @@ describe('interruptions', () => {
         expect(findDraft()?.status).toBe('paused');
     });
 
-    it('pauses with the reason when the server cannot store a chunk', async () => {
+    test('pauses with the reason when the server cannot store a chunk', async () => {
         server.setError(`PUT ${UPLOAD_PATH}`, 503, 'storage_unavailable');
 
         submitDraft();
@@ -163,7 +163,7 @@ describe('interruptions', () => {
         expect(findDraft()?.errors.form).toContain("can't store photos and videos");
     });
 
-    it('returns a refused video to editing, with the cause and its text', async () => {
+    test('returns a refused video to editing, with the cause and its text', async () => {
         server.setError('POST /dishes', 422, 'video_too_long');
 
         submitDraft();
@@ -183,7 +183,7 @@ describe('after POST /dishes got no response', () => {
         await waitForStatus('paused');
     });
 
-    it('removes the draft at the next launch if the dish is live', async () => {
+    test('removes the draft at the next launch if the dish is live', async () => {
         server.setResponse('GET /dishes/upload-1', server.dish);
         await stopAccount();
 
@@ -192,7 +192,7 @@ describe('after POST /dishes got no response', () => {
         await waitFor(() => expect(findDraft()).toBeUndefined());
     });
 
-    it('keeps the draft paused on reconnection if the server has no such dish', async () => {
+    test('keeps the draft paused on reconnection if the server has no such dish', async () => {
         server.setError('GET /dishes/upload-1', 404, 'not_found');
         onlineManager.setOnline(false);
 
@@ -210,7 +210,7 @@ describe('a processing video', () => {
         await waitForStatus('processing');
     });
 
-    it('loses its draft when it is live, also after a restart', async () => {
+    test('loses its draft when it is live, also after a restart', async () => {
         await stopAccount();
         server.dish.status = 'live';
 
@@ -219,7 +219,7 @@ describe('a processing video', () => {
         await waitFor(() => expect(findDraft()).toBeUndefined());
     });
 
-    it('keeps its draft and file when transcoding fails', async () => {
+    test('keeps its draft and file when transcoding fails', async () => {
         server.dish = {...server.dish, status: 'failed', failureCode: 'media_corrupt'};
 
         await account.queryClient.invalidateQueries();
@@ -231,7 +231,7 @@ describe('a processing video', () => {
 });
 
 describe('removal', () => {
-    it('cancels the upload and deletes the file of a discarded draft', async () => {
+    test('cancels the upload and deletes the file of a discarded draft', async () => {
         await interruptSecondChunk();
 
         await account.services.draftUploader.discardDraft(findDraft()!);
@@ -240,7 +240,7 @@ describe('removal', () => {
         expect(platform.files.hasFile(fileName)).toBe(false);
     });
 
-    it('deletes the files of drafts at sign-out', async () => {
+    test('deletes the files of drafts at sign-out', async () => {
         await account.stop();
 
         await account.clearDeviceData();
@@ -248,7 +248,7 @@ describe('removal', () => {
         expect(platform.files.hasFile(fileName)).toBe(false);
     });
 
-    it("hides one account's drafts from another", async () => {
+    test("hides one account's drafts from another", async () => {
         await stopAccount();
 
         await startAccount('user-2');

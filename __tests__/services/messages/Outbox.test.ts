@@ -25,10 +25,18 @@ function refuseLastFrame(socket: FakeWebSocket, error: ApiErrorBody) {
 }
 
 describe('Outbox', () => {
-    it('sends one message at a time, and puts a new one at the end', async () => {
+    test('sends one message at a time', async () => {
         const {outbox, socket} = await enqueueMessages('One', 'Two');
+
         outbox.enqueueMessage('user-3', 'Three');
+
         expect(getSentBodies(socket)).toEqual(['One']);
+    });
+
+    test('puts a new message at the end of the queue', async () => {
+        const {outbox, socket} = await enqueueMessages('One', 'Two');
+
+        outbox.enqueueMessage('user-3', 'Three');
 
         acknowledgeFrame(socket);
         acknowledgeFrame(socket);
@@ -36,7 +44,7 @@ describe('Outbox', () => {
         expect(getSentBodies(socket)).toEqual(['One', 'Two', 'Three']);
     });
 
-    it('repeats an unacknowledged message with the same client id after a restart', async () => {
+    test('repeats an unacknowledged message with the same client id after a restart', async () => {
         const {socket} = await enqueueMessages('One');
 
         await fixture.startAccount();
@@ -44,7 +52,7 @@ describe('Outbox', () => {
         expect(FakeWebSocket.getLatest().accept().sentFrames).toEqual(socket.sentFrames);
     });
 
-    it('ignores a repeated ack', async () => {
+    test('ignores a repeated ack', async () => {
         const {socket} = await enqueueMessages('One', 'Two', 'Three');
 
         acknowledgeFrame(socket, 0);
@@ -53,7 +61,7 @@ describe('Outbox', () => {
         expect(getSentBodies(socket)).toEqual(['One', 'Two']);
     });
 
-    it('marks a refused message and continues with the next', async () => {
+    test('marks a refused message and continues with the next', async () => {
         const {outbox, socket} = await enqueueMessages('One', 'Two');
 
         refuseLastFrame(socket, NOT_FOUND);
@@ -62,7 +70,7 @@ describe('Outbox', () => {
         expect(outbox.store.getState().messages).toMatchObject([{body: 'One', error: NOT_FOUND}]);
     });
 
-    it('retries a failed message after those that are waiting', async () => {
+    test('retries a failed message after those that are waiting', async () => {
         const {outbox, socket} = await enqueueMessages('One', 'Two', 'Three');
         refuseLastFrame(socket, NOT_FOUND);
 
@@ -73,7 +81,7 @@ describe('Outbox', () => {
         expect(getSentBodies(socket)).toEqual(['One', 'Two', 'Three', 'One']);
     });
 
-    it('waits out a rate limit without changing the order', async () => {
+    test('waits out a rate limit without changing the order', async () => {
         const {socket} = await enqueueMessages('One', 'Two');
 
         refuseLastFrame(socket, {statusCode: 429, code: 'rate_limited', message: '', details: {retryAfterSeconds: 20}});
@@ -84,7 +92,7 @@ describe('Outbox', () => {
         expect(getSentBodies(socket)).toEqual(['One', 'One']);
     });
 
-    it('is empty after a sign-out', async () => {
+    test('is empty after a sign-out', async () => {
         await enqueueMessages('One');
 
         await fixture.account.stop();

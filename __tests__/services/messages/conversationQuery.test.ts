@@ -22,7 +22,7 @@ async function cacheConversation(...sequences: number[]) {
 }
 
 describe('fetchConversation', () => {
-    it('loads from before a gap that a live message has left', async () => {
+    test('loads from before a gap that a live message has left', async () => {
         const account = await cacheConversation(90, 41, 40);
         fixture.api.setResponse(MESSAGES_ROUTE, {items: [], nextCursor: null});
 
@@ -31,7 +31,7 @@ describe('fetchConversation', () => {
         expect(fixture.api.getRequests(MESSAGES_ROUTE)[0].url).toContain('after=11');
     });
 
-    it('keeps a message that the socket delivers during the request', async () => {
+    test('keeps a message that the socket delivers during the request', async () => {
         const account = await cacheConversation(1);
         fixture.api.setHandler(MESSAGES_ROUTE, () => {
             FakeWebSocket.getLatest().receiveFrame({type: 'message.new', message: createTestMessage(3)});
@@ -43,7 +43,7 @@ describe('fetchConversation', () => {
         expect(messages).toEqual(createMessages(3, 2, 1));
     });
 
-    it('starts again from the newest page when too much was missed', async () => {
+    test('starts again from the newest page when too much was missed', async () => {
         const account = await cacheConversation(2, 1);
         fixture.api.setHandler(MESSAGES_ROUTE, ({url}) =>
             Response.json({

@@ -24,7 +24,7 @@ async function startPush() {
 }
 
 describe('PushService', () => {
-    it('does not ask for the permission before profile setup', async () => {
+    test('does not ask for the permission before profile setup', async () => {
         fixture.api.setResponse('GET /me', createTestUser({displayName: null}));
         const requestPermission = jest.spyOn(fixture.platform.permissions, 'requestPermission');
 
@@ -33,7 +33,7 @@ describe('PushService', () => {
         expect(requestPermission).not.toHaveBeenCalled();
     });
 
-    it('saves the token at the next connection if the first request fails', async () => {
+    test('saves the token at the next connection if the first request fails', async () => {
         await startPush();
 
         FakeWebSocket.getLatest().accept();
@@ -42,7 +42,7 @@ describe('PushService', () => {
         expect(fixture.api.getRequests(PREFERENCES_ROUTE)).toHaveLength(2);
     });
 
-    it('alerts after the permission was granted in the system settings', async () => {
+    test('alerts after the permission was granted in the system settings', async () => {
         fixture.platform.permissions.setStatus('notifications', 'blocked');
         const {onAlert} = await startPush();
 
@@ -55,7 +55,7 @@ describe('PushService', () => {
         expect(onAlert).toHaveBeenCalledWith(notification);
     });
 
-    it('suppresses message alerts only while their thread is on screen', async () => {
+    test('suppresses message alerts only while their thread is on screen', async () => {
         const {push, onAlert} = await startPush();
 
         const endSuppression = push.suppressMessageAlerts('user-2');

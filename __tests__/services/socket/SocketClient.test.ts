@@ -16,7 +16,7 @@ function measureReconnectDelay() {
 }
 
 describe('SocketClient', () => {
-    it.each([
+    test.each([
         [0, [500, 1000, 2000, 4000, 8000, 15_000, 15_000]],
         [1, [1000, 2000, 4000, 8000, 16_000, 30_000, 30_000]],
     ])('doubles its reconnection delay up to a limit, with a jitter of %d', async (jitter, expectedDelays) => {
@@ -26,7 +26,7 @@ describe('SocketClient', () => {
         expect(expectedDelays.map(measureReconnectDelay)).toEqual(expectedDelays);
     });
 
-    it('resets the delay after a heartbeat', async () => {
+    test('resets the delay after a heartbeat', async () => {
         await fixture.startAccount();
         [1, 2, 3].forEach(measureReconnectDelay);
 
@@ -35,7 +35,7 @@ describe('SocketClient', () => {
         expect(measureReconnectDelay()).toBeLessThanOrEqual(1000);
     });
 
-    it('replaces a socket that has been silent for a minute', async () => {
+    test('replaces a socket that has been silent for a minute', async () => {
         await fixture.startAccount();
         FakeWebSocket.getLatest().accept();
 
@@ -44,7 +44,7 @@ describe('SocketClient', () => {
         expect(FakeWebSocket.instances).toHaveLength(2);
     });
 
-    it('replaces a socket that does not answer a message, although heartbeats arrive', async () => {
+    test('replaces a socket that does not answer a message, although heartbeats arrive', async () => {
         const {services} = await fixture.startAccount();
         const socket = FakeWebSocket.getLatest().accept();
 
@@ -55,7 +55,7 @@ describe('SocketClient', () => {
         expect(FakeWebSocket.instances).toHaveLength(2);
     });
 
-    it('waits while offline, and connects as soon as the network returns', async () => {
+    test('waits while offline, and connects as soon as the network returns', async () => {
         await fixture.startAccount();
 
         onlineManager.setOnline(false);
@@ -66,7 +66,7 @@ describe('SocketClient', () => {
         expect(FakeWebSocket.instances).toHaveLength(2);
     });
 
-    it('stays closed after the session has ended', async () => {
+    test('stays closed after the session has ended', async () => {
         const account = await fixture.startAccount();
 
         await account.stop();

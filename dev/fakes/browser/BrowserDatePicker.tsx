@@ -17,13 +17,12 @@ function formatInputValue(date: Date): string {
 }
 
 export function BrowserDatePicker(props: DatePickerProps): ReactElement {
-    const {value, minimumDate, accessibilityLabel, textColor, accentColor, onChange} = props;
+    const {value, accessibilityLabel, textColor, accentColor, onChange} = props;
     return (
         <input
             type="datetime-local"
             aria-label={accessibilityLabel}
             value={formatInputValue(value)}
-            min={minimumDate && formatInputValue(minimumDate)}
             style={{...inputStyle, color: textColor, accentColor}}
             onChange={event => {
                 if (event.target.value !== '') {

@@ -8,11 +8,10 @@ const styles = StyleSheet.create({
     container: {pointerEvents: 'none', overflow: 'hidden'},
 });
 
-export function BrowserGradient({colors, locations, style}: GradientProps): ReactElement {
-    const stops = colors.map((color, index) => (locations ? `${color} ${(locations[index] ?? 1) * 100}%` : color));
+export function BrowserGradient({colors, style}: GradientProps): ReactElement {
     return (
         <View style={[styles.container, style]}>
-            <div style={{...fillParentStyle, background: `linear-gradient(${stops.join(', ')})`}} />
+            <div style={{...fillParentStyle, background: `linear-gradient(${colors.join(', ')})`}} />
         </View>
     );
 }

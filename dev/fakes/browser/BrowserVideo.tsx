@@ -5,14 +5,14 @@ import type {VideoProps} from '../../../src/platform/NativeViews';
 import {fillParentStyle} from './fillParentStyle';
 
 export function BrowserVideo(props: VideoProps): ReactElement {
-    const {uri, isPaused, isMuted, resizeMode, style, testID, onReadyForDisplay, onError} = props;
+    const {uri, isPaused, isMuted, resizeMode, style, onReadyForDisplay} = props;
     const videoRef = useRef<HTMLVideoElement>(null);
 
     useEffect(() => {
         if (isPaused) {
             videoRef.current?.pause();
         } else {
-            // play() rejects when a pause interrupts it. The error event reports real failures.
+            // play() rejects when a pause interrupts it.
             videoRef.current?.play().catch(() => undefined);
         }
     }, [isPaused, uri]);
@@ -26,10 +26,8 @@ export function BrowserVideo(props: VideoProps): ReactElement {
                 loop
                 playsInline
                 aria-hidden
-                data-testid={testID}
                 style={{...fillParentStyle, objectFit: resizeMode}}
                 onLoadedData={() => onReadyForDisplay?.()}
-                onError={() => onError?.(new Error(`cannot play ${uri}`))}
             />
         </View>
     );

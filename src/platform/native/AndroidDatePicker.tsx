@@ -12,7 +12,7 @@ const styles = StyleSheet.create({
 
 /** Android has no combined picker, so the date dialog leads to the time dialog. */
 export function AndroidDatePicker(props: DatePickerProps): ReactElement {
-    const {value, minimumDate, accessibilityLabel, textColor, accentColor, onChange} = props;
+    const {value, accessibilityLabel, textColor, accentColor, onChange} = props;
     const formattedValue = DateTime.fromJSDate(value).toLocaleString(DateTime.DATETIME_MED);
 
     function openTimeDialog(date: Date): void {
@@ -23,7 +23,6 @@ export function AndroidDatePicker(props: DatePickerProps): ReactElement {
         DateTimePickerAndroid.open({
             mode: 'date',
             value,
-            minimumDate,
             onValueChange: (_event, date) => openTimeDialog(date),
         });
     }

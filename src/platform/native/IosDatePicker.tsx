@@ -4,13 +4,12 @@ import type {ReactElement} from 'react';
 import type {DatePickerProps} from '../NativeViews';
 
 export function IosDatePicker(props: DatePickerProps): ReactElement {
-    const {value, minimumDate, accessibilityLabel, accentColor, onChange} = props;
+    const {value, accessibilityLabel, accentColor, onChange} = props;
     return (
         <DateTimePicker
             mode="datetime"
             display="compact"
             value={value}
-            minimumDate={minimumDate}
             accentColor={accentColor}
             accessibilityLabel={accessibilityLabel}
             onValueChange={(_event, date) => onChange(date)}

@@ -3,6 +3,6 @@ import LinearGradient from 'react-native-linear-gradient';
 
 import type {GradientProps} from '../NativeViews';
 
-export function NativeGradient({colors, locations, style}: GradientProps): ReactElement {
-    return <LinearGradient colors={colors} locations={locations} style={style} pointerEvents="none" />;
+export function NativeGradient({colors, style}: GradientProps): ReactElement {
+    return <LinearGradient colors={colors} style={style} pointerEvents="none" />;
 }

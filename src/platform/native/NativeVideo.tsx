@@ -5,9 +5,9 @@ import Video, {ViewType} from 'react-native-video';
 import type {VideoProps} from '../NativeViews';
 
 export function NativeVideo(props: VideoProps): ReactElement {
-    const {uri, isPaused, isMuted, resizeMode, style, testID, onReadyForDisplay, onError} = props;
+    const {uri, isPaused, isMuted, resizeMode, style, onReadyForDisplay} = props;
     return (
-        <View style={style} pointerEvents="none" testID={testID}>
+        <View style={style} pointerEvents="none">
             <Video
                 source={{uri}}
                 style={StyleSheet.absoluteFill}
@@ -24,9 +24,6 @@ export function NativeVideo(props: VideoProps): ReactElement {
                 viewType={ViewType.TEXTURE}
                 shutterColor="transparent"
                 onReadyForDisplay={onReadyForDisplay}
-                onError={({error}) =>
-                    onError?.(new Error(`playback failed: ${error.errorString ?? error.localizedDescription}`))
-                }
             />
         </View>
     );

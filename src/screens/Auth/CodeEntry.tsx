@@ -6,7 +6,7 @@ import {Field} from '../../components/Field';
 import {FormScreen} from '../../components/FormScreen';
 import {Text} from '../../components/Text';
 import {hasErrorCode} from '../../entities/ApiError';
-import {EMAIL_CODE_LENGTH} from '../../entities/emailSignIn';
+import {EMAIL_CODE_LENGTH} from '../../entities/EmailSignIn';
 import {getErrorMessage} from '../../entities/errorMessages';
 import {createScreenOptions} from '../../navigation/options';
 import type {ScreenProps} from '../../navigation/routes';

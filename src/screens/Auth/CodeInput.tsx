@@ -3,7 +3,7 @@ import {type ReactElement, useState} from 'react';
 import {StyleSheet, TextInput, View} from 'react-native';
 
 import {Text} from '../../components/Text';
-import {EMAIL_CODE_LENGTH, extractEmailCode} from '../../entities/emailSignIn';
+import {EMAIL_CODE_LENGTH, extractEmailCode} from '../../entities/EmailSignIn';
 import {radii, spacing} from '../../styles/metrics';
 
 interface Props {

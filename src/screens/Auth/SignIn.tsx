@@ -9,7 +9,7 @@ import {Text} from '../../components/Text';
 import {TextField} from '../../components/TextField';
 import {Touchable} from '../../components/Touchable';
 import {hasErrorCode} from '../../entities/ApiError';
-import {isPlausibleEmail, normalizeEmail} from '../../entities/emailSignIn';
+import {isPlausibleEmail, normalizeEmail} from '../../entities/EmailSignIn';
 import {getErrorMessage} from '../../entities/errorMessages';
 import {createScreenOptions} from '../../navigation/options';
 import {useNavigation} from '../../navigation/useNavigation';

@@ -8,7 +8,7 @@ import {DishImage} from '../../components/DishImage';
 import {Logo} from '../../components/Logo';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
-import {type Competition, formatEntryCount, formatScope} from '../../entities/Competition';
+import {type Competition, formatEntryCount, formatScope, isRunning} from '../../entities/Competition';
 import {useNavigation} from '../../navigation/useNavigation';
 import {usePlatform} from '../../platform/PlatformContext';
 import {mediaGradientColors} from '../../styles/colors';
@@ -17,7 +17,7 @@ import {useCountdown} from './useCountdown';
 
 const useStyles = makeStyles(({colors}) => ({
     cover: {minHeight: 216, justifyContent: 'space-between', gap: spacing.md, padding: spacing.md + 2},
-    // Higher than the gradient of DishImage, because the text can fill half of the card.
+    // Higher than MediaGradient, because the text can fill half of the card.
     gradient: {position: 'absolute', top: '20%', right: 0, bottom: 0, left: 0},
     artworkCover: {borderRadius: radii.card, backgroundColor: colors.primaryMuted},
     artwork: {alignItems: 'center'},
@@ -32,7 +32,6 @@ export function CompetitionCard({competition}: {competition: Competition}): Reac
     const countdown = useCountdown(competition);
     const {id, title, state, cover, entryCount, prizeText} = competition;
     const lineCount = useIsLargeText() ? 4 : 2;
-    const isRunning = state === 'open' || state === 'voting';
     const summary = [
         formatScope(competition),
         state !== 'upcoming' && formatEntryCount(entryCount),
@@ -45,7 +44,7 @@ export function CompetitionCard({competition}: {competition: Competition}): Reac
         <Badge
             label={countdown.label}
             icon={state === 'closed' ? 'trophy' : 'clock'}
-            tone={isRunning ? 'accent' : 'overlay'}
+            tone={isRunning(competition) ? 'accent' : 'overlay'}
             style={styles.badge}
         />
     );

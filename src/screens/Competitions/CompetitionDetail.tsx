@@ -16,7 +16,7 @@ import type {EntrySort} from '../../entities/Entry';
 import {getEffectiveRole} from '../../entities/User';
 import {createScreenOptions} from '../../navigation/options';
 import type {ScreenProps} from '../../navigation/routes';
-import {useNavigation} from '../../navigation/useNavigation';
+import {UnavailableState} from '../../navigation/UnavailableState';
 import {useTopBar} from '../../navigation/useTopBar';
 import {useCompetition} from '../../services/competitions/useCompetitions';
 import {useEntries} from '../../services/competitions/useEntries';
@@ -41,7 +41,6 @@ const EMPTY_MESSAGES: Record<Competition['state'], string> = {
 export default function CompetitionDetail({
     competitionId,
 }: ScreenProps<'Competitions/CompetitionDetail'>): ReactElement {
-    const navigation = useNavigation();
     const role = getEffectiveRole(useCurrentUser());
     const showAdminActions = useAdminActions();
     const [sort, setSort] = useState<EntrySort>('rank');
@@ -72,11 +71,10 @@ export default function CompetitionDetail({
         return (
             <ScrollScreen>
                 {hasErrorCode(query.error, 'competition_unavailable') ? (
-                    <EmptyState
+                    <UnavailableState
                         icon="calendar-x"
                         title="This competition was canceled"
                         message="It was called off before it opened."
-                        action={{title: 'Go back', variant: 'secondary', onPress: navigation.pop}}
                     />
                 ) : (
                     <QueryFallback query={query} skeleton={skeleton} />

@@ -4,7 +4,8 @@ import {Button} from '../../components/Button';
 import {FormScreen} from '../../components/FormScreen';
 import {Notice} from '../../components/Notice';
 import {TextField} from '../../components/TextField';
-import {getEntriesCloseAt, MAX_TEXT_LENGTHS} from '../../entities/competitionForm';
+import {getEntriesCloseAt, MAX_TEXT_LENGTHS} from '../../entities/CompetitionForm';
+import {hasErrors} from '../../entities/TextValidation';
 import {createScreenOptions} from '../../navigation/options';
 import type {ScreenProps} from '../../navigation/routes';
 import {useDiscardConfirmation} from '../../navigation/useDiscardConfirmation';
@@ -39,9 +40,7 @@ export default function CompetitionEditor(source: ScreenProps<'Competitions/Comp
     const entriesCloseAt = getEntriesCloseAt(values).toJSDate().toISOString();
     const footer = (
         <>
-            {Object.keys(errors).length > 0 && (
-                <Notice tone="error" message={errors.form ?? 'Check the marked fields.'} />
-            )}
+            {hasErrors(errors) && <Notice tone="error" message={errors.form ?? 'Check the marked fields.'} />}
             <Button
                 title={isEditing ? 'Save' : 'Create competition'}
                 isLoading={isSaving}

@@ -5,7 +5,7 @@ import {Icon} from '../../components/Icon';
 import {ListRow} from '../../components/ListRow';
 import {RowGroup} from '../../components/RowGroup';
 import {Text} from '../../components/Text';
-import {type CompetitionDetails, formatScope, STATE_LABELS} from '../../entities/Competition';
+import {type CompetitionDetails, formatScope, isRunning, STATE_LABELS} from '../../entities/Competition';
 import {spacing} from '../../styles/metrics';
 import {CompetitionActions} from './CompetitionActions';
 import {CompetitionPodium} from './CompetitionPodium';
@@ -42,7 +42,7 @@ export function CompetitionOverview({competition}: {competition: CompetitionDeta
                 <CompetitionRules competition={competition} />
             </RowGroup>
             {ownEntry && <OwnEntryRow entry={ownEntry} entryCount={entryCount} />}
-            {(state === 'open' || state === 'voting') && <CompetitionActions competition={competition} />}
+            {isRunning(competition) && <CompetitionActions competition={competition} />}
         </>
     );
 }

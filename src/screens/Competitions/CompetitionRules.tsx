@@ -1,6 +1,7 @@
 import {type ReactElement, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
+import {ExpansionIcon} from '../../components/ExpansionIcon';
 import {Icon} from '../../components/Icon';
 import {ListRow} from '../../components/ListRow';
 import {Text} from '../../components/Text';
@@ -25,7 +26,7 @@ export function CompetitionRules({competition: {rules, regions}}: {competition: 
                 numberOfLines={1}
                 label={isExpanded ? 'Hide the rules' : 'Show the rules'}
                 aria-expanded={isExpanded}
-                trailing={<Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={18} color="textMuted" />}
+                trailing={<ExpansionIcon isExpanded={isExpanded} />}
                 onPress={() => setIsExpanded(!isExpanded)}
             />
             {isExpanded && (

@@ -6,7 +6,7 @@ import {ListRow} from '../../components/ListRow';
 import {Notice} from '../../components/Notice';
 import {RowGroup} from '../../components/RowGroup';
 import {TextField} from '../../components/TextField';
-import {validateRequiredText} from '../../entities/textValidation';
+import {validateRequiredText} from '../../entities/TextValidation';
 import {getEntryTitle, MAX_DISQUALIFICATION_REASON_LENGTH} from '../../entities/Entry';
 import {getErrorMessage} from '../../entities/errorMessages';
 import {createScreenOptions} from '../../navigation/options';

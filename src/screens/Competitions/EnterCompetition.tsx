@@ -9,7 +9,7 @@ import {Screen} from '../../components/Screen';
 import {SectionHeader} from '../../components/SectionHeader';
 import {RowsSkeleton} from '../../components/Skeleton';
 import type {EntryCandidate} from '../../entities/Entry';
-import {getErrorCodeMessage, getErrorMessage} from '../../entities/errorMessages';
+import {getErrorCodeMessage} from '../../entities/errorMessages';
 import {createScreenOptions} from '../../navigation/options';
 import type {ScreenProps} from '../../navigation/routes';
 import {useNavigation} from '../../navigation/useNavigation';
@@ -21,7 +21,7 @@ import {useEnterDish, useEntryCandidates} from '../../services/competitions/useE
 export default function EnterCompetition({competitionId}: ScreenProps<'Competitions/EnterCompetition'>): ReactElement {
     const navigation = useNavigation();
     const isOffline = useIsOffline();
-    const {requestConfirmation, showToast} = useOverlays();
+    const {requestConfirmation, showError, showToast} = useOverlays();
     const competitionQuery = useCompetition(competitionId);
     const query = useEntryCandidates(competitionId);
     const submission = useEnterDish(competitionId);
@@ -39,7 +39,7 @@ export default function EnterCompetition({competitionId}: ScreenProps<'Competiti
                     navigation.pop();
                     showToast("You're in. Good luck!");
                 },
-                onError: error => showToast(getErrorMessage(error)),
+                onError: showError,
             });
         }
     }

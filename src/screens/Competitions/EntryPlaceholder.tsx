@@ -20,7 +20,7 @@ const useStyles = makeStyles(({colors}) => ({
     },
 }));
 
-/** Takes the place of the picture of an entry whose dish cannot be shown. */
+/** Replaces the picture of an entry whose dish cannot be shown. */
 export function EntryPlaceholder({entry, style, children}: PropsWithChildren<Props>): ReactElement {
     const styles = useStyles();
     return (

@@ -7,7 +7,7 @@ import {ListRow} from '../../components/ListRow';
 import {PagedList} from '../../components/PagedList';
 import {Screen} from '../../components/Screen';
 import {RowsSkeleton} from '../../components/Skeleton';
-import {type Competition, formatScope, STATE_LABELS} from '../../entities/Competition';
+import {type Competition, formatScope, isRunning, STATE_LABELS} from '../../entities/Competition';
 import {createScreenOptions} from '../../navigation/options';
 import {useNavigation} from '../../navigation/useNavigation';
 import {useCompetitions} from '../../services/competitions/useCompetitions';
@@ -25,12 +25,7 @@ export default function ManageCompetitions(): ReactElement {
             <ListRow
                 title={title}
                 subtitle={`${formatDate(opensAt)} to ${formatDate(votingEndsAt)} · ${formatScope(competition)}`}
-                details={
-                    <Badge
-                        label={STATE_LABELS[state]}
-                        tone={state === 'open' || state === 'voting' ? 'accent' : 'neutral'}
-                    />
-                }
+                details={<Badge label={STATE_LABELS[state]} tone={isRunning(competition) ? 'accent' : 'neutral'} />}
                 onPress={() => showAdminActions(competition)}
             />
         );

@@ -9,8 +9,7 @@ import {Screen} from '../../components/Screen';
 import {SegmentedControl} from '../../components/SegmentedControl';
 import {RowsSkeleton} from '../../components/Skeleton';
 import {describeDisqualification, type Entry, getEntryTitle} from '../../entities/Entry';
-import {getErrorMessage} from '../../entities/errorMessages';
-import {formatRank} from '../../entities/rank';
+import {formatRank} from '../../entities/Rank';
 import {createScreenOptions} from '../../navigation/options';
 import type {ScreenProps} from '../../navigation/routes';
 import {useNavigation} from '../../navigation/useNavigation';
@@ -35,7 +34,7 @@ const EMPTY_MESSAGES: Record<ManagedStatus, string> = {
 
 export default function ManageEntries({competitionId}: ScreenProps<'Competitions/ManageEntries'>): ReactElement {
     const navigation = useNavigation();
-    const {showToast} = useOverlays();
+    const {showError} = useOverlays();
     const isOffline = useIsOffline();
     const [status, setStatus] = useState<ManagedStatus>('active');
     const query = useManagedEntries(competitionId, status);
@@ -62,7 +61,7 @@ export default function ManageEntries({competitionId}: ScreenProps<'Competitions
                 isCompact
                 isLoading={reinstatement.isPending && reinstatement.variables === entry.id}
                 isDisabled={isOffline}
-                onPress={() => reinstatement.mutate(entry.id, {onError: error => showToast(getErrorMessage(error))})}
+                onPress={() => reinstatement.mutate(entry.id, {onError: showError})}
             />
         );
     }

@@ -9,7 +9,7 @@ import {RowGroup} from '../../components/RowGroup';
 import {SearchField} from '../../components/SearchField';
 import {RowsSkeleton} from '../../components/Skeleton';
 import type {Region} from '../../entities/Competition';
-import {MAX_REGION_COUNT} from '../../entities/competitionForm';
+import {MAX_REGION_COUNT} from '../../entities/CompetitionForm';
 import {createScreenOptions} from '../../navigation/options';
 import type {ScreenProps} from '../../navigation/routes';
 import {useNavigation} from '../../navigation/useNavigation';

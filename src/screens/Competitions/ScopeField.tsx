@@ -4,7 +4,7 @@ import {Field} from '../../components/Field';
 import {ListRow} from '../../components/ListRow';
 import {RowGroup} from '../../components/RowGroup';
 import {SegmentedControl} from '../../components/SegmentedControl';
-import type {CompetitionValues} from '../../entities/competitionForm';
+import type {CompetitionValues} from '../../entities/CompetitionForm';
 import {useNavigation} from '../../navigation/useNavigation';
 
 interface Props extends Pick<CompetitionValues, 'scope' | 'regions'> {

@@ -2,7 +2,6 @@ import type {ReactElement} from 'react';
 
 import {Button} from '../../components/Button';
 import type {EntryWithCompetition} from '../../entities/Entry';
-import {getErrorMessage} from '../../entities/errorMessages';
 import {useOverlays} from '../../navigation/useOverlays';
 import {useIsOffline} from '../../platform/useIsOffline';
 import {useWithdrawEntry} from '../../services/competitions/useEntries';
@@ -17,7 +16,7 @@ function describeConsequence({competition, wins, losses}: EntryWithCompetition):
 }
 
 export function WithdrawButton({entry}: {entry: EntryWithCompetition}): ReactElement {
-    const {requestConfirmation, showToast} = useOverlays();
+    const {requestConfirmation, showError, showToast} = useOverlays();
     const isOffline = useIsOffline();
     const withdrawal = useWithdrawEntry(entry.id);
     const {title} = entry.competition;
@@ -32,7 +31,7 @@ export function WithdrawButton({entry}: {entry: EntryWithCompetition}): ReactEle
         if (isConfirmed) {
             withdrawal.mutate(undefined, {
                 onSuccess: () => showToast('Entry withdrawn.'),
-                onError: error => showToast(getErrorMessage(error)),
+                onError: showError,
             });
         }
     }

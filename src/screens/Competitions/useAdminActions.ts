@@ -1,5 +1,4 @@
 import type {Competition} from '../../entities/Competition';
-import {getErrorMessage} from '../../entities/errorMessages';
 import {useNavigation} from '../../navigation/useNavigation';
 import {useOverlays} from '../../navigation/useOverlays';
 import {useCancelCompetition} from '../../services/competitions/useCompetitionAdmin';
@@ -7,7 +6,7 @@ import {useCancelCompetition} from '../../services/competitions/useCompetitionAd
 /** Returns a function that shows what an admin can do with a competition in its state. */
 export function useAdminActions(): (competition: Competition) => void {
     const navigation = useNavigation();
-    const {showActionSheet, requestConfirmation, showToast} = useOverlays();
+    const {showActionSheet, requestConfirmation, showError, showToast} = useOverlays();
     const cancellation = useCancelCompetition();
 
     async function cancelCompetition({id, title}: Competition): Promise<void> {
@@ -21,7 +20,7 @@ export function useAdminActions(): (competition: Competition) => void {
         if (isConfirmed) {
             cancellation.mutate(id, {
                 onSuccess: () => showToast('Competition canceled.'),
-                onError: error => showToast(getErrorMessage(error)),
+                onError: showError,
             });
         }
     }

@@ -10,7 +10,8 @@ import {
     getSavedValues,
     toCompetitionInput,
     validateCompetition,
-} from '../../entities/competitionForm';
+} from '../../entities/CompetitionForm';
+import {hasErrors} from '../../entities/TextValidation';
 import type {ScreenProps} from '../../navigation/routes';
 import {useSaveCompetition} from '../../services/competitions/useCompetitionAdmin';
 
@@ -52,7 +53,7 @@ export function useCompetitionForm(source: Source, onSaved: () => void): Competi
         },
         submitForm() {
             setHasSubmitted(true);
-            if (Object.keys(validationErrors).length === 0) {
+            if (!hasErrors(validationErrors)) {
                 saving.mutate(toCompetitionInput(values), {onSuccess: onSaved});
             }
         },

@@ -11,7 +11,7 @@ import {useTabTopBar} from '../../navigation/useTabTopBar';
 import {queryKeys} from '../../services/query/queryKeys';
 import {useReloadQueries} from '../../services/query/useReloadQueries';
 import {sizes, spacing} from '../../styles/metrics';
-import {useDebouncedValue} from '../../utils/useDebouncedValue';
+import {useDebouncedValue} from './useDebouncedValue';
 import {DiscoverResultList} from './DiscoverResultList';
 import {DiscoverSection} from './DiscoverSection';
 import {NearbySections} from './NearbySections';

@@ -4,9 +4,8 @@ import {Card} from '../../components/Card';
 import {EmptyState} from '../../components/EmptyState';
 import {SegmentedControl} from '../../components/SegmentedControl';
 import {type DistanceKm, DISTANCES_KM} from '../../entities/DiscoverResult';
-import {useIsOffline} from '../../platform/useIsOffline';
 import {useCurrentUser} from '../../services/users/useCurrentUser';
-import {useLocationPicker} from '../Profile/useLocationPicker';
+import {useLocationAction} from '../Profile/useLocationAction';
 import {DiscoverSection} from './DiscoverSection';
 
 interface Props {
@@ -18,8 +17,7 @@ const DISTANCE_OPTIONS = DISTANCES_KM.map(km => ({value: km, label: `${km} km`})
 
 export function NearbySections({km, onChangeDistance}: Props): ReactElement {
     const {cityName} = useCurrentUser();
-    const {openLocationPicker, isSaving} = useLocationPicker();
-    const isOffline = useIsOffline();
+    const locationAction = useLocationAction();
 
     if (cityName === null) {
         return (
@@ -29,12 +27,7 @@ export function NearbySections({km, onChangeDistance}: Props): ReactElement {
                     icon="map-pin"
                     title="Find cooks near you"
                     message="Choose your city to see who is cooking nearby. Other cooks never see the city itself."
-                    action={{
-                        title: 'Choose a city',
-                        isLoading: isSaving,
-                        isDisabled: isOffline,
-                        onPress: openLocationPicker,
-                    }}
+                    action={locationAction}
                 />
             </Card>
         );

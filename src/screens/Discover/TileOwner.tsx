@@ -3,12 +3,13 @@ import {StyleSheet, View} from 'react-native';
 
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
+import type {UserSummary} from '../../entities/User';
 import {useIsOffline} from '../../platform/useIsOffline';
 import {sizes, spacing} from '../../styles/metrics';
 import {useFollowAction} from '../Profile/useFollowAction';
 
 interface Props {
-    owner: {id: string; displayName: string};
+    owner: UserSummary;
     isFollowing: boolean;
 }
 

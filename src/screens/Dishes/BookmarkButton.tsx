@@ -2,7 +2,6 @@ import type {ReactElement} from 'react';
 import type {StyleProp, ViewStyle} from 'react-native';
 
 import {IconButton} from '../../components/IconButton';
-import {getErrorMessage} from '../../entities/errorMessages';
 import {useOverlays} from '../../navigation/useOverlays';
 import {useIsOffline} from '../../platform/useIsOffline';
 import {useBookmarkToggle} from '../../services/bookmarks/useBookmarks';
@@ -16,7 +15,7 @@ interface Props {
 }
 
 export function BookmarkButton({dishId, title, hasConfirmationToast = false, style}: Props): ReactElement {
-    const {showToast} = useOverlays();
+    const {showError, showToast} = useOverlays();
     const isOffline = useIsOffline();
     const {isBookmarked, setBookmarked} = useBookmarkToggle(dishId);
 
@@ -27,7 +26,7 @@ export function BookmarkButton({dishId, title, hasConfirmationToast = false, sty
                 showToast('Saved to Want to cook, in Profile.');
             }
         } catch (error) {
-            showToast(getErrorMessage(error));
+            showError(error);
         }
     }
 

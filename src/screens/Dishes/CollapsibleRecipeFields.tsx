@@ -1,6 +1,6 @@
 import {type ReactElement, useState} from 'react';
 
-import {Icon} from '../../components/Icon';
+import {ExpansionIcon} from '../../components/ExpansionIcon';
 import {ListRow} from '../../components/ListRow';
 import {Notice} from '../../components/Notice';
 import {RowGroup} from '../../components/RowGroup';
@@ -24,7 +24,7 @@ export function CollapsibleRecipeFields({text, error, onChange}: Props): ReactEl
                     icon="notebook-pen"
                     title={text ? 'Your recipe' : 'Add a recipe'}
                     subtitle="Optional, hidden in duels"
-                    trailing={<Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={18} color="textMuted" />}
+                    trailing={<ExpansionIcon isExpanded={isExpanded} />}
                     aria-expanded={isExpanded}
                     onPress={() => setIsExpanded(!isExpanded)}
                 />

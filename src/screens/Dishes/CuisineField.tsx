@@ -3,7 +3,7 @@ import {type ReactElement, useState} from 'react';
 import {Chip} from '../../components/Chip';
 import {ChipRow} from '../../components/ChipRow';
 import {Field} from '../../components/Field';
-import {CUISINE_TAGS, type CuisineTag, formatTag, MAX_TAG_COUNT} from '../../entities/cuisineTags';
+import {CUISINE_TAGS, type CuisineTag, formatTag, MAX_TAG_COUNT} from '../../entities/CuisineTag';
 
 interface Props {
     tags: CuisineTag[];

@@ -1,20 +1,18 @@
 import type {ReactElement} from 'react';
 
-import {EmptyState} from '../../components/EmptyState';
 import {QueryView} from '../../components/QueryView';
 import {ScrollScreen} from '../../components/ScrollScreen';
 import {CardSkeleton, RowsSkeleton} from '../../components/Skeleton';
 import {hasErrorCode} from '../../entities/ApiError';
 import {createScreenOptions} from '../../navigation/options';
 import type {ScreenProps} from '../../navigation/routes';
-import {useNavigation} from '../../navigation/useNavigation';
+import {UnavailableState} from '../../navigation/UnavailableState';
 import {useDish} from '../../services/dishes/useDish';
 import {useRefetchActiveQueries} from '../../services/query/useRefetchActiveQueries';
 import {DishSections} from './DishSections';
 import {useDishTopBar} from './useDishTopBar';
 
 export default function DishDetail({dishId}: ScreenProps<'Dishes/DishDetail'>): ReactElement {
-    const navigation = useNavigation();
     const refetchActiveQueries = useRefetchActiveQueries();
     const query = useDish(dishId);
     useDishTopBar(dishId, query.data);
@@ -22,11 +20,7 @@ export default function DishDetail({dishId}: ScreenProps<'Dishes/DishDetail'>): 
     if (hasErrorCode(query.error, 'not_found')) {
         return (
             <ScrollScreen>
-                <EmptyState
-                    title="This dish isn't available"
-                    message="It may have been deleted or taken down."
-                    action={{title: 'Go back', variant: 'secondary', onPress: navigation.pop}}
-                />
+                <UnavailableState title="This dish isn't available" message="It may have been deleted or taken down." />
             </ScrollScreen>
         );
     }

@@ -4,14 +4,15 @@ import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {MediaView} from '../../components/MediaView';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
-import {formatTag} from '../../entities/cuisineTags';
+import {formatTag} from '../../entities/CuisineTag';
 import type {Dish} from '../../entities/Dish';
-import type {Media} from '../../entities/media';
+import type {Media} from '../../entities/Media';
 import {useIsScreenVisible} from '../../navigation/useIsScreenVisible';
 import {useNavigation} from '../../navigation/useNavigation';
 import {usePlatform} from '../../platform/PlatformContext';
 import {mediaGradientColors} from '../../styles/colors';
 import {sizes, spacing} from '../../styles/metrics';
+import {clampValue} from '../../utils/numbers';
 import {BookmarkButton} from './BookmarkButton';
 
 const MIN_ASPECT_RATIO = 1;
@@ -38,7 +39,7 @@ export function DishHero({dish}: {dish: Dish}): ReactElement {
     // Until a video is transcoded, only its poster exists.
     const isPosterOnly = dish.status === 'processing' || dish.status === 'failed';
     const media: Media = isPosterOnly ? {...dish.media, type: 'photo'} : dish.media;
-    const aspectRatio = Math.min(MAX_ASPECT_RATIO, Math.max(MIN_ASPECT_RATIO, media.width / media.height));
+    const aspectRatio = clampValue(media.width / media.height, MIN_ASPECT_RATIO, MAX_ASPECT_RATIO);
     const minHeight = (width - 2 * sizes.screenMargin) / aspectRatio;
 
     return (

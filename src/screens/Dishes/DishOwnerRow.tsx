@@ -6,7 +6,7 @@ import {Avatar} from '../../components/Avatar';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import type {Dish} from '../../entities/Dish';
-import {formatRank} from '../../entities/rank';
+import {formatRank} from '../../entities/Rank';
 import {useNavigation} from '../../navigation/useNavigation';
 import {useProfile} from '../../services/profiles/useProfile';
 import {spacing} from '../../styles/metrics';

@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 import {StatRow} from '../../components/StatRow';
 import {Text} from '../../components/Text';
 import type {Dish} from '../../entities/Dish';
-import {formatRecord, formatWinRate} from '../../entities/dishRecord';
+import {formatRecord, formatWinRate} from '../../entities/DishRecord';
 import {useAccount} from '../../services/ServicesContext';
 import {DishEntryHighlights} from '../Competitions/DishEntryHighlights';
 import {DishEntryList} from '../Competitions/DishEntryList';

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 
 import {Notice} from '../../components/Notice';
-import {containsDisplayName} from '../../entities/dishText';
+import {containsDisplayName} from '../../entities/DishText';
 import {useCurrentUser} from '../../services/users/useCurrentUser';
 
 export function DisplayNameWarning({text}: {text: string}): ReactElement | null {

@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 
 import {DishRow} from '../../components/DishRow';
 import {Text} from '../../components/Text';
-import {formatMatchupDay, type MatchupHistoryItem} from '../../entities/history';
+import {formatMatchupDay, type MatchupHistoryItem} from '../../entities/History';
 import {formatRatingChange} from '../../entities/Matchup';
 import {useNavigation} from '../../navigation/useNavigation';
 

@@ -10,7 +10,7 @@ import {Icon} from '../../components/Icon';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import type {StoredFile} from '../../entities/StoredFile';
-import {MAX_VIDEO_DURATION_SECONDS} from '../../entities/videoDuration';
+import {MAX_VIDEO_DURATION_SECONDS} from '../../entities/VideoDuration';
 import {useIsScreenVisible} from '../../navigation/useIsScreenVisible';
 import {radii, spacing} from '../../styles/metrics';
 import {StoredFilePreview} from './StoredFilePreview';

@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 
 import {FormScreen} from '../../components/FormScreen';
 import {TextField} from '../../components/TextField';
-import {MAX_TITLE_LENGTH} from '../../entities/dishText';
+import {MAX_TITLE_LENGTH} from '../../entities/DishText';
 import {isPostUnconfirmed} from '../../entities/Draft';
 import {createScreenOptions} from '../../navigation/options';
 import type {ScreenProps} from '../../navigation/routes';

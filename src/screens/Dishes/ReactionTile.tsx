@@ -9,6 +9,7 @@ import {Touchable} from '../../components/Touchable';
 import {REACTION_PRESETS, type ReactionType} from '../../entities/Reaction';
 import {useIsOffline} from '../../platform/useIsOffline';
 import {radii, spacing} from '../../styles/metrics';
+import {formatNumber} from '../../utils/numbers';
 
 interface Props {
     type: ReactionType;
@@ -54,7 +55,7 @@ export function ReactionTile({type, count, isSelected, onPress}: Props): ReactEl
                     numberOfLines={1}
                     adjustsFontSizeToFit
                     style={styles.count}>
-                    {count.toLocaleString('en-US')}
+                    {formatNumber(count)}
                 </Text>
                 {onPress && (
                     <Icon

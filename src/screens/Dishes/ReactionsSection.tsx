@@ -6,7 +6,6 @@ import {SectionFallback} from '../../components/SectionFallback';
 import {SectionHeader} from '../../components/SectionHeader';
 import {Skeleton, SkeletonBlock} from '../../components/Skeleton';
 import {Text} from '../../components/Text';
-import {getErrorMessage} from '../../entities/errorMessages';
 import {applyOwnReaction, type DishReactions} from '../../entities/Reaction';
 import {useOverlays} from '../../navigation/useOverlays';
 import {useDishReactions, useSetReaction} from '../../services/reactions/useReactions';
@@ -23,8 +22,8 @@ const styles = StyleSheet.create({
 });
 
 function ReactionTotals({dishId, isOwner, reactions}: Props & {reactions: DishReactions}): ReactElement {
-    const {showToast} = useOverlays();
-    const mutation = useSetReaction(dishId, error => showToast(getErrorMessage(error)));
+    const {showError} = useOverlays();
+    const mutation = useSetReaction(dishId, showError);
     const {totals, ownReaction, isPickedByViewer} = mutation.isPending
         ? applyOwnReaction(reactions, mutation.variables)
         : reactions;

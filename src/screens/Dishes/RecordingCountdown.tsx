@@ -4,8 +4,9 @@ import {type ReactElement, useEffect, useState} from 'react';
 import {View} from 'react-native';
 
 import {Text} from '../../components/Text';
-import {MAX_VIDEO_DURATION_SECONDS} from '../../entities/videoDuration';
+import {MAX_VIDEO_DURATION_SECONDS} from '../../entities/VideoDuration';
 import {radii, spacing} from '../../styles/metrics';
+import {formatCount} from '../../utils/numbers';
 
 interface Props {
     isRunning: boolean;
@@ -47,7 +48,7 @@ export function RecordingCountdown({isRunning}: Props): ReactElement {
         <View
             accessible
             role="timer"
-            aria-label={`${remainingSeconds} seconds left`}
+            aria-label={`${formatCount(remainingSeconds, 'second')} left`}
             style={[styles.pill, isRunning && styles.runningPill]}>
             <Text variant="bodyStrong" color={isRunning ? 'onPrimary' : 'onMedia'} style={styles.time}>
                 {Duration.fromObject({seconds: remainingSeconds}).toFormat('m:ss')}

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 
 import {TextField} from '../../components/TextField';
-import {MAX_STORY_LENGTH} from '../../entities/dishText';
+import {MAX_STORY_LENGTH} from '../../entities/DishText';
 
 interface Props {
     value: string;

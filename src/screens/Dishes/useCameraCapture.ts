@@ -1,6 +1,6 @@
 import {type RefObject, useEffect, useRef, useState} from 'react';
 
-import {MAX_VIDEO_DURATION_SECONDS} from '../../entities/videoDuration';
+import {MAX_VIDEO_DURATION_SECONDS} from '../../entities/VideoDuration';
 import type {CameraHandle} from '../../platform/Camera';
 import type {LocalMedia, LocalMediaType} from '../../platform/LocalMedia';
 import {usePlatform} from '../../platform/PlatformContext';

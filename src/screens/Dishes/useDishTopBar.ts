@@ -1,9 +1,6 @@
-import type {ComponentProps} from 'react';
-
 import {barIcons} from '../../../assets/icons';
-import type {ActionSheet} from '../../components/ActionSheet';
+import type {SheetAction} from '../../components/ActionSheet';
 import type {Dish} from '../../entities/Dish';
-import {getErrorMessage} from '../../entities/errorMessages';
 import {useNavigation} from '../../navigation/useNavigation';
 import {useOverlays} from '../../navigation/useOverlays';
 import {useTopBar} from '../../navigation/useTopBar';
@@ -13,12 +10,10 @@ import {useAccount} from '../../services/ServicesContext';
 import {useSafetyActions} from '../Moderation/useSafetyActions';
 import {useShareButton} from './useShareButton';
 
-type Actions = ComponentProps<typeof ActionSheet>['actions'];
-
 /** `dish` is undefined until it has loaded. */
 export function useDishTopBar(dishId: string, dish: Dish | undefined): void {
     const navigation = useNavigation();
-    const {showActionSheet, requestConfirmation, showToast} = useOverlays();
+    const {showActionSheet, requestConfirmation, showError, showToast} = useOverlays();
     const {userId} = useAccount();
     const {createReportAction} = useSafetyActions();
     const isOffline = useIsOffline();
@@ -38,12 +33,12 @@ export function useDishTopBar(dishId: string, dish: Dish | undefined): void {
                     navigation.pop();
                     showToast('Dish deleted.');
                 },
-                onError: error => showToast(getErrorMessage(error)),
+                onError: showError,
             });
         }
     }
 
-    function listActions({owner, story}: Dish): Actions {
+    function listActions({owner, story}: Dish): SheetAction[] {
         if (owner.id !== userId) {
             return [createReportAction('Report dish', {targetType: 'dish', targetId: dishId})];
         }

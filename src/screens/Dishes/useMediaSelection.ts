@@ -1,4 +1,4 @@
-import {isVideoTooLong, VIDEO_TOO_LONG_MESSAGE} from '../../entities/videoDuration';
+import {isVideoTooLong, VIDEO_TOO_LONG_MESSAGE} from '../../entities/VideoDuration';
 import {useNavigation} from '../../navigation/useNavigation';
 import {useOverlays} from '../../navigation/useOverlays';
 import type {LocalMedia, LocalMediaType} from '../../platform/LocalMedia';

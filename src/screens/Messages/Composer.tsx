@@ -13,7 +13,7 @@ import {useCurrentUser} from '../../services/users/useCurrentUser';
 import {sizes, spacing} from '../../styles/metrics';
 import {typography} from '../../styles/typography';
 import {useColors} from '../../styles/useColors';
-import {countCharacters} from '../../utils/graphemes';
+import {countCharacters} from '../../utils/countCharacters';
 import {SuspensionNotice} from '../Moderation/SuspensionNotice';
 
 interface Props {

@@ -5,15 +5,16 @@ import {View} from 'react-native';
 import {Icon, type IconName} from '../../components/Icon';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
-import {HIDDEN_MESSAGE_TEXT, type Peer} from '../../entities/Message';
-import type {TimelineEntry} from '../../entities/threadTimeline';
+import {HIDDEN_MESSAGE_TEXT} from '../../entities/Message';
+import type {TimelineEntry} from '../../entities/ThreadTimeline';
+import type {UserSummary} from '../../entities/User';
 import type {ColorName} from '../../styles/colors';
 import {radii, sizes, spacing} from '../../styles/metrics';
 import {formatTime} from '../../utils/dates';
 
 interface Props {
     entry: TimelineEntry;
-    peer: Peer;
+    peer: UserSummary;
     isTimeShown: boolean;
     onPress(): void;
     onLongPress(): void;

@@ -3,8 +3,8 @@ import {ActivityIndicator, FlatList, StyleSheet, View} from 'react-native';
 
 import {Notice} from '../../components/Notice';
 import {getErrorMessage} from '../../entities/errorMessages';
-import type {Peer} from '../../entities/Message';
-import type {TimelineEntry} from '../../entities/threadTimeline';
+import type {TimelineEntry} from '../../entities/ThreadTimeline';
+import type {UserSummary} from '../../entities/User';
 import {useLoadOlderMessages} from '../../services/messages/useConversation';
 import {sizes, spacing} from '../../styles/metrics';
 import {useColors} from '../../styles/useColors';
@@ -12,7 +12,7 @@ import {MessageBubble} from './MessageBubble';
 import {useMessageActions} from './useMessageActions';
 
 interface Props {
-    peer: Peer;
+    peer: UserSummary;
     /** Newest first. */
     entries: TimelineEntry[];
     /** Shown above the entries when no older message remains to be loaded. */
@@ -20,7 +20,7 @@ interface Props {
     ref: Ref<FlatList<TimelineEntry>>;
 }
 
-/** Follows new messages near the bottom, and holds the position while the member reads older ones. */
+/** Follows new messages near the bottom, and holds the position while the user reads older ones. */
 const SCROLL_ANCHORING = {minIndexForVisible: 0, autoscrollToTopThreshold: 80};
 
 const styles = StyleSheet.create({

@@ -4,16 +4,15 @@ import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {useReduceMotion} from '../../components/accessibilitySettings';
-import {EmptyState} from '../../components/EmptyState';
 import {IS_KEYBOARD_AVOIDANCE_ENABLED, KeyboardScreen} from '../../components/KeyboardScreen';
 import {QueryFallback} from '../../components/QueryFallback';
 import {useAnnouncement} from '../../components/useAnnouncement';
 import {hasErrorCode} from '../../entities/ApiError';
-import {createTimeline, type TimelineEntry} from '../../entities/threadTimeline';
+import {createTimeline, type TimelineEntry} from '../../entities/ThreadTimeline';
 import {createScreenOptions} from '../../navigation/options';
 import type {ScreenProps} from '../../navigation/routes';
+import {UnavailableState} from '../../navigation/UnavailableState';
 import {useIsScreenVisible} from '../../navigation/useIsScreenVisible';
-import {useNavigation} from '../../navigation/useNavigation';
 import {useTopBar} from '../../navigation/useTopBar';
 import {useIsOffline} from '../../platform/useIsOffline';
 import {useConversation, useMarkConversationRead} from '../../services/messages/useConversation';
@@ -38,7 +37,6 @@ function describeLatestEntry(entry: TimelineEntry | undefined, peerName: string)
 
 export default function Thread({peer: initialPeer}: ScreenProps<'Messages/Thread'>): ReactElement {
     const {userId, services} = useAccount();
-    const navigation = useNavigation();
     const insets = useSafeAreaInsets();
     const isVisible = useIsScreenVisible();
     const isOffline = useIsOffline();
@@ -68,11 +66,10 @@ export default function Thread({peer: initialPeer}: ScreenProps<'Messages/Thread
     function renderThreadStart(): ReactNode {
         if (isUnavailable) {
             return (
-                <EmptyState
+                <UnavailableState
                     icon="message-circle-off"
                     title="Conversation unavailable"
                     message="You can't message this member."
-                    action={{title: 'Go back', variant: 'secondary', onPress: navigation.pop}}
                 />
             );
         }

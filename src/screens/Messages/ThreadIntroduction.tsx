@@ -4,12 +4,12 @@ import {StyleSheet, View} from 'react-native';
 import {Avatar} from '../../components/Avatar';
 import {Button} from '../../components/Button';
 import {Text} from '../../components/Text';
-import type {Peer} from '../../entities/Message';
+import type {UserSummary} from '../../entities/User';
 import {useNavigation} from '../../navigation/useNavigation';
 import {spacing} from '../../styles/metrics';
 
 interface Props {
-    peer: Peer;
+    peer: UserSummary;
     isEmpty: boolean;
 }
 

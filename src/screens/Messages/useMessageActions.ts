@@ -1,15 +1,11 @@
-import type {ComponentProps} from 'react';
-
-import type {ActionSheet} from '../../components/ActionSheet';
+import type {SheetAction} from '../../components/ActionSheet';
 import {ApiError, type ApiErrorBody} from '../../entities/ApiError';
 import {getErrorMessage} from '../../entities/errorMessages';
-import type {TimelineEntry} from '../../entities/threadTimeline';
+import type {TimelineEntry} from '../../entities/ThreadTimeline';
 import {useOverlays} from '../../navigation/useOverlays';
 import {usePlatform} from '../../platform/PlatformContext';
 import {useAccount} from '../../services/ServicesContext';
 import {useSafetyActions} from '../Moderation/useSafetyActions';
-
-type Actions = ComponentProps<typeof ActionSheet>['actions'];
 
 function describeRefusal({code, message, details}: ApiErrorBody): string {
     return code === 'not_found'
@@ -24,7 +20,7 @@ export function useMessageActions(): (entry: TimelineEntry) => void {
     const {showActionSheet} = useOverlays();
     const {createReportAction} = useSafetyActions();
 
-    function listStatusActions({status, message}: TimelineEntry): Actions {
+    function listStatusActions({status, message}: TimelineEntry): SheetAction[] {
         switch (status) {
             case 'failed':
                 return [

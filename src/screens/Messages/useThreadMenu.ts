@@ -1,12 +1,12 @@
 import {barIcons} from '../../../assets/icons';
-import type {Peer} from '../../entities/Message';
+import type {UserSummary} from '../../entities/User';
 import {useNavigation} from '../../navigation/useNavigation';
 import {useOverlays} from '../../navigation/useOverlays';
 import type {TopBarButton} from '../../navigation/useTopBar';
 import {useSafetyActions} from '../Moderation/useSafetyActions';
 
-/** The top bar button that opens the actions on the thread's other member. */
-export function useThreadMenu(peer: Peer): TopBarButton {
+/** The top bar button that opens the actions on the thread's peer. */
+export function useThreadMenu(peer: UserSummary): TopBarButton {
     const navigation = useNavigation();
     const {showActionSheet} = useOverlays();
     const {createUserActions} = useSafetyActions();

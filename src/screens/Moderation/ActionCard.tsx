@@ -7,7 +7,6 @@ import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {Icon, type IconName} from '../../components/Icon';
 import {Text} from '../../components/Text';
-import {getErrorMessage} from '../../entities/errorMessages';
 import {getTargetTitle, type ModerationAction} from '../../entities/Moderation';
 import {useOverlays} from '../../navigation/useOverlays';
 import {useIsOffline} from '../../platform/useIsOffline';
@@ -35,14 +34,14 @@ function describeEvent(verb: string, moderatorName: string | null, instant: stri
 export function ActionCard({action}: {action: ModerationAction}): ReactElement {
     const {target, moderatorName, suspensionReason, createdAt, undoneByName, undoneAt} = action;
     const {verb, icon} = DISPLAY_BY_ACTION_TYPE[action.type];
-    const {showToast} = useOverlays();
+    const {showError, showToast} = useOverlays();
     const isOffline = useIsOffline();
     const undo = useUndoAction(action.id);
 
     function undoAction(): void {
         undo.mutate(undefined, {
             onSuccess: () => showToast('Undone. Its reports are open again.'),
-            onError: error => showToast(getErrorMessage(error)),
+            onError: showError,
         });
     }
 

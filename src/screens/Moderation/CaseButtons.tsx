@@ -2,7 +2,6 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {Button} from '../../components/Button';
-import {getErrorMessage} from '../../entities/errorMessages';
 import type {ModerationCase, ModerationTarget} from '../../entities/Moderation';
 import {useNavigation} from '../../navigation/useNavigation';
 import {useOverlays} from '../../navigation/useOverlays';
@@ -23,7 +22,7 @@ const styles = StyleSheet.create({
 
 export function CaseButtons({openCase: {id, target, canSuspend}}: {openCase: ModerationCase}): ReactElement {
     const navigation = useNavigation();
-    const {requestConfirmation, showToast} = useOverlays();
+    const {requestConfirmation, showError, showToast} = useOverlays();
     const isOffline = useIsOffline();
     const resolution = useResolveCase(id);
     const pendingType = resolution.isPending ? resolution.variables.type : undefined;
@@ -35,7 +34,7 @@ export function CaseButtons({openCase: {id, target, canSuspend}}: {openCase: Mod
             await resolution.mutateAsync({type});
             showToast(`${type === 'hide' ? 'Hidden' : 'Dismissed'}. You can undo it in Resolved.`);
         } catch (error) {
-            showToast(getErrorMessage(error));
+            showError(error);
         }
     }
 

@@ -10,7 +10,7 @@ import {TextField} from '../../components/TextField';
 import {getErrorMessage} from '../../entities/errorMessages';
 import {LABEL_BY_REASON} from '../../entities/Moderation';
 import {listReportReasons, MAX_NOTE_LENGTH, type ReportReason, type ReportTarget} from '../../entities/Report';
-import {validateLength} from '../../entities/textValidation';
+import {validateLength} from '../../entities/TextValidation';
 import {createScreenOptions} from '../../navigation/options';
 import type {ScreenProps} from '../../navigation/routes';
 import {useDiscardConfirmation} from '../../navigation/useDiscardConfirmation';

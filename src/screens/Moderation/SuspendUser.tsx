@@ -6,7 +6,7 @@ import {Text} from '../../components/Text';
 import {TextField} from '../../components/TextField';
 import {getErrorMessage} from '../../entities/errorMessages';
 import {MAX_SUSPENSION_REASON_LENGTH} from '../../entities/Moderation';
-import {validateLength} from '../../entities/textValidation';
+import {validateLength} from '../../entities/TextValidation';
 import {createScreenOptions} from '../../navigation/options';
 import type {ScreenProps} from '../../navigation/routes';
 import {useDiscardConfirmation} from '../../navigation/useDiscardConfirmation';

@@ -1,15 +1,10 @@
-import type {ComponentProps} from 'react';
-
-import type {ActionSheet} from '../../components/ActionSheet';
-import {getErrorMessage} from '../../entities/errorMessages';
+import type {SheetAction} from '../../components/ActionSheet';
 import type {ReportTarget} from '../../entities/Report';
 import type {UserSummary} from '../../entities/User';
 import {useNavigation} from '../../navigation/useNavigation';
 import {useOverlays} from '../../navigation/useOverlays';
 import {useIsOffline} from '../../platform/useIsOffline';
 import {useBlockUser} from '../../services/blocks/useBlocks';
-
-type SheetAction = ComponentProps<typeof ActionSheet>['actions'][number];
 
 interface SafetyActions {
     createReportAction(title: string, target: ReportTarget): SheetAction;
@@ -20,7 +15,7 @@ interface SafetyActions {
 /** The Report and Block rows of action sheets. */
 export function useSafetyActions(): SafetyActions {
     const navigation = useNavigation();
-    const {requestConfirmation, showToast} = useOverlays();
+    const {requestConfirmation, showError, showToast} = useOverlays();
     const isOffline = useIsOffline();
     const block = useBlockUser();
 
@@ -38,7 +33,7 @@ export function useSafetyActions(): SafetyActions {
                     navigation.pop();
                     showToast('Member blocked.');
                 },
-                onError: error => showToast(getErrorMessage(error)),
+                onError: showError,
             });
         }
     }

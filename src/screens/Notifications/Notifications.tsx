@@ -20,7 +20,7 @@ export default function Notifications(): ReactElement {
     const isVisible = useIsScreenVisible();
     const isOffline = useIsOffline();
 
-    // Showing the list marks it read, but an item keeps its dot until the member opens it or leaves the screen.
+    // Showing the list marks it read, but an item keeps its dot until the user opens it or leaves the screen.
     const [isNewById, setIsNewById] = useState<Record<string, boolean | undefined>>({});
     const unseenItems = query.data?.filter(({id, isRead}) => !isRead && isNewById[id] === undefined) ?? [];
     if (query.isFetchedAfterMount && unseenItems.length > 0) {

@@ -6,7 +6,7 @@ import {Avatar} from '../../components/Avatar';
 import {Button} from '../../components/Button';
 import {Logo} from '../../components/Logo';
 import {useCurrentUser} from '../../services/users/useCurrentUser';
-import {radii, spacing} from '../../styles/metrics';
+import {radii, sizes, spacing} from '../../styles/metrics';
 import {useColors} from '../../styles/useColors';
 import type {AvatarSelection} from './useAvatarSelection';
 
@@ -15,13 +15,11 @@ interface Props {
     avatar: AvatarSelection;
 }
 
-const AVATAR_SIZE = 84;
-
 const styles = StyleSheet.create({
     row: {gap: spacing.lg},
     placeholder: {
-        width: AVATAR_SIZE,
-        height: AVATAR_SIZE,
+        width: sizes.profileAvatar,
+        height: sizes.profileAvatar,
         alignItems: 'center',
         justifyContent: 'center',
         borderRadius: radii.full,
@@ -38,10 +36,10 @@ export function AvatarField({displayName, avatar}: Props): ReactElement {
         <AdaptiveRow style={styles.row}>
             {user.displayName === '' && avatar.uri === null ? (
                 <View style={[styles.placeholder, {backgroundColor: colors.primaryMuted}]}>
-                    <Logo size={AVATAR_SIZE * 0.55} />
+                    <Logo size={sizes.profileAvatar * 0.55} />
                 </View>
             ) : (
-                <Avatar user={user} size={AVATAR_SIZE} />
+                <Avatar user={user} size={sizes.profileAvatar} />
             )}
             <View style={styles.buttons}>
                 <Button

@@ -4,7 +4,7 @@ import {ListRow} from '../../components/ListRow';
 import {RowGroup} from '../../components/RowGroup';
 import {StatRow} from '../../components/StatRow';
 import type {PublicProfile} from '../../entities/PublicProfile';
-import {formatRank} from '../../entities/rank';
+import {formatRank} from '../../entities/Rank';
 
 export function ChefStats({profile}: {profile: PublicProfile}): ReactElement {
     const {chefRating, worldwideRank, regionalRank, region} = profile;

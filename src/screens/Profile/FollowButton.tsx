@@ -1,12 +1,13 @@
 import type {ReactElement} from 'react';
 
 import {Button} from '../../components/Button';
+import type {UserSummary} from '../../entities/User';
 import {useIsOffline} from '../../platform/useIsOffline';
 import {useAccount} from '../../services/ServicesContext';
 import {useFollowAction} from './useFollowAction';
 
 interface Props {
-    user: {id: string; displayName: string};
+    user: UserSummary;
     /** The value from the server. */
     isFollowing: boolean;
     variant?: 'row' | 'prominent';

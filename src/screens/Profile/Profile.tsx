@@ -9,10 +9,10 @@ import {getEffectiveRole} from '../../entities/User';
 import {createScreenOptions} from '../../navigation/options';
 import {useNavigation} from '../../navigation/useNavigation';
 import {useTabTopBar} from '../../navigation/useTabTopBar';
-import {useIsOffline} from '../../platform/useIsOffline';
 import {useProfile} from '../../services/profiles/useProfile';
 import {useCurrentUser} from '../../services/users/useCurrentUser';
 import {DraftsSection} from '../Dishes/DraftsSection';
+import {usePostDishAction} from '../Dishes/usePostDishAction';
 import {AccountStatusNotice} from '../Moderation/AccountStatusNotice';
 import {ModerationQueueRow} from '../Moderation/ModerationQueueRow';
 import {ChefStatsSection} from './ChefStatsSection';
@@ -22,7 +22,7 @@ import {AwardList} from '../Competitions/AwardList';
 
 export default function Profile(): ReactElement {
     const navigation = useNavigation();
-    const isOffline = useIsOffline();
+    const postDishAction = usePostDishAction();
     const user = useCurrentUser();
     const role = getEffectiveRole(user);
     const profileQuery = useProfile(user.id);
@@ -31,7 +31,7 @@ export default function Profile(): ReactElement {
     const emptyState = {
         title: 'Your table is still empty',
         message: 'Post something you cooked, and see how it does in blind duels.',
-        action: {title: 'Post a dish', isDisabled: isOffline, onPress: () => navigation.showModal('Dishes/PostDish')},
+        action: postDishAction,
     };
 
     return (

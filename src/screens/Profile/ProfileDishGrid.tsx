@@ -5,7 +5,7 @@ import {EmptyState, type EmptyStateProps} from '../../components/EmptyState';
 import {PagedList} from '../../components/PagedList';
 import {GridSkeleton} from '../../components/Skeleton';
 import type {DishSummary} from '../../entities/Dish';
-import {formatRecord, formatWinRate} from '../../entities/dishRecord';
+import {formatRecord, formatWinRate} from '../../entities/DishRecord';
 import {useNavigation} from '../../navigation/useNavigation';
 import {useProfileDishes} from '../../services/profiles/useProfile';
 import {useRefetchActiveQueries} from '../../services/query/useRefetchActiveQueries';

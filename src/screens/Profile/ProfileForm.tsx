@@ -8,7 +8,7 @@ import {ListRow} from '../../components/ListRow';
 import {Notice} from '../../components/Notice';
 import {RowGroup} from '../../components/RowGroup';
 import {TextField} from '../../components/TextField';
-import {MAX_BIO_LENGTH, MAX_DISPLAY_NAME_LENGTH} from '../../entities/profile';
+import {MAX_BIO_LENGTH, MAX_DISPLAY_NAME_LENGTH} from '../../entities/ProfileForm';
 import {useNavigation} from '../../navigation/useNavigation';
 import {useIsOffline} from '../../platform/useIsOffline';
 import {AvatarField} from './AvatarField';

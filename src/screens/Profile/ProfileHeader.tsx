@@ -6,7 +6,7 @@ import {Avatar} from '../../components/Avatar';
 import {Icon} from '../../components/Icon';
 import {Text} from '../../components/Text';
 import type {PublicProfile} from '../../entities/PublicProfile';
-import {spacing} from '../../styles/metrics';
+import {sizes, spacing} from '../../styles/metrics';
 import {FollowCounts} from './FollowCounts';
 
 interface Props {
@@ -14,8 +14,6 @@ interface Props {
     /** The source of the follow counts. Undefined until it has loaded. */
     profile: PublicProfile | undefined;
 }
-
-export const PROFILE_AVATAR_SIZE = 84;
 
 const styles = StyleSheet.create({
     row: {gap: spacing.lg},
@@ -28,7 +26,7 @@ export function ProfileHeader({user, profile}: Props): ReactElement {
     return (
         <>
             <AdaptiveRow style={styles.row}>
-                <Avatar user={user} size={PROFILE_AVATAR_SIZE} />
+                <Avatar user={user} size={sizes.profileAvatar} />
                 <View style={styles.texts}>
                     <Text role="heading" variant="title">
                         {user.displayName}

@@ -3,7 +3,6 @@ import {StyleSheet, View} from 'react-native';
 
 import {GridSkeleton, Skeleton, SkeletonBlock, SkeletonLines} from '../../components/Skeleton';
 import {radii, sizes, spacing} from '../../styles/metrics';
-import {PROFILE_AVATAR_SIZE} from './ProfileHeader';
 
 const styles = StyleSheet.create({
     header: {flexDirection: 'row', alignItems: 'center', gap: spacing.lg},
@@ -14,7 +13,7 @@ export function ProfileSkeleton(): ReactElement {
         <>
             <Skeleton>
                 <View style={styles.header}>
-                    <SkeletonBlock width={PROFILE_AVATAR_SIZE} height={PROFILE_AVATAR_SIZE} borderRadius={radii.full} />
+                    <SkeletonBlock width={sizes.profileAvatar} height={sizes.profileAvatar} borderRadius={radii.full} />
                     <SkeletonLines />
                 </View>
                 <SkeletonBlock height={sizes.button} borderRadius={radii.full} />

@@ -2,13 +2,13 @@ import type {ReactElement} from 'react';
 
 import {Button} from '../../components/Button';
 import {ButtonRow} from '../../components/ButtonRow';
-import {EmptyState} from '../../components/EmptyState';
 import {QueryFallback} from '../../components/QueryFallback';
 import {Screen} from '../../components/Screen';
 import {ScrollScreen} from '../../components/ScrollScreen';
 import {hasErrorCode} from '../../entities/ApiError';
 import {createScreenOptions} from '../../navigation/options';
 import type {ScreenProps} from '../../navigation/routes';
+import {UnavailableState} from '../../navigation/UnavailableState';
 import {useNavigation} from '../../navigation/useNavigation';
 import {useProfile} from '../../services/profiles/useProfile';
 import {useAccount} from '../../services/ServicesContext';
@@ -31,11 +31,10 @@ export default function PublicProfile({userId}: ScreenProps<'Profile/PublicProfi
         return (
             <ScrollScreen>
                 {hasErrorCode(query.error, 'not_found') ? (
-                    <EmptyState
+                    <UnavailableState
                         icon="user-x"
                         title="This profile isn't available"
                         message="There's nothing to see here right now."
-                        action={{title: 'Go back', variant: 'secondary', onPress: navigation.pop}}
                     />
                 ) : (
                     <QueryFallback query={query} skeleton={<ProfileSkeleton />} />

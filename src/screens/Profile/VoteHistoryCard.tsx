@@ -9,8 +9,7 @@ import {DishImage} from '../../components/DishImage';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import type {DishSummary} from '../../entities/Dish';
-import {getErrorMessage} from '../../entities/errorMessages';
-import type {VoteHistoryItem} from '../../entities/history';
+import type {VoteHistoryItem} from '../../entities/History';
 import {REACTION_PRESETS, REACTION_TYPES} from '../../entities/Reaction';
 import {useNavigation} from '../../navigation/useNavigation';
 import {useOverlays} from '../../navigation/useOverlays';
@@ -65,9 +64,9 @@ function VotedDish({dish, isWinner = false}: {dish: DishSummary; isWinner?: bool
 }
 
 function ReactionButton({item: {winner, ownReaction}}: Props): ReactElement {
-    const {showActionSheet, showToast} = useOverlays();
+    const {showActionSheet, showError} = useOverlays();
     const isOffline = useIsOffline();
-    const mutation = useSetReaction(winner.id, error => showToast(getErrorMessage(error)));
+    const mutation = useSetReaction(winner.id, showError);
     const preset = ownReaction && REACTION_PRESETS[ownReaction];
 
     function showPresets(): void {

@@ -1,7 +1,8 @@
 import {useMutation} from '@tanstack/react-query';
 import {useState} from 'react';
 
-import {getProfileErrors, type ProfileErrors, validateProfile} from '../../entities/profile';
+import {getProfileErrors, type ProfileErrors, validateProfile} from '../../entities/ProfileForm';
+import {hasErrors} from '../../entities/TextValidation';
 import type {CurrentUser} from '../../entities/User';
 import {useCurrentUser} from '../../services/users/useCurrentUser';
 import {useUpdateCurrentUser} from '../../services/users/useUpdateCurrentUser';
@@ -63,7 +64,7 @@ export function useProfileForm(onSaved?: () => void): ProfileFormState {
         submitForm() {
             const validationErrors = validateProfile(values);
             setErrors(validationErrors);
-            if (Object.keys(validationErrors).length === 0) {
+            if (!hasErrors(validationErrors)) {
                 saveProfile.mutate();
             }
         },

@@ -1,7 +1,5 @@
-import type {ComponentProps} from 'react';
-
 import {barIcons} from '../../../assets/icons';
-import type {ActionSheet} from '../../components/ActionSheet';
+import type {SheetAction} from '../../components/ActionSheet';
 import type {PublicProfile} from '../../entities/PublicProfile';
 import {useOverlays} from '../../navigation/useOverlays';
 import {useTopBar} from '../../navigation/useTopBar';
@@ -10,9 +8,7 @@ import {useAccount} from '../../services/ServicesContext';
 import {useSafetyActions} from '../Moderation/useSafetyActions';
 import {useFollowAction} from './useFollowAction';
 
-type Actions = ComponentProps<typeof ActionSheet>['actions'];
-
-/** The menu of another member's profile. `profile` is undefined until it has loaded. */
+/** The menu of another user's profile. `profile` is undefined until it has loaded. */
 export function useProfileTopBar(userId: string, profile: PublicProfile | undefined): void {
     const {showActionSheet} = useOverlays();
     const {userId: currentUserId} = useAccount();
@@ -21,7 +17,7 @@ export function useProfileTopBar(userId: string, profile: PublicProfile | undefi
     const {isFollowing, toggleFollow} = useFollowAction(userId, profile?.isFollowing ?? false);
 
     function showMenu(user: PublicProfile): void {
-        const actions: Actions = [
+        const actions: SheetAction[] = [
             {
                 title: isFollowing ? 'Unfollow' : 'Follow',
                 icon: isFollowing ? 'user-minus' : 'user-plus',

@@ -1,7 +1,8 @@
-import {type ComponentProps, type ReactElement, useState} from 'react';
+import {type ReactElement, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {Card} from '../../components/Card';
+import type {IconName} from '../../components/Icon';
 import {ListRow} from '../../components/ListRow';
 import {RankMovement} from '../../components/RankMovement';
 import {RowGroup} from '../../components/RowGroup';
@@ -10,7 +11,7 @@ import {SectionHeader} from '../../components/SectionHeader';
 import {RowsSkeleton} from '../../components/Skeleton';
 import {Text} from '../../components/Text';
 import {hasErrorCode} from '../../entities/ApiError';
-import {formatMovement, formatRank} from '../../entities/rank';
+import {formatMovement, formatRank} from '../../entities/Rank';
 import type {LeagueRank, LeagueType} from '../../entities/Standing';
 import {useOverlays} from '../../navigation/useOverlays';
 import {useDishRankings} from '../../services/rankings/useRankings';
@@ -18,7 +19,7 @@ import {spacing} from '../../styles/metrics';
 import {ProvisionalLegend} from './ProvisionalMark';
 import {RankChart} from './RankChart';
 
-const LEAGUE_ICONS: Record<LeagueType, ComponentProps<typeof ListRow>['icon']> = {
+const LEAGUE_ICONS: Record<LeagueType, IconName> = {
     worldwide: 'globe',
     regional: 'map-pin',
     season: 'calendar',
@@ -55,9 +56,9 @@ function LeagueRankRow({leagueRank: {league, name, rank, movement, isFinal}}: {l
 function RankHistoryCard({leagueRanks}: {leagueRanks: LeagueRank[]}): ReactElement | null {
     const {showActionSheet} = useOverlays();
     const [selectedLeague, setSelectedLeague] = useState<LeagueType>('worldwide');
-    const shown = leagueRanks.find(({league}) => league === selectedLeague) ?? leagueRanks[0];
+    const selectedRank = leagueRanks.find(({league}) => league === selectedLeague) ?? leagueRanks[0];
 
-    if (shown === undefined) {
+    if (selectedRank === undefined) {
         return null;
     }
 
@@ -77,10 +78,16 @@ function RankHistoryCard({leagueRanks}: {leagueRanks: LeagueRank[]}): ReactEleme
             <SectionHeader
                 title="Last 8 weeks"
                 {...(leagueRanks.length > 1
-                    ? {action: {title: shown.name, label: `League of the chart: ${shown.name}`, onPress: showLeagues}}
-                    : {detail: shown.name})}
+                    ? {
+                          action: {
+                              title: selectedRank.name,
+                              label: `League of the chart: ${selectedRank.name}`,
+                              onPress: showLeagues,
+                          },
+                      }
+                    : {detail: selectedRank.name})}
             />
-            <RankChart history={shown.history} />
+            <RankChart history={selectedRank.history} />
         </Card>
     );
 }

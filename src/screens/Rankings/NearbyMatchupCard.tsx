@@ -7,7 +7,7 @@ import {Card} from '../../components/Card';
 import {DishImage} from '../../components/DishImage';
 import {ListRow} from '../../components/ListRow';
 import {Touchable} from '../../components/Touchable';
-import {MATCHUP_SIDES, type MatchupSide} from '../../entities/Matchup';
+import {getOppositeSide, MATCHUP_SIDES, type MatchupSide} from '../../entities/Matchup';
 import type {NearbyMatchup} from '../../entities/NearbyMatchup';
 import {useNavigation} from '../../navigation/useNavigation';
 import {useIsOffline} from '../../platform/useIsOffline';
@@ -59,7 +59,7 @@ function NearbyMatchupCaption({matchup}: Props): ReactElement {
 
     if (result !== null) {
         const {winner} = result;
-        const loser = winner === 'left' ? 'right' : 'left';
+        const loser = getOppositeSide(winner);
         return (
             <ListRow
                 title={`${matchup[winner].title} beat ${matchup[loser].title}`}

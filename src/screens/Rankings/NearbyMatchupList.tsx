@@ -3,13 +3,14 @@ import type {ReactElement} from 'react';
 import {EmptyState} from '../../components/EmptyState';
 import {PagedList} from '../../components/PagedList';
 import {CardSkeleton} from '../../components/Skeleton';
+import type {Region} from '../../entities/Competition';
 import {useNavigation} from '../../navigation/useNavigation';
 import {useNearbyMatchups} from '../../services/rankings/useNearbyMatchups';
 import {useVotePool} from '../../services/votes/useVotePool';
 import {REGIONAL_POOL} from '../../services/votes/VotePoolSelection';
 import {NearbyMatchupCard} from './NearbyMatchupCard';
 
-export function NearbyMatchupList({region}: {region: {id: string; name: string}}): ReactElement {
+export function NearbyMatchupList({region}: {region: Region}): ReactElement {
     const navigation = useNavigation();
     const {selectPool} = useVotePool();
     const query = useNearbyMatchups(region.id);

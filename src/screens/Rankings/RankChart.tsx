@@ -3,8 +3,8 @@ import {StyleSheet, View} from 'react-native';
 import Svg, {Circle, G, Line} from 'react-native-svg';
 
 import {Text} from '../../components/Text';
-import {formatRank} from '../../entities/rank';
-import {calculateRankChartLayout, describeRankHistory, formatWeek, type RankHistory} from '../../entities/rankHistory';
+import {formatRank} from '../../entities/Rank';
+import {calculateRankChartLayout, describeRankHistory, formatWeek, type RankHistory} from '../../entities/RankHistory';
 import {spacing} from '../../styles/metrics';
 import {useColors} from '../../styles/useColors';
 
@@ -22,11 +22,11 @@ const styles = StyleSheet.create({
     weeks: {flexDirection: 'row', justifyContent: 'space-between'},
 });
 
-function toLeft(x: number): string {
+function calculateLeft(x: number): string {
     return `${HORIZONTAL_INSET_PERCENT + x * (100 - 2 * HORIZONTAL_INSET_PERCENT)}%`;
 }
 
-function toTop(y: number): number {
+function calculateTop(y: number): number {
     return TICK_HEIGHT / 2 + y * (HEIGHT - TICK_HEIGHT);
 }
 
@@ -44,7 +44,7 @@ export function RankChart({history}: {history: RankHistory}): ReactElement {
         <View accessible role="img" aria-label={`Rank by week. ${describeRankHistory(history)}`} style={styles.chart}>
             <View>
                 {ticks.map(({rank, y}) => (
-                    <View key={rank} style={[styles.tick, {top: toTop(y) - TICK_HEIGHT / 2}]}>
+                    <View key={rank} style={[styles.tick, {top: calculateTop(y) - TICK_HEIGHT / 2}]}>
                         <Text {...labelProps}>{formatRank(rank)}</Text>
                     </View>
                 ))}
@@ -52,21 +52,33 @@ export function RankChart({history}: {history: RankHistory}): ReactElement {
             <View style={styles.plot}>
                 <Svg width="100%" height={HEIGHT}>
                     {ticks.map(({rank, y}) => (
-                        <Line key={rank} x1="0" x2="100%" y1={toTop(y)} y2={toTop(y)} stroke={colors.border} />
+                        <Line
+                            key={rank}
+                            x1="0"
+                            x2="100%"
+                            y1={calculateTop(y)}
+                            y2={calculateTop(y)}
+                            stroke={colors.border}
+                        />
                     ))}
                     {points.map((point, index) => {
                         const previous = points[index - 1] ?? point;
                         return (
                             <G key={point.weekOf}>
                                 <Line
-                                    x1={toLeft(previous.x)}
-                                    y1={toTop(previous.y)}
-                                    x2={toLeft(point.x)}
-                                    y2={toTop(point.y)}
+                                    x1={calculateLeft(previous.x)}
+                                    y1={calculateTop(previous.y)}
+                                    x2={calculateLeft(point.x)}
+                                    y2={calculateTop(point.y)}
                                     stroke={colors.primary}
                                     strokeWidth={2.5}
                                 />
-                                <Circle cx={toLeft(point.x)} cy={toTop(point.y)} r={4} fill={colors.primary} />
+                                <Circle
+                                    cx={calculateLeft(point.x)}
+                                    cy={calculateTop(point.y)}
+                                    r={4}
+                                    fill={colors.primary}
+                                />
                             </G>
                         );
                     })}

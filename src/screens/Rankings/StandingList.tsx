@@ -9,10 +9,9 @@ import {EmptyState} from '../../components/EmptyState';
 import {PagedList} from '../../components/PagedList';
 import {PODIUM_SIZE} from '../../components/Podium';
 import {getStandingId} from '../../entities/Standing';
-import {useNavigation} from '../../navigation/useNavigation';
-import {useIsOffline} from '../../platform/useIsOffline';
 import {type StandingsFilter, useStandings} from '../../services/rankings/useRankings';
 import {sizes} from '../../styles/metrics';
+import {usePostDishAction} from '../Dishes/usePostDishAction';
 import {ProvisionalLegend} from './ProvisionalMark';
 import {StandingPodium} from './StandingPodium';
 import {StandingRow} from './StandingRow';
@@ -36,9 +35,8 @@ const useStyles = makeStyles(({colors}) => ({
 export function StandingList({filter, isClosed = false, header, onUpdate, onRefresh}: Props): ReactElement {
     const styles = useStyles();
     const insets = useSafeAreaInsets();
-    const navigation = useNavigation();
+    const postDishAction = usePostDishAction();
     const isLargeText = useIsLargeText();
-    const isOffline = useIsOffline();
     const {query, ownStanding} = useStandings(filter);
     const standings = query.data ?? [];
     const hasPodium = standings.length >= PODIUM_SIZE;
@@ -55,11 +53,7 @@ export function StandingList({filter, isClosed = false, header, onUpdate, onRefr
             icon="crown"
             title="First place is open"
             message="Nothing is ranked here yet. Post a dish and take it."
-            action={{
-                title: 'Post a dish',
-                isDisabled: isOffline,
-                onPress: () => navigation.showModal('Dishes/PostDish'),
-            }}
+            action={postDishAction}
         />
     );
 

@@ -7,9 +7,10 @@ import {DishThumbnail} from '../../components/DishThumbnail';
 import {ListRow} from '../../components/ListRow';
 import {RankMovement} from '../../components/RankMovement';
 import {Text} from '../../components/Text';
-import {formatRecord} from '../../entities/dishRecord';
+import {formatRecord} from '../../entities/DishRecord';
 import {describeStanding, type Standing} from '../../entities/Standing';
 import {spacing} from '../../styles/metrics';
+import {formatNumber} from '../../utils/numbers';
 import {ProvisionalMark} from './ProvisionalMark';
 import {useStandingNavigation} from './useStandingNavigation';
 
@@ -49,7 +50,7 @@ export function StandingRow({standing, isPinned = false}: Props): ReactElement {
                         maxFontSizeMultiplier={1.4}
                         color={isPinned ? 'primary' : 'textMuted'}
                         style={styles.rank}>
-                        {rank.toLocaleString('en-US')}
+                        {formatNumber(rank)}
                     </Text>
                     {!isRankWide && !isLargeText && picture}
                 </>

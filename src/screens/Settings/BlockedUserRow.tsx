@@ -3,7 +3,6 @@ import type {ReactElement} from 'react';
 import {Avatar} from '../../components/Avatar';
 import {Button} from '../../components/Button';
 import {ListRow} from '../../components/ListRow';
-import {getErrorMessage} from '../../entities/errorMessages';
 import type {UserSummary} from '../../entities/User';
 import {useNavigation} from '../../navigation/useNavigation';
 import {useOverlays} from '../../navigation/useOverlays';
@@ -12,7 +11,7 @@ import {useUnblockUser} from '../../services/blocks/useBlocks';
 
 export function BlockedUserRow({user}: {user: UserSummary}): ReactElement {
     const navigation = useNavigation();
-    const {requestConfirmation, showToast} = useOverlays();
+    const {requestConfirmation, showError} = useOverlays();
     const isOffline = useIsOffline();
     const unblock = useUnblockUser(user.id);
 
@@ -23,7 +22,7 @@ export function BlockedUserRow({user}: {user: UserSummary}): ReactElement {
             confirmTitle: 'Unblock',
         });
         if (isConfirmed) {
-            unblock.mutate(undefined, {onError: error => showToast(getErrorMessage(error))});
+            unblock.mutate(undefined, {onError: showError});
         }
     }
 

@@ -5,7 +5,6 @@ import {FormScreen} from '../../components/FormScreen';
 import {ListRow} from '../../components/ListRow';
 import {RowGroup} from '../../components/RowGroup';
 import {Text} from '../../components/Text';
-import {getErrorMessage} from '../../entities/errorMessages';
 import {createScreenOptions} from '../../navigation/options';
 import {useOverlays} from '../../navigation/useOverlays';
 import {useIsOffline} from '../../platform/useIsOffline';
@@ -14,7 +13,7 @@ import {useDeleteAccount} from '../../services/users/useDeleteAccount';
 
 export default function DeleteAccount(): ReactElement {
     const {email} = useCurrentUser();
-    const {requestConfirmation, showToast} = useOverlays();
+    const {requestConfirmation, showError, showToast} = useOverlays();
     const isOffline = useIsOffline();
     const deletion = useDeleteAccount();
 
@@ -26,10 +25,13 @@ export default function DeleteAccount(): ReactElement {
             isDestructive: true,
         });
         if (isConfirmed) {
-            await deletion.mutateAsync().then(
-                () => showToast('Your account is deleted.'),
-                error => showToast(getErrorMessage(error)),
-            );
+            // Signing out unmounts this screen before the callbacks of `mutate` would run.
+            try {
+                await deletion.mutateAsync();
+                showToast('Your account is deleted.');
+            } catch (error) {
+                showError(error);
+            }
         }
     }
 

@@ -2,7 +2,7 @@ import {type ReactElement, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import licenses from '../../../assets/data/licenses.json';
-import {Icon} from '../../components/Icon';
+import {ExpansionIcon} from '../../components/ExpansionIcon';
 import {ListRow} from '../../components/ListRow';
 import {RowGroup} from '../../components/RowGroup';
 import {ScrollScreen} from '../../components/ScrollScreen';
@@ -28,9 +28,7 @@ export default function Licenses(): ReactElement {
                                 title={name}
                                 subtitle={license}
                                 aria-expanded={isExpanded}
-                                trailing={
-                                    text && <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="textMuted" />
-                                }
+                                trailing={text && <ExpansionIcon isExpanded={isExpanded} />}
                                 onPress={text ? () => setExpandedName(isExpanded ? null : name) : undefined}
                             />
                             {isExpanded && (

@@ -1,7 +1,6 @@
 import type {ReactElement} from 'react';
 
 import {ListRow} from '../../components/ListRow';
-import {getErrorMessage} from '../../entities/errorMessages';
 import {useOverlays} from '../../navigation/useOverlays';
 import {useIsOffline} from '../../platform/useIsOffline';
 import {useCurrentUser} from '../../services/users/useCurrentUser';
@@ -11,7 +10,7 @@ import {useLocationPicker} from '../Profile/useLocationPicker';
 export function LocationRow(): ReactElement {
     const {cityName, region} = useCurrentUser();
     const {openLocationPicker, isSaving} = useLocationPicker();
-    const {requestConfirmation, showActionSheet, showToast} = useOverlays();
+    const {requestConfirmation, showActionSheet, showError} = useOverlays();
     const updateCurrentUser = useUpdateCurrentUser();
     const isOffline = useIsOffline();
 
@@ -23,7 +22,7 @@ export function LocationRow(): ReactElement {
             isDestructive: true,
         });
         if (isConfirmed) {
-            updateCurrentUser.mutate({cityId: null}, {onError: error => showToast(getErrorMessage(error))});
+            updateCurrentUser.mutate({cityId: null}, {onError: showError});
         }
     }
 

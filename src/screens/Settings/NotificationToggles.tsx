@@ -4,7 +4,6 @@ import {QueryView} from '../../components/QueryView';
 import {RowGroup} from '../../components/RowGroup';
 import {RowsSkeleton} from '../../components/Skeleton';
 import {SwitchRow} from '../../components/SwitchRow';
-import {getErrorMessage} from '../../entities/errorMessages';
 import {useOverlays} from '../../navigation/useOverlays';
 import {useIsOffline} from '../../platform/useIsOffline';
 import {
@@ -24,7 +23,7 @@ const TOGGLES = [
 export function NotificationToggles(): ReactElement {
     const query = useNotificationPreferences();
     const {mutateAsync: updatePreferences} = useUpdateNotificationPreferences();
-    const {showToast} = useOverlays();
+    const {showError} = useOverlays();
     const isOffline = useIsOffline();
 
     return (
@@ -38,9 +37,7 @@ export function NotificationToggles(): ReactElement {
                             title={title}
                             isOn={preferences[name]}
                             isDisabled={isOffline}
-                            onChange={isOn =>
-                                updatePreferences({[name]: isOn}).catch(error => showToast(getErrorMessage(error)))
-                            }
+                            onChange={isOn => updatePreferences({[name]: isOn}).catch(showError)}
                         />
                     ))}
                 </RowGroup>

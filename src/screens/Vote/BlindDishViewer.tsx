@@ -4,18 +4,16 @@ import {ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {Logo} from '../../components/Logo';
-import {MediaView} from '../../components/MediaView';
 import {Text} from '../../components/Text';
 import {createScreenOptions} from '../../navigation/options';
 import type {ScreenProps} from '../../navigation/routes';
-import {useIsScreenVisible} from '../../navigation/useIsScreenVisible';
 import {useNavigation} from '../../navigation/useNavigation';
 import {useTopBar} from '../../navigation/useTopBar';
 import {sizes, spacing} from '../../styles/metrics';
+import {FullScreenMedia} from '../Dishes/FullScreenMedia';
 
 const useStyles = makeStyles(({colors}) => ({
     screen: {flex: 1, backgroundColor: colors.mediaBackground},
-    media: {flex: 1, borderRadius: 0},
     details: {maxHeight: '45%', flexGrow: 0},
     detailsContent: {gap: spacing.sm, padding: sizes.screenMargin},
     owner: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
@@ -26,7 +24,6 @@ export default function BlindDishViewer({matchup, side}: ScreenProps<'Vote/Blind
     const styles = useStyles();
     const insets = useSafeAreaInsets();
     const navigation = useNavigation();
-    const isVisible = useIsScreenVisible();
     const {title, story, media} = matchup[side];
     const target = {targetType: 'matchup', targetId: matchup.id, side} as const;
     useTopBar({
@@ -35,14 +32,7 @@ export default function BlindDishViewer({matchup, side}: ScreenProps<'Vote/Blind
 
     return (
         <View style={[styles.screen, {paddingTop: insets.top}]}>
-            <MediaView
-                media={media}
-                resizeMode="contain"
-                isZoomable
-                hasSoundControl
-                isPaused={!isVisible}
-                style={styles.media}
-            />
+            <FullScreenMedia media={media} />
             <ScrollView
                 style={styles.details}
                 contentContainerStyle={[styles.detailsContent, {paddingBottom: insets.bottom + spacing.lg}]}>

@@ -10,12 +10,12 @@ import {useAnnouncement} from '../../components/useAnnouncement';
 import {useEntranceProgress} from '../../components/useEntranceProgress';
 import {hasErrorCode} from '../../entities/ApiError';
 import {getErrorMessage} from '../../entities/errorMessages';
-import {describeVoteResult, type Matchup, MATCHUP_SIDES, type VoteChoice} from '../../entities/Matchup';
+import {describeVoteResult, isVoteRefused, type Matchup, MATCHUP_SIDES, type VoteChoice} from '../../entities/Matchup';
 import {useIsScreenVisible} from '../../navigation/useIsScreenVisible';
 import {useNavigation} from '../../navigation/useNavigation';
 import {useOverlays} from '../../navigation/useOverlays';
 import {useIsOffline} from '../../platform/useIsOffline';
-import {isVoteRefused, useVote} from '../../services/votes/useVote';
+import {useVote} from '../../services/votes/useVote';
 import {sizes, spacing} from '../../styles/metrics';
 import {MatchupCard} from './MatchupCard';
 import {RevealCountdown} from './RevealCountdown';
@@ -43,7 +43,7 @@ const styles = StyleSheet.create({
 /** One matchup, from the blind pair to the end of the reveal. Key it by `matchup.id`, inside a `ScrollScreen`. */
 export function MatchupView({matchup, answeredCount, revealCaption, onSubmit, onFinish}: Props): ReactElement {
     const navigation = useNavigation();
-    const {showToast} = useOverlays();
+    const {showError} = useOverlays();
     const isOffline = useIsOffline();
     const isVisible = useIsScreenVisible();
     const entranceProgress = useEntranceProgress();
@@ -69,7 +69,7 @@ export function MatchupView({matchup, answeredCount, revealCaption, onSubmit, on
             },
             onError(error) {
                 if (hasErrorCode(error, 'matchup_unavailable')) {
-                    showToast(getErrorMessage(error));
+                    showError(error);
                 }
                 if (isVoteRefused(error)) {
                     onFinish();

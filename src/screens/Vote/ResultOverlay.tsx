@@ -5,7 +5,7 @@ import {Animated, StyleSheet, View} from 'react-native';
 import {Badge} from '../../components/Badge';
 import {MediaGradient} from '../../components/MediaGradient';
 import {Text} from '../../components/Text';
-import {formatWinRate} from '../../entities/dishRecord';
+import {formatWinRate} from '../../entities/DishRecord';
 import type {RevealedDish} from '../../entities/Matchup';
 import {spacing} from '../../styles/metrics';
 import {MAX_CARD_FONT_SCALE, useCardLayout} from './useCardLayout';

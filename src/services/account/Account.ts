@@ -7,7 +7,7 @@ import {createQueryClient} from '../query/queryClient';
 import {QUERY_CACHE_KEY, startQueryPersistence} from '../query/queryPersistence';
 import {isRenewalDue, readUserId, SESSION_TOKEN_KEY} from '../session/sessionToken';
 import type {AccountContext, AccountService} from './AccountContext';
-import {type AccountServices, createAccountServices} from './accountServices';
+import {type AccountServices, createAccountServices} from './AccountServices';
 import {AccountStorage} from './AccountStorage';
 
 /** Everything that belongs to one signed-in user. Nothing in it is shared with the next user of the device. */

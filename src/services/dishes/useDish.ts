@@ -1,7 +1,7 @@
 import {useMutation, type UseMutationResult, useQuery, type UseQueryResult} from '@tanstack/react-query';
 
 import {hasErrorCode} from '../../entities/ApiError';
-import type {Dish, NewDish} from '../../entities/Dish';
+import type {Dish, DishChanges} from '../../entities/Dish';
 import {unwrapData} from '../api/apiClient';
 import {useAccount, useApi} from '../ServicesContext';
 import {createDishQuery, storeChangedDish} from './dishQuery';
@@ -10,9 +10,7 @@ export function useDish(dishId: string): UseQueryResult<Dish> {
     return useQuery(createDishQuery(useApi(), dishId));
 }
 
-export function useUpdateDish(
-    dishId: string,
-): UseMutationResult<Dish, Error, Partial<Pick<NewDish, 'story' | 'recipe'>>> {
+export function useUpdateDish(dishId: string): UseMutationResult<Dish, Error, DishChanges> {
     const {api, queryClient} = useAccount();
 
     return useMutation({

@@ -2,9 +2,10 @@ import {onlineManager} from '@tanstack/react-query';
 
 import {ApiError, hasErrorCode} from '../../entities/ApiError';
 import type {Dish} from '../../entities/Dish';
-import {type Draft, getRefusalErrors, hasErrors, isPostUnconfirmed, validateDraft} from '../../entities/Draft';
+import {type Draft, getRefusalErrors, isPostUnconfirmed, validateDraft} from '../../entities/Draft';
 import {getErrorMessage} from '../../entities/errorMessages';
 import type {StoredFile} from '../../entities/StoredFile';
+import {hasErrors} from '../../entities/TextValidation';
 import {EventChannel} from '../../utils/EventChannel';
 import type {AccountContext, AccountService} from '../account/AccountContext';
 import {unwrapData} from '../api/apiClient';

@@ -1,4 +1,4 @@
-import type {MatchupHistoryItem, VoteHistoryItem} from '../../entities/history';
+import type {MatchupHistoryItem, VoteHistoryItem} from '../../entities/History';
 import {unwrapData} from '../api/apiClient';
 import {queryKeys} from '../query/queryKeys';
 import {type PagedQuery, usePagedQuery} from '../query/usePagedQuery';

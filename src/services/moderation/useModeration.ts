@@ -1,6 +1,7 @@
 import {useMutation, type UseMutationResult, useQuery} from '@tanstack/react-query';
 
 import type {ModerationAction, ModerationCase, NewAction} from '../../entities/Moderation';
+import {formatLimitedCount} from '../../utils/numbers';
 import {unwrapData} from '../api/apiClient';
 import {queryKeys} from '../query/queryKeys';
 import {type PagedQuery, usePagedQuery} from '../query/usePagedQuery';
@@ -19,7 +20,7 @@ export function useOpenCaseCountText(): string | undefined {
     if (data === undefined || data.openCaseCount === 0) {
         return undefined;
     }
-    return `${data.openCaseCount}${data.openCaseCount === data.countLimit ? '+' : ''}`;
+    return formatLimitedCount(data.openCaseCount, data.countLimit);
 }
 
 export function useOpenCases(): PagedQuery<ModerationCase> {

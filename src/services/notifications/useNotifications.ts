@@ -1,5 +1,6 @@
 import {useMutation, type UseMutationResult, useQuery} from '@tanstack/react-query';
 
+import type {RequestBody} from '../../entities/ApiTypes';
 import type {Notification} from '../../entities/Notification';
 import {unwrapData} from '../api/apiClient';
 import {queryKeys} from '../query/queryKeys';
@@ -7,7 +8,7 @@ import {type PagedQuery, usePagedQuery} from '../query/usePagedQuery';
 import {useAccount, useApi} from '../ServicesContext';
 
 /** One notification, or all up to an instant. */
-type ReadSelection = {id: string} | {until: string};
+type ReadSelection = {id: string} | RequestBody<'/notifications/read', 'put'>;
 
 export function useNotifications(): PagedQuery<Notification> {
     const api = useApi();

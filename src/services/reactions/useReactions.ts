@@ -6,7 +6,7 @@ import {
     type UseQueryResult,
 } from '@tanstack/react-query';
 
-import type {VoteHistoryItem} from '../../entities/history';
+import type {VoteHistoryItem} from '../../entities/History';
 import type {DishReactions, ReactionType} from '../../entities/Reaction';
 import {unwrapData} from '../api/apiClient';
 import type {Page} from '../api/pages';

@@ -1,12 +1,12 @@
 import {useMutation, type UseMutationResult, useQuery} from '@tanstack/react-query';
 
-import type {components} from '../../definitions/api';
+import type {Schemas} from '../../entities/ApiTypes';
 import {usePlatform} from '../../platform/PlatformContext';
 import {unwrapData} from '../api/apiClient';
 import {queryKeys} from '../query/queryKeys';
 import {useApi, useSession} from '../ServicesContext';
 
-type SignInProvider = components['schemas']['SignInProvider'];
+type SignInProvider = Schemas['SignInProvider'];
 
 /** Empty until the server answers, since signing in by email does not depend on this list. */
 export function useSignInProviders(): SignInProvider[] {

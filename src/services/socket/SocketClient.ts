@@ -1,12 +1,12 @@
 import {focusManager, type ManagedTimerId, onlineManager, timeoutManager} from '@tanstack/react-query';
 
-import type {components} from '../../definitions/api';
+import type {Schemas} from '../../entities/ApiTypes';
 import {EventChannel} from '../../utils/EventChannel';
 import type {AccountContext, AccountService} from '../account/AccountContext';
 import {queryKeys} from '../query/queryKeys';
 
-export type ServerFrame = components['schemas']['ServerFrame'];
-type ClientFrame = components['schemas']['ClientFrame'];
+export type ServerFrame = Schemas['ServerFrame'];
+type ClientFrame = Schemas['ClientFrame'];
 
 /** How long the server may take to accept the connection or to answer a frame. */
 const RESPONSE_TIMEOUT_MS = 15_000;

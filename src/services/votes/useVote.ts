@@ -1,15 +1,9 @@
 import {useMutation, type UseMutationResult, useQueryClient} from '@tanstack/react-query';
 
-import {hasErrorCode} from '../../entities/ApiError';
-import type {VoteChoice, VoteResult} from '../../entities/Matchup';
+import {isVoteRefused, type VoteChoice, type VoteResult} from '../../entities/Matchup';
 import {unwrapData} from '../api/apiClient';
 import {queryKeys} from '../query/queryKeys';
 import {useApi} from '../ServicesContext';
-
-/** True when the server will never accept an answer to this matchup, so that Retry is pointless. */
-export function isVoteRefused(error: unknown): boolean {
-    return hasErrorCode(error, 'matchup_unavailable', 'not_found', 'account_suspended');
-}
 
 /** Answers a matchup and starts loading the next one. The data is null for a skip. */
 export function useVote(matchupId: string): UseMutationResult<VoteResult | null, Error, VoteChoice> {

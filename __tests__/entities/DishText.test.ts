@@ -1,28 +1,31 @@
-import {containsDisplayName, validateStory, validateTitle} from '../../src/entities/dishText';
+import {containsDisplayName, validateStory, validateTitle} from '../../src/entities/DishText';
 
 describe('validateTitle', () => {
-    it('refuses a title of only spaces', () => {
+    test('refuses a title of only spaces', () => {
         expect(validateTitle('   ')).toBe('Give your dish a title.');
     });
 
-    it('allows 60 graphemes and no more', () => {
+    test('allows 60 graphemes', () => {
         expect(validateTitle('👩‍🍳'.repeat(60))).toBeUndefined();
+    });
+
+    test('refuses 61 graphemes', () => {
         expect(validateTitle('👩‍🍳'.repeat(61))).toBeDefined();
     });
 });
 
 describe('validateStory', () => {
-    it('allows an empty story', () => {
+    test('allows an empty story', () => {
         expect(validateStory('')).toBeUndefined();
     });
 
-    it('refuses 501 characters', () => {
+    test('refuses 501 characters', () => {
         expect(validateStory('a'.repeat(501))).toBe('Keep it to 500 characters or fewer.');
     });
 });
 
 describe('containsDisplayName', () => {
-    it.each([
+    test.each([
         ['A WOK HEI original', 'wok_hei', true],
         ["Zoe's ramen", 'Zoë', true],
         ['Made by 🍜🍜🍜', '🍜🍜🍜', true],

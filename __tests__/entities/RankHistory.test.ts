@@ -1,6 +1,6 @@
 import {Settings} from 'luxon';
 
-import {calculateRankChartLayout, describeRankHistory, formatWeek} from '../../src/entities/rankHistory';
+import {calculateRankChartLayout, describeRankHistory, formatWeek} from '../../src/entities/RankHistory';
 
 function createHistory(ranks: (number | null)[]) {
     return ranks.map((rank, index) => ({weekOf: new Date(Date.UTC(2026, 10, 23 + 7 * index)).toISOString(), rank}));

@@ -1,6 +1,7 @@
-import {countCharacters} from '../utils/graphemes';
+import {countCharacters} from '../utils/countCharacters';
 import {hasErrorCode} from './ApiError';
 import {getErrorMessage} from './errorMessages';
+import {describeLengthLimit, INVALID_TEXT_MESSAGE} from './TextValidation';
 
 const MIN_DISPLAY_NAME_LENGTH = 3;
 export const MAX_DISPLAY_NAME_LENGTH = 24;
@@ -18,7 +19,6 @@ const DISPLAY_NAME_MESSAGES = {
     too_long: `Use ${MAX_DISPLAY_NAME_LENGTH} characters or fewer.`,
     invalid: "That name has characters we can't show.",
 };
-const BIO_TOO_LONG_MESSAGE = `Keep it to ${MAX_BIO_LENGTH} characters or fewer.`;
 
 export function validateProfile({displayName, bio}: {displayName: string; bio: string}): ProfileErrors {
     const errors: ProfileErrors = {};
@@ -29,7 +29,7 @@ export function validateProfile({displayName, bio}: {displayName: string; bio: s
         errors.displayName = DISPLAY_NAME_MESSAGES.too_long;
     }
     if (countCharacters(bio) > MAX_BIO_LENGTH) {
-        errors.bio = BIO_TOO_LONG_MESSAGE;
+        errors.bio = describeLengthLimit(MAX_BIO_LENGTH);
     }
     return errors;
 }
@@ -44,7 +44,7 @@ export function getProfileErrors(error: unknown): ProfileErrors {
         return {displayName: DISPLAY_NAME_MESSAGES[fields.displayName]};
     }
     if (fields?.bio) {
-        return {bio: fields.bio === 'too_long' ? BIO_TOO_LONG_MESSAGE : "That text has characters we can't show."};
+        return {bio: fields.bio === 'too_long' ? describeLengthLimit(MAX_BIO_LENGTH) : INVALID_TEXT_MESSAGE};
     }
     return {form: getErrorMessage(error)};
 }

@@ -1,5 +1,5 @@
 import {ApiError} from '../../src/entities/ApiError';
-import {getProfileErrors, validateProfile} from '../../src/entities/profile';
+import {getProfileErrors, validateProfile} from '../../src/entities/ProfileForm';
 
 test('counts an emoji sequence as one character', () => {
     expect(validateProfile({displayName: '👩🏽‍🍳'.repeat(24), bio: ''})).toEqual({});

@@ -1,4 +1,4 @@
-import {formatWinRate} from '../../src/entities/dishRecord';
+import {formatWinRate} from '../../src/entities/DishRecord';
 
 test('formats the win rate as a rounded percentage', () => {
     expect(formatWinRate({wins: 2, losses: 1})).toBe('67%');

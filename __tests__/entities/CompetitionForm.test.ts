@@ -8,7 +8,7 @@ import {
     getCompetitionErrors,
     toCompetitionInput,
     validateCompetition,
-} from '../../src/entities/competitionForm';
+} from '../../src/entities/CompetitionForm';
 
 const OREGON = {id: 'US.OR', name: 'Oregon', country: 'United States'};
 const TEXTS = {title: 'Soup Week', theme: 'Anything in a bowl.', rules: '', prizeText: 'A ladle'};

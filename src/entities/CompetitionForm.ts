@@ -2,7 +2,7 @@ import {DateTime} from 'luxon';
 
 import {hasErrorCode} from './ApiError';
 import type {Competition, CompetitionInput, Region} from './Competition';
-import {validateLength, validateRequiredText} from './textValidation';
+import {validateLength, validateRequiredText} from './TextValidation';
 import {getErrorCodeMessage, getErrorMessage} from './errorMessages';
 
 export const MAX_TEXT_LENGTHS = {title: 60, theme: 200, rules: 1000, prizeText: 120};

@@ -1,5 +1,5 @@
-import type {Dish} from '../../../src/entities/Dish';
-import {FakeApi} from '../../support/FakeApi';
+import type {Dish} from '../../src/entities/Dish';
+import {FakeApi} from './FakeApi';
 
 export const UPLOAD_PATH = '/media/uploads/upload-1';
 

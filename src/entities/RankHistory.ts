@@ -1,8 +1,9 @@
 import {DateTime} from 'luxon';
 
-import type {components} from '../definitions/api';
+import {LOCALE} from '../utils/locale';
+import type {Schemas} from './ApiTypes';
 
-export type RankHistory = components['schemas']['RankHistoryPoint'][];
+export type RankHistory = Schemas['RankHistoryPoint'][];
 
 /** `x` runs from 0 (oldest week) to 1, and `y` from 0 (best rank) to 1. */
 export interface RankChartLayout {
@@ -12,7 +13,7 @@ export interface RankChartLayout {
 
 /** A week is named by its Monday in UTC, which is still Sunday in the Americas. Example: "Nov 23". */
 export function formatWeek(weekOf: string): string {
-    return DateTime.fromISO(weekOf, {zone: 'utc', locale: 'en-US'}).toFormat('LLL d');
+    return DateTime.fromISO(weekOf, {zone: 'utc', locale: LOCALE}).toFormat('LLL d');
 }
 
 export function describeRankHistory(history: RankHistory): string {

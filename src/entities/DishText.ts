@@ -1,5 +1,5 @@
 import {foldSearchText} from '../utils/foldSearchText';
-import {validateLength, validateRequiredText} from './textValidation';
+import {validateLength, validateRequiredText} from './TextValidation';
 
 export const MAX_TITLE_LENGTH = 60;
 export const MAX_STORY_LENGTH = 500;

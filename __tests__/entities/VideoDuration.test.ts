@@ -1,4 +1,4 @@
-import {isVideoTooLong} from '../../src/entities/videoDuration';
+import {isVideoTooLong} from '../../src/entities/VideoDuration';
 
 test('accepts a recording that overshoots 30 seconds by up to 0.2', () => {
     expect(isVideoTooLong(30.2)).toBe(false);

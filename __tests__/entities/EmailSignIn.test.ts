@@ -1,4 +1,4 @@
-import {extractEmailCode, normalizeEmail} from '../../src/entities/emailSignIn';
+import {extractEmailCode, normalizeEmail} from '../../src/entities/EmailSignIn';
 
 test.each([
     ['Arabic', '٠١٢٧٨٩'],

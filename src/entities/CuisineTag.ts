@@ -1,6 +1,6 @@
-import type {components} from '../definitions/api';
+import type {Schemas} from './ApiTypes';
 
-export type CuisineTag = components['schemas']['CuisineTag'];
+export type CuisineTag = Schemas['CuisineTag'];
 
 export const MAX_TAG_COUNT = 3;
 

@@ -1,6 +1,8 @@
+import {formatNumber} from '../utils/numbers';
+
 /** Example: "#1,204". */
 export function formatRank(rank: number): string {
-    return `#${rank.toLocaleString('en-US')}`;
+    return `#${formatNumber(rank)}`;
 }
 
 /** For screen readers. `movement` is `previousRank - rank`, or null without a previous rank. */

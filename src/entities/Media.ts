@@ -1,0 +1,3 @@
+import type {Schemas} from './ApiTypes';
+
+export type Media = Schemas['Media'];

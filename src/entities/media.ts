@@ -1,3 +1,0 @@
-import type {components} from '../definitions/api';
-
-export type Media = components['schemas']['Media'];

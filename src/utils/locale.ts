@@ -1,0 +1,2 @@
+/** The app's text is English, so numbers and dates do not follow the device's language. */
+export const LOCALE = 'en-US';
