@@ -1,5 +1,6 @@
 import {expect, test} from './support/fixtures';
 import {getMessageBodies, openThread, sendMessage} from './support/messaging';
+import {openChefProfile} from './support/safety';
 import type {TestServer} from './support/TestServer';
 
 function createBodies(count: number) {
@@ -192,4 +193,19 @@ test('an idle app returns to Sign in when its session is revoked', async ({app, 
     await ada.api.DELETE('/auth/sessions/current');
 
     await app.expectScreen('Auth/SignIn');
+});
+
+test('a first message that waits offline is in the thread list', async ({app, server}) => {
+    await server.createUser({displayName: 'Ben'});
+    await app.signInAs(await server.createUser());
+    await openChefProfile(app, 'Ben');
+    await app.getButton('Message Ben').click();
+    await app.waitUntilStored('"displayName":"Ben"');
+    await app.setOffline(true);
+    await sendMessage(app, 'Hello');
+    await app.launch();
+
+    await app.getButton(/^Messages/).click();
+
+    await expect(app.getButton(/^Ben, Waiting to send: Hello/)).toBeVisible();
 });

@@ -6,12 +6,17 @@ import {Screen} from '../../components/Screen';
 import {RowsSkeleton} from '../../components/Skeleton';
 import {createScreenOptions} from '../../navigation/options';
 import {useNavigation} from '../../navigation/useNavigation';
+import {useLatestOutboxMessages} from '../../services/messages/useOutboxMessages';
 import {useThreads} from '../../services/messages/useThreads';
 import {ThreadRow} from './ThreadRow';
+import {UnsentThreadRow} from './UnsentThreadRow';
 
 export default function Messages(): ReactElement {
     const navigation = useNavigation();
     const query = useThreads();
+    const firstMessages = useLatestOutboxMessages().filter(
+        ({recipientId, error}) => error?.code !== 'not_found' && !query.data?.some(({peer}) => peer.id === recipientId),
+    );
 
     return (
         <Screen>
@@ -24,8 +29,9 @@ export default function Messages(): ReactElement {
                         onPress={() => navigation.push('Messages/Thread', {peer: thread.peer})}
                     />
                 )}
+                header={firstMessages.length > 0 && firstMessages.map(message => <UnsentThreadRow key={message.recipientId} message={message} />)}
                 skeleton={<RowsSkeleton />}
-                empty={
+                empty={firstMessages.length === 0 &&
                     <EmptyState
                         icon="message-circle"
                         title="No messages yet"

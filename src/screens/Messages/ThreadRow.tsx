@@ -11,7 +11,7 @@ import {sizes, spacing} from '../../styles/metrics';
 import {formatRelativeTime} from '../../utils/dates';
 
 interface Props {
-    thread: ThreadSummary;
+    thread: Omit<ThreadSummary, 'id'>;
     onPress(): void;
 }
 
@@ -21,7 +21,7 @@ const styles = StyleSheet.create({
     unreadBadge: {marginTop: spacing.xs},
 });
 
-function formatPreview({peer, lastMessage}: ThreadSummary, outboxMessage: OutboxMessage | undefined): string {
+function formatPreview({peer, lastMessage}: Props['thread'], outboxMessage: OutboxMessage | undefined): string {
     if (outboxMessage !== undefined) {
         return `${outboxMessage.error ? 'Not sent' : 'Waiting to send'}: ${outboxMessage.body}`;
     }

@@ -11,3 +11,11 @@ export function useOutboxMessages(peerId: string): OutboxMessage[] {
         useShallow(({messages}) => messages.filter(({recipientId}) => recipientId === peerId)),
     );
 }
+
+/** The latest waiting or failed message to each member. */
+export function useLatestOutboxMessages(): OutboxMessage[] {
+    return useStore(
+        useAccount().services.outbox.store,
+        useShallow(({messages}) => [...new Map(messages.map(message => [message.recipientId, message])).values()]),
+    );
+}
