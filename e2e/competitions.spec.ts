@@ -164,3 +164,19 @@ test.describe('Browsing', () => {
         expect(violations).toEqual([]);
     });
 });
+
+test('tells a judge that the competition closed during their vote', async ({app, server}) => {
+    const {id} = await createCompetition(server);
+    await createEntrant(server, id, 'Pho');
+    await createEntrant(server, id, 'Borscht');
+    await app.signInAs(await server.createUser());
+    await openCompetition(app);
+    const matchupResponse = app.page.waitForResponse(response => response.url().endsWith(`pool=${id}`) && response.request().method() === 'GET');
+    await app.getButton('Judge').click();
+    await matchupResponse;
+    await server.setClock(getTimeInDays(7));
+
+    await app.getButton('Vote for Pho').click();
+
+    await expect(app.screen.getByText('Voting has ended')).toBeVisible();
+});

@@ -6,17 +6,16 @@ import type {NextMatchup} from '../../entities/Matchup';
 import {useNavigation} from '../../navigation/useNavigation';
 import {useIsOffline} from '../../platform/useIsOffline';
 import {useVotePool} from '../../services/votes/useVotePool';
-import {WORLDWIDE_POOL} from '../../services/votes/VotePoolSelection';
+import {REGIONAL_POOL, WORLDWIDE_POOL} from '../../services/votes/VotePoolSelection';
 import {formatTime} from '../../utils/dates';
+import {EXHAUSTED_POOL_TITLE, ExhaustedCompetitionState, ExhaustedPoolState} from './ExhaustedPoolState';
 
 interface Props {
     dailyLimit: NextMatchup['dailyLimit'];
 }
 
-const EXHAUSTED_POOL_TITLE = "You've judged everything for now";
-
 export function NoMatchupState({dailyLimit}: Props): ReactElement {
-    const {pool, selectPool} = useVotePool();
+    const {pool} = useVotePool();
     const navigation = useNavigation();
     const isOffline = useIsOffline();
     const postAction: ButtonProps = {
@@ -38,13 +37,7 @@ export function NoMatchupState({dailyLimit}: Props): ReactElement {
     }
 
     if (pool.id !== WORLDWIDE_POOL.id) {
-        return (
-            <EmptyState
-                title={EXHAUSTED_POOL_TITLE}
-                message="There's no new pair here yet. See what the rest of the world is cooking."
-                action={{title: 'Judge worldwide', icon: 'globe', onPress: () => selectPool(WORLDWIDE_POOL)}}
-            />
-        );
+        return pool.id === REGIONAL_POOL.id ? <ExhaustedPoolState /> : <ExhaustedCompetitionState pool={pool} />;
     }
 
     return (
