@@ -171,7 +171,9 @@ test('tells a judge that the competition closed during their vote', async ({app,
     await createEntrant(server, id, 'Borscht');
     await app.signInAs(await server.createUser());
     await openCompetition(app);
-    const matchupResponse = app.page.waitForResponse(response => response.url().endsWith(`pool=${id}`) && response.request().method() === 'GET');
+    const matchupResponse = app.page.waitForResponse(
+        response => response.url().endsWith(`pool=${id}`) && response.request().method() === 'GET',
+    );
     await app.getButton('Judge').click();
     await matchupResponse;
     await server.setClock(getTimeInDays(7));

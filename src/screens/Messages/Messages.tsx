@@ -29,15 +29,20 @@ export default function Messages(): ReactElement {
                         onPress={() => navigation.push('Messages/Thread', {peer: thread.peer})}
                     />
                 )}
-                header={firstMessages.length > 0 && firstMessages.map(message => <UnsentThreadRow key={message.recipientId} message={message} />)}
+                header={
+                    firstMessages.length > 0 &&
+                    firstMessages.map(message => <UnsentThreadRow key={message.recipientId} message={message} />)
+                }
                 skeleton={<RowsSkeleton />}
-                empty={firstMessages.length === 0 &&
-                    <EmptyState
-                        icon="message-circle"
-                        title="No messages yet"
-                        message="Open a cook's profile and tap Message to ask how they did it."
-                        action={{title: 'Find cooks', onPress: () => navigation.selectTab('Discover')}}
-                    />
+                empty={
+                    firstMessages.length === 0 && (
+                        <EmptyState
+                            icon="message-circle"
+                            title="No messages yet"
+                            message="Open a cook's profile and tap Message to ask how they did it."
+                            action={{title: 'Find cooks', onPress: () => navigation.selectTab('Discover')}}
+                        />
+                    )
                 }
             />
         </Screen>
