@@ -1,6 +1,6 @@
 import {expect, test} from './support/fixtures';
 import {getMessageBodies, openThread, sendMessage} from './support/messaging';
-import {openChefProfile} from './support/safety';
+import {openChefProfile} from './support/navigation';
 import type {TestServer} from './support/TestServer';
 
 function createBodies(count: number) {
