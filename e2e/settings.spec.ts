@@ -67,6 +67,16 @@ test.describe('update reminder', () => {
         await expect(app.screen.getByText("You've judged everything for now")).toBeVisible();
     }
 
+    test('opens the store on Update', async ({app, server}) => {
+        await app.signInAs(await server.createUser());
+
+        await app.getButton('Update').click();
+
+        await expect
+            .poll(() => app.page.evaluate(() => window.previewControls!.platform.links.openedUrls))
+            .toEqual([NEWER_RELEASE.androidStoreUrl]);
+    });
+
     test('can be dismissed', async ({app, server}) => {
         await app.signInAs(await server.createUser());
 

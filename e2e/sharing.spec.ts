@@ -16,6 +16,24 @@ test('the public page shows the picture of the dish', async ({page, server}) => 
     await expect(page.locator('img')).not.toHaveJSProperty('naturalWidth', 0);
 });
 
+test('Share passes the address of the public page to the share sheet', async ({app, server}) => {
+    await app.launch({token: viewer.token, link: getDishLink(dish.id)});
+
+    await app.getButton('Share').click();
+
+    await expect
+        .poll(() => app.page.evaluate(() => window.previewControls!.platform.sharing.sharedLinks))
+        .toMatchObject([{url: `${server.apiUrl}/share/dishes/${dish.id}`}]);
+});
+
+test('a link opens the dish while the app runs', async ({app}) => {
+    await app.signInAs(viewer);
+
+    await app.page.evaluate(url => window.previewControls!.platform.links.emitUrl(url), getDishLink(dish.id));
+
+    await expect(app.screen.getByRole('heading', {name: 'Miso Short Rib'})).toBeVisible();
+});
+
 test('a link opens the dish at a cold start', async ({app}) => {
     await app.launch({token: viewer.token, link: getDishLink(dish.id)});
 

@@ -42,14 +42,14 @@ export interface RouteParams {
     'Dishes/MatchupHistory': {dishId: string};
     /** `competitionId` is preselected in a new draft. */
     'Dishes/PostDish': {draftId?: string; competitionId?: string} | undefined;
-    'Profile/Bookmarks': undefined;
     'Messages/Messages': undefined;
     'Messages/Thread': {peer: UserSummary};
-    'Notifications/Notifications': undefined;
     'Moderation/ModerationQueue': undefined;
     'Moderation/Report': {target: ReportTarget};
     'Moderation/ReportBlockedUser': {user: UserSummary};
     'Moderation/SuspendUser': {caseId: string; displayName: string};
+    'Notifications/Notifications': undefined;
+    'Profile/Bookmarks': undefined;
     'Profile/CityPicker': {onSelect(city: City): void};
     'Profile/EditProfile': undefined;
     'Profile/FollowList': {userId: string; direction: FollowDirection};

@@ -27,7 +27,7 @@ async function renderThread(message: Message) {
 }
 
 describe('Thread', () => {
-    it('copies the text of a long-pressed message', async () => {
+    test('copies the text of a long-pressed message', async () => {
         const {platform, bubble} = await renderThread(createTestMessage(1, {body: '200 g flour'}));
 
         fireEvent(bubble, 'longPress');
@@ -36,7 +36,7 @@ describe('Thread', () => {
         expect(platform.clipboard.text).toBe('200 g flour');
     });
 
-    it('offers the long-press actions to screen readers', async () => {
+    test('offers the long-press actions to screen readers', async () => {
         const {bubble} = await renderThread(createTestMessage(1));
 
         fireEvent(bubble, 'accessibilityAction', {
@@ -46,13 +46,13 @@ describe('Thread', () => {
         expect(await screen.findByRole('button', {name: 'Report message'})).toBeOnTheScreen();
     });
 
-    it('announces a received message', async () => {
+    test('announces a received message', async () => {
         await renderThread(createTestMessage(1, {body: 'More salt'}));
 
         expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Ben: More salt');
     });
 
-    it('replaces the text of a message that a moderator hides', async () => {
+    test('replaces the text of a message that a moderator hides', async () => {
         const {api} = await renderThread(createTestMessage(1));
         api.setResponse(MESSAGES_ROUTE, {items: [createTestMessage(1, {body: null})], nextCursor: null});
 
@@ -61,7 +61,7 @@ describe('Thread', () => {
         expect(await screen.findByText('Removed by a moderator')).toBeOnTheScreen();
     });
 
-    it('offers Retry when earlier messages fail to load', async () => {
+    test('offers Retry when earlier messages fail to load', async () => {
         const {api} = await renderThread(createTestMessage(2));
         api.setError(MESSAGES_ROUTE, 500, 'internal_error');
         fireEvent(screen.UNSAFE_getByType(FlatList), 'endReached');

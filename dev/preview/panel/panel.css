@@ -1,4 +1,4 @@
-.workbench {
+.desktop-page {
     display: flex;
     align-items: center;
     justify-content: center;
@@ -9,7 +9,7 @@
     font-size: 14px;
 }
 
-.workbench iframe {
+.desktop-page iframe {
     flex: none;
     width: 390px;
     height: clamp(568px, 100vh - 48px, 844px);

@@ -31,7 +31,7 @@ export function PhotoComparison({dish, matchedDish}: Props): ReactElement {
                     aria-label={`${label}, ${caption}`}
                     onPress={() => navigation.showModal('Dishes/DishViewer', {media})}
                     style={styles.column}>
-                    <DishImage media={media} rendition="card" aspectRatio={1} style={styles.image} />
+                    <DishImage media={media} aspectRatio={1} style={styles.image} />
                     <Text variant="captionStrong">{label}</Text>
                     <Text variant="caption" color="textMuted">
                         {caption}

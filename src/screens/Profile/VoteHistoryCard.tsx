@@ -3,20 +3,16 @@ import {StyleSheet, View} from 'react-native';
 
 import {useIsLargeText} from '../../components/accessibilitySettings';
 import {Badge} from '../../components/Badge';
-import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {DishImage} from '../../components/DishImage';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import type {DishSummary} from '../../entities/Dish';
 import type {VoteHistoryItem} from '../../entities/History';
-import {REACTION_PRESETS, REACTION_TYPES} from '../../entities/Reaction';
 import {useNavigation} from '../../navigation/useNavigation';
-import {useOverlays} from '../../navigation/useOverlays';
-import {useIsOffline} from '../../platform/useIsOffline';
-import {useSetReaction} from '../../services/reactions/useReactions';
 import {spacing} from '../../styles/metrics';
 import {formatRelativeTime} from '../../utils/dates';
+import {ReactionButton} from './ReactionButton';
 
 interface Props {
     item: VoteHistoryItem;
@@ -60,40 +56,6 @@ function VotedDish({dish, isWinner = false}: {dish: DishSummary; isWinner?: bool
                 </Text>
             </View>
         </Touchable>
-    );
-}
-
-function ReactionButton({item: {winner, ownReaction}}: Props): ReactElement {
-    const {showActionSheet, showError} = useOverlays();
-    const isOffline = useIsOffline();
-    const mutation = useSetReaction(winner.id, showError);
-    const preset = ownReaction && REACTION_PRESETS[ownReaction];
-
-    function showPresets(): void {
-        const presetActions = REACTION_TYPES.map(type => ({
-            ...REACTION_PRESETS[type],
-            onPress: () => mutation.mutate(type),
-        }));
-        const removeAction = {title: 'Take it back', icon: 'undo-2', onPress: () => mutation.mutate(null)} as const;
-        showActionSheet({
-            title: `An anonymous compliment for ${winner.title}`,
-            actions: preset ? [...presetActions, removeAction] : presetActions,
-        });
-    }
-
-    return (
-        <Button
-            title={preset?.title ?? 'Give a compliment'}
-            label={
-                preset ? `Your compliment for ${winner.title}: ${preset.title}` : `Give a compliment to ${winner.title}`
-            }
-            icon={preset?.icon ?? 'heart'}
-            variant={preset ? 'tonal' : 'secondary'}
-            isCompact
-            isLoading={mutation.isPending}
-            isDisabled={isOffline}
-            onPress={showPresets}
-        />
     );
 }
 

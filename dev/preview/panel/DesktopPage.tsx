@@ -23,7 +23,7 @@ const PERMISSION_LABELS: Record<PermissionName, string> = {
 const FONT_SCALES = [1, 1.35, 1.5, 2];
 
 /** The phone frame, and the development controls beside it. */
-export function Workbench(): ReactElement {
+export function DesktopPage(): ReactElement {
     const frameRef = useRef<HTMLIFrameElement>(null);
     const [settings, setSettings] = useState(readDeviceSettings);
     const [signInError, setSignInError] = useState<string | null>(null);
@@ -49,7 +49,7 @@ export function Workbench(): ReactElement {
     }
 
     return (
-        <div className="workbench">
+        <div className="desktop-page">
             <iframe ref={frameRef} title="Cloche" src={`/${location.search}`} />
             <aside className="panel">
                 <h1>Cloche preview</h1>
