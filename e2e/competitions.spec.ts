@@ -1,8 +1,9 @@
 import {AxeBuilder} from '@axe-core/playwright';
 
-import {createCompetition, createEntrant, getTimeInDays, openCompetition} from './support/competitions';
+import {createCompetition, createEntrant, openCompetition} from './support/competitions';
 import {expect, test} from './support/fixtures';
 import {chooseMedia, fillDishForm, generatePhoto} from './support/posting';
+import {getTimeInDays} from './support/time';
 
 const ENTRY_LIMIT_MESSAGE = "You already have a dish in this competition. It's one dish per cook.";
 

@@ -1,6 +1,7 @@
 import {expect, test} from './support/fixtures';
-import {getMessageBodies, openThread, sendMessage} from './support/messaging';
+import {getMessageBodies, openThread, sendMessage, signInAndConnect} from './support/messaging';
 import {openChefProfile} from './support/navigation';
+import {blockUser} from './support/safety';
 import type {TestServer} from './support/TestServer';
 
 function createBodies(count: number) {
@@ -26,9 +27,9 @@ test('two members hold a live conversation', async ({app, secondApp, server}) =>
     await expect(getMessageBodies(secondApp).first()).toHaveText('How do you get that crust?');
     await sendMessage(secondApp, 'Stop stirring.');
 
-    for (const phone of [app, secondApp]) {
-        await expect(getMessageBodies(phone)).toHaveText(['Stop stirring.', 'How do you get that crust?', 'Hello']);
-        await expect(phone.screen.getByRole('alert')).toBeHidden();
+    for (const device of [app, secondApp]) {
+        await expect(getMessageBodies(device)).toHaveText(['Stop stirring.', 'How do you get that crust?', 'Hello']);
+        await expect(device.screen.getByRole('alert')).toBeHidden();
     }
     await expect(secondApp.screen.getByText('Sent', {exact: true})).toBeVisible();
 });
@@ -67,8 +68,8 @@ test('ten messages queued offline arrive once and in order after a restart and a
     await expect(app.screen.getByText('Waiting to send')).toBeVisible();
     await app.setOffline(false);
 
-    for (const phone of [secondApp, app]) {
-        await expect(getMessageBodies(phone)).toHaveText(['Hello', ...bodies].reverse());
+    for (const device of [secondApp, app]) {
+        await expect(getMessageBodies(device)).toHaveText(['Hello', ...bodies].reverse());
     }
     await expect(app.screen.getByText('Waiting to send')).toBeHidden();
     expect(sentBodies).toEqual([...bodies.slice(0, 4), ...bodies.slice(3)]);
@@ -161,7 +162,7 @@ test('a message queued before a block is refused, and can be deleted', async ({a
     await app.setOffline(true);
     await sendMessage(app, 'Hi');
 
-    await ben.api.PUT('/users/{id}/block', {params: {path: {id: ada.id}}});
+    await blockUser(ben, ada);
     await app.setOffline(false);
 
     await expect(getMessageBodies(app)).toHaveText(['Hi']);
@@ -177,7 +178,7 @@ test('an open thread becomes unavailable as soon as its member is blocked', asyn
     await openThread(app, 'Ben');
     await expect(getMessageBodies(app)).toHaveText(['Hello']);
 
-    await ben.api.PUT('/users/{id}/block', {params: {path: {id: ada.id}}});
+    await blockUser(ben, ada);
 
     await expect(app.screen.getByText('Conversation unavailable')).toBeVisible();
     await expect(app.screen.getByText(/Ben|Hello/)).toHaveCount(0);
@@ -186,9 +187,7 @@ test('an open thread becomes unavailable as soon as its member is blocked', asyn
 
 test('an idle app returns to Sign in when its session is revoked', async ({app, server}) => {
     const {ada} = await createThread(server);
-    const firstFrame = app.page.waitForEvent('websocket').then(socket => socket.waitForEvent('framereceived'));
-    await app.signInAs(ada);
-    await firstFrame;
+    await signInAndConnect(app, ada);
 
     await ada.api.DELETE('/auth/sessions/current');
 

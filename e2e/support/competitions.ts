@@ -45,5 +45,3 @@ export async function openCompetition(app: TestApp, title = 'Soup Week', segment
 export async function openCompetitionEditor(app: TestApp): Promise<void> {
     await openFromProfile(app, /Competition editor/);
 }
-
-export {getTimeInDays};

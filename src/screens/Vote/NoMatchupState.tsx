@@ -3,11 +3,10 @@ import type {ReactElement} from 'react';
 import type {ButtonProps} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
 import type {NextMatchup} from '../../entities/Matchup';
-import {useNavigation} from '../../navigation/useNavigation';
-import {useIsOffline} from '../../platform/useIsOffline';
 import {useVotePool} from '../../services/votes/useVotePool';
 import {REGIONAL_POOL, WORLDWIDE_POOL} from '../../services/votes/VotePoolSelection';
 import {formatTime} from '../../utils/dates';
+import {usePostDishAction} from '../Dishes/usePostDishAction';
 import {EXHAUSTED_POOL_TITLE, ExhaustedCompetitionState, ExhaustedPoolState} from './ExhaustedPoolState';
 
 interface Props {
@@ -16,14 +15,7 @@ interface Props {
 
 export function NoMatchupState({dailyLimit}: Props): ReactElement {
     const {pool} = useVotePool();
-    const navigation = useNavigation();
-    const isOffline = useIsOffline();
-    const postAction: ButtonProps = {
-        title: 'Post a dish',
-        icon: 'camera',
-        isDisabled: isOffline,
-        onPress: () => navigation.showModal('Dishes/PostDish'),
-    };
+    const postAction: ButtonProps = {...usePostDishAction(), icon: 'camera'};
 
     if (dailyLimit.isReached) {
         return (
