@@ -2,9 +2,9 @@ import {range} from 'es-toolkit';
 import sql from 'sql-template-tag';
 import {expect, it} from 'vitest';
 import {CompetitionFactories} from '../dev/competition-factories.js';
-import {createModerator, listOpenCases, postAction, postReport} from './safety/moderation-steps.js';
 import type {ApiResponse} from './support/api-client.js';
 import {PORTLAND_OREGON, SALEM_OREGON} from './support/cities.js';
+import {createModerator, listOpenCases, postAction, postReport} from './support/moderation.js';
 import {setUpTestServer} from './support/test-server.js';
 
 const CHEF_COUNT = 12;

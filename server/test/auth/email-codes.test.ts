@@ -1,5 +1,6 @@
 import sql from 'sql-template-tag';
 import {describe, expect, it} from 'vitest';
+import {HOUR_MS} from '../../src/common/time.js';
 import {ApiClient} from '../support/api-client.js';
 import {requestEmailCode, signInByEmail} from '../support/sign-in.js';
 import {setUpTestServer} from '../support/test-server.js';
@@ -72,7 +73,7 @@ describe('requesting a code', () => {
     it('allows the address again after an hour', async () => {
         await repeatRequest(6, () => postEmail());
 
-        server.clock.advanceTime(3_600_000);
+        server.clock.advanceTime(HOUR_MS);
 
         expect((await postEmail()).status).toBe(202);
     });

@@ -1,10 +1,10 @@
 import {decodeJwt, SignJWT} from 'jose';
 import {expect, it} from 'vitest';
+import {DAY_MS} from '../../src/common/time.js';
 import {signInByEmail} from '../support/sign-in.js';
 import {setUpTestServer} from '../support/test-server.js';
 
 const server = setUpTestServer();
-const DAY_MS = 86_400_000;
 
 async function getMeStatus(session) {
     return (await server.getClient(session).get('/me')).status;

@@ -1,9 +1,9 @@
 import sql, {raw} from 'sql-template-tag';
 import {CompetitionFactories} from '../../dev/competition-factories.js';
-import {createUpload, generatePhoto, getMediaKey, postPhotoDish, uploadContent} from '../media/upload-media.js';
 import {PORTLAND_OREGON, SALEM_OREGON} from '../support/cities.js';
 import {connectSocket} from '../support/socket-client.js';
 import type {TestServer} from '../support/test-server.js';
+import {createUpload, generatePhoto, getMediaKey, postPhotoDish, uploadContent} from '../support/uploads.js';
 import {getMatchup, voteOnNextMatchup} from '../support/voting.js';
 import type {KnownValues} from './value-arbitraries.js';
 

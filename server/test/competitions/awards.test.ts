@@ -1,12 +1,11 @@
 import sql from 'sql-template-tag';
-import {describe, expect, test} from 'vitest';
+import {describe, expect, it} from 'vitest';
 import {DomainEvents} from '../../src/common/domain-events.js';
 import {EntryStatusService} from '../../src/entries/entry-status.service.js';
 import {getMatchup} from '../support/voting.js';
 import {setUpCompetitionTests} from './competition-test-server.js';
 
-const {server, createCompetition, createClient, createEntrants, listEntries, listRanks, listEvents} =
-    setUpCompetitionTests();
+const {server, createCompetition, createEntrants, listEntries, listRanks, listEvents} = setUpCompetitionTests();
 
 const RECORDS = [1600, 1550, 1500, 1450].map(rating => ({rating, wins: 2, losses: 1}));
 const ORIGINAL_RANKS = [
@@ -24,7 +23,7 @@ async function createStandings(state: 'open' | 'closed' = 'closed', records: obj
 }
 
 async function listAwardRanks(entrants) {
-    const api = await createClient();
+    const api = await server.createClient();
     const responses = await Promise.all(entrants.map(({user}) => api.get(`/users/${user.id}/awards`)));
     return responses.map(({body}) => body.items?.[0]?.awardRank);
 }
@@ -34,25 +33,25 @@ function syncEntries({user}) {
 }
 
 async function disqualifyEntry({entryId}) {
-    const admin = await createClient({role: 'admin'});
+    const admin = await server.createClient({role: 'admin'});
     await admin.put(`/admin/entries/${entryId}/disqualification`, {reason: 'A restaurant photo'});
 }
 
 describe('awards', () => {
-    test('go to the top three', async () => {
+    it('go to the top three', async () => {
         const {entrants} = await createStandings();
 
         expect(await listAwardRanks(entrants)).toEqual([1, 2, 3, undefined]);
     });
 
-    test('need a win', async () => {
+    it('need a win', async () => {
         const {id, entrants, winner} = await createStandings('closed', [{rating: 1516, wins: 1}, {}]);
 
         expect(await listAwardRanks(entrants)).toEqual([1, undefined]);
         expect((await winner.api.get(`/competitions/${id}`)).body.podium).toMatchObject([{id: winner.entryId}]);
     });
 
-    test('do not exist before the close', async () => {
+    it('do not exist before the close', async () => {
         const {id, winner} = await createStandings('open');
 
         expect(await listAwardRanks([winner])).toEqual([undefined]);
@@ -62,7 +61,7 @@ describe('awards', () => {
         });
     });
 
-    test('show on the dish', async () => {
+    it('show on the dish', async () => {
         const {entrants, winner} = await createStandings();
 
         const {body} = await winner.api.get(`/dishes/${entrants[1].dish.id}/entries`);
@@ -71,7 +70,7 @@ describe('awards', () => {
     });
 });
 
-test("a dish's entries return 404 to a moderator whom its owner has blocked", async () => {
+it("a dish's entries return 404 to a moderator whom its owner has blocked", async () => {
     const {winner} = await createStandings();
     const moderator = await server.factories.createUser({role: 'moderator'});
     await server.factories.createBlock(winner.user.id, moderator.id);
@@ -81,7 +80,7 @@ test("a dish's entries return 404 to a moderator whom its owner has blocked", as
     expect(status).toBe(404);
 });
 
-test('an auto-hidden entry keeps its rank and award, and hides its dish', async () => {
+it('an auto-hidden entry keeps its rank and award, and hides its dish', async () => {
     const {id, winner} = await createStandings();
     await server.factories.setDishStatus(winner.dish, 'hidden');
     await server.database.execute(sql`UPDATE dishes SET is_under_review = true WHERE id = ${winner.dish.id}`);
@@ -101,7 +100,7 @@ describe.each([
         await syncEntries(entrant);
     }
 
-    test('passes the awards on', async () => {
+    it('passes the awards on', async () => {
         const {entrants, winner} = await createStandings();
 
         await moderateEntrant(winner);
@@ -109,7 +108,7 @@ describe.each([
         expect(await listAwardRanks(entrants)).toEqual([undefined, 1, 2, 3]);
     });
 
-    test('emits entryDisqualified once', async () => {
+    it('emits entryDisqualified once', async () => {
         const {id, winner} = await createStandings();
 
         await moderateEntrant(winner);
@@ -120,7 +119,7 @@ describe.each([
         ]);
     });
 
-    test('restores the ranks when undone', async () => {
+    it('restores the ranks when undone', async () => {
         const {id, winner} = await createStandings();
         await moderateEntrant(winner);
 
@@ -129,7 +128,7 @@ describe.each([
         expect(await listRanks(id)).toEqual(ORIGINAL_RANKS);
     });
 
-    test("does not revert an admin's disqualification when undone", async () => {
+    it("does not revert an admin's disqualification when undone", async () => {
         const {id, winner} = await createStandings();
         await moderateEntrant(winner);
         await disqualifyEntry(winner);
@@ -141,7 +140,7 @@ describe.each([
 });
 
 describe("an admin's disqualification", () => {
-    test('passes the awards on', async () => {
+    it('passes the awards on', async () => {
         const {entrants, winner} = await createStandings();
 
         await disqualifyEntry(winner);
@@ -149,7 +148,7 @@ describe("an admin's disqualification", () => {
         expect(await listAwardRanks(entrants)).toEqual([undefined, 1, 2, 3]);
     });
 
-    test('shows its reason to the owner only', async () => {
+    it('shows its reason to the owner only', async () => {
         const {entrants, winner} = await createStandings();
         const path = `/dishes/${winner.dish.id}/entries`;
 
@@ -161,7 +160,7 @@ describe("an admin's disqualification", () => {
         expect((await entrants[1].api.get(path)).body.entries).toEqual([]);
     });
 
-    test('emits entryDisqualified once when repeated', async () => {
+    it('emits entryDisqualified once when repeated', async () => {
         const {winner} = await createStandings();
 
         await Promise.all([disqualifyEntry(winner), disqualifyEntry(winner)]);
@@ -169,15 +168,15 @@ describe("an admin's disqualification", () => {
         expect(listEvents('entryDisqualified')).toHaveLength(1);
     });
 
-    test('takes the entry out of the pool', async () => {
+    it('takes the entry out of the pool', async () => {
         const {id, winner} = await createStandings('open', [{}, {}]);
 
         await disqualifyEntry(winner);
 
-        expect(await getMatchup(await createClient(), id)).toBeNull();
+        expect(await getMatchup(await server.createClient(), id)).toBeNull();
     });
 
-    test('cannot be avoided by withdrawing and entering again', async () => {
+    it('cannot be avoided by withdrawing and entering again', async () => {
         const {id, winner} = await createStandings('open', [{}]);
         await disqualifyEntry(winner);
 
@@ -187,10 +186,10 @@ describe("an admin's disqualification", () => {
         expect(body.code).toBe('entry_disqualified');
     });
 
-    test('can be reverted', async () => {
+    it('can be reverted', async () => {
         const {id, winner} = await createStandings();
         await disqualifyEntry(winner);
-        const admin = await createClient({role: 'admin'});
+        const admin = await server.createClient({role: 'admin'});
         const {body} = await admin.get(`/admin/competitions/${id}/entries?status=disqualified`);
 
         await admin.delete(`/admin/entries/${body.items[0].id}/disqualification`);
@@ -198,7 +197,7 @@ describe("an admin's disqualification", () => {
         expect(await listRanks(id)).toEqual(ORIGINAL_RANKS);
     });
 
-    test('is possible for a member who blocked the admin', async () => {
+    it('is possible for a member who blocked the admin', async () => {
         const {id, winner} = await createStandings();
         const admin = await server.factories.createUser({role: 'admin'});
         await server.factories.createBlock(winner.user.id, admin.id);
@@ -215,7 +214,7 @@ describe('deletion', () => {
         await server.app.get(DomainEvents).emit('userDeleted', {userId: user.id});
     }
 
-    test.each([
+    it.each([
         ['a dish', ({api, dish}) => api.delete(`/dishes/${dish.id}`)],
         ['an account', markAccountDeleted],
         ["an account's rows", ({user}) => server.database.execute(sql`DELETE FROM users WHERE id = ${user.id}`)],
@@ -228,7 +227,7 @@ describe('deletion', () => {
         expect(await listAwardRanks(entrants)).toEqual([undefined, 2, 3, undefined]);
     });
 
-    test('of an account withdraws its running entries', async () => {
+    it('of an account withdraws its running entries', async () => {
         const {id, winner} = await createStandings('open');
 
         await markAccountDeleted(winner);

@@ -1,7 +1,8 @@
 import {EventEmitter, once} from 'node:events';
 import sql from 'sql-template-tag';
-import {describe, expect, test} from 'vitest';
-import {DAY_MS, setUpCompetitionTests} from './competition-test-server.js';
+import {describe, expect, it} from 'vitest';
+import {DAY_MS} from '../../src/common/time.js';
+import {setUpCompetitionTests} from './competition-test-server.js';
 
 const {server, createCompetition, createEntrants, listEvents} = setUpCompetitionTests();
 
@@ -11,7 +12,7 @@ async function runJobRepeatedly(name: string) {
 }
 
 describe('advance-competitions', () => {
-    test('emits nothing before the start', async () => {
+    it('emits nothing before the start', async () => {
         await createCompetition({state: 'upcoming'});
 
         await server.runJob('advance-competitions');
@@ -19,7 +20,7 @@ describe('advance-competitions', () => {
         expect([...listEvents('competitionOpened'), ...listEvents('competitionClosed')]).toEqual([]);
     });
 
-    test('emits competitionOpened once', async () => {
+    it('emits competitionOpened once', async () => {
         const {id} = await createCompetition();
 
         await runJobRepeatedly('advance-competitions');
@@ -27,7 +28,7 @@ describe('advance-competitions', () => {
         expect(listEvents('competitionOpened')).toEqual([{competitionId: id}]);
     });
 
-    test('closes each competition that ended during downtime once', async () => {
+    it('closes each competition that ended during downtime once', async () => {
         const competitions = [await createCompetition(), await createCompetition({state: 'upcoming'})];
         server.clock.advanceTime(20 * DAY_MS);
 
@@ -39,7 +40,7 @@ describe('advance-competitions', () => {
         );
     });
 
-    test('does not announce a competition that has already ended', async () => {
+    it('does not announce a competition that has already ended', async () => {
         await createCompetition({state: 'closed'});
 
         await server.runJob('advance-competitions');
@@ -67,7 +68,7 @@ describe('send-rank-alerts', () => {
         return {id, entrant, moveEntry};
     }
 
-    test('ignores a move of 2 ranks', async () => {
+    it('ignores a move of 2 ranks', async () => {
         const {moveEntry} = await createStandings();
 
         await moveEntry(3);
@@ -75,7 +76,7 @@ describe('send-rank-alerts', () => {
         expect(listEvents('entryRankChanged')).toEqual([]);
     });
 
-    test('alerts once when small moves add up to 3 ranks since entry', async () => {
+    it('alerts once when small moves add up to 3 ranks since entry', async () => {
         const {id, entrant, moveEntry} = await createStandings();
 
         await moveEntry(3);
@@ -86,7 +87,7 @@ describe('send-rank-alerts', () => {
         ]);
     });
 
-    test.each([
+    it.each([
         ['sends no second alert on the same UTC day', '2030-05-15T23:59:59Z', [{rank: 1}]],
         [
             'compares with the previous alert on the next UTC day',
@@ -103,7 +104,7 @@ describe('send-rank-alerts', () => {
         expect(listEvents('entryRankChanged')).toMatchObject(expectedEvents);
     });
 
-    test('does not wait for an owner whose account is being deleted', async () => {
+    it('does not wait for an owner whose account is being deleted', async () => {
         const {entrant} = await createStandings();
         await server.database.execute(sql`UPDATE entries SET rating = 3000 WHERE id = ${entrant.entryId}`);
         const rowLock = new EventEmitter();
@@ -118,7 +119,7 @@ describe('send-rank-alerts', () => {
         expect(listEvents('entryRankChanged')).toEqual([]);
     });
 
-    test('sends no alert after the close', async () => {
+    it('sends no alert after the close', async () => {
         const {moveEntry} = await createStandings();
         server.clock.advanceTime(7 * DAY_MS);
 

@@ -3,9 +3,6 @@ import {CompetitionFactories} from '../../dev/competition-factories.js';
 import {DomainEvents} from '../../src/common/domain-events.js';
 import {setUpTestServer, TEST_START_TIME} from '../support/test-server.js';
 
-export const HOUR_MS = 60 * 60 * 1000;
-export const DAY_MS = 24 * HOUR_MS;
-
 const EVENT_NAMES = ['competitionOpened', 'competitionClosed', 'entryRankChanged', 'entryDisqualified'] as const;
 
 /** A test server whose clock stands still, and which records the competition events. */
@@ -27,12 +24,8 @@ export function setUpCompetitionTests() {
     const createEntry: CompetitionFactories['createEntry'] = overrides =>
         new CompetitionFactories(server.app).createEntry(overrides);
 
-    async function createClient(overrides = {}) {
-        return server.getClient(await server.factories.createUser(overrides));
-    }
-
     /** A member with one live dish. */
-    async function createCook(userOverrides = {}, dishOverrides = {}) {
+    async function createOwnerWithDish(userOverrides = {}, dishOverrides = {}) {
         const user = await server.factories.createUser(userOverrides);
         const dish = await server.factories.createDish({ownerId: user.id, ...dishOverrides});
         return {user, dish, api: server.getClient(user)};
@@ -42,15 +35,15 @@ export function setUpCompetitionTests() {
     async function createEntrants(competitionId: string, records: object[]) {
         const entrants = [];
         for (const [index, record] of records.entries()) {
-            const cook = await createCook({}, {title: `Dish ${index + 1}`});
-            const {id: entryId} = await createEntry({competitionId, dish: cook.dish, ...record});
-            entrants.push({...cook, entryId});
+            const owner = await createOwnerWithDish({}, {title: `Dish ${index + 1}`});
+            const {id: entryId} = await createEntry({competitionId, dish: owner.dish, ...record});
+            entrants.push({...owner, entryId});
         }
         return entrants as any[];
     }
 
     async function listEntries(competitionId: string, sort = 'rank') {
-        const {body} = await (await createClient()).get(`/competitions/${competitionId}/entries?sort=${sort}`);
+        const {body} = await (await server.createClient()).get(`/competitions/${competitionId}/entries?sort=${sort}`);
         return body.items;
     }
 
@@ -66,8 +59,7 @@ export function setUpCompetitionTests() {
         server,
         createCompetition,
         createEntry,
-        createClient,
-        createCook,
+        createOwnerWithDish,
         createEntrants,
         listEntries,
         listRanks,

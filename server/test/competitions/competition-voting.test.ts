@@ -1,13 +1,14 @@
 import sql from 'sql-template-tag';
-import {describe, expect, test, vi} from 'vitest';
-import {MatchupsService} from '../../src/votes/matchups.service.js';
+import {describe, expect, it, vi} from 'vitest';
 import {SessionsService} from '../../src/auth/sessions.service.js';
+import {addMilliseconds} from '../../src/common/time.js';
+import {MatchupsService} from '../../src/votes/matchups.service.js';
 import {VotesService} from '../../src/votes/votes.service.js';
 import {PORTLAND_OREGON} from '../support/cities.js';
 import {castVote, getMatchup, getTitles, skipMatchup, voteOnNextMatchup} from '../support/voting.js';
 import {setUpCompetitionTests} from './competition-test-server.js';
 
-const {server, createCompetition, createEntry, createClient, createCook, createEntrants, listEntries, listEvents} =
+const {server, createCompetition, createEntry, createOwnerWithDish, createEntrants, listEntries, listEvents} =
     setUpCompetitionTests();
 
 const AFTER_ONE_VOTE = [
@@ -22,11 +23,11 @@ const UNCHANGED = [
 async function createContestedCompetition(overrides = {}) {
     const competition = await createCompetition(overrides);
     const entrants = await createEntrants(competition.id, [{}, {}]);
-    return {...competition, entrants, voter: await createClient()};
+    return {...competition, entrants, voter: await server.createClient()};
 }
 
 describe('the pool of a competition', () => {
-    test.each([
+    it.each([
         ['upcoming', false],
         ['open', true],
         ['voting', true],
@@ -37,14 +38,14 @@ describe('the pool of a competition', () => {
         expect((await getMatchup(voter, id)) !== null).toBe(hasPair);
     });
 
-    test("has neither other dishes nor the voter's own entry", async () => {
+    it("has neither other dishes nor the voter's own entry", async () => {
         const {id, entrants} = await createContestedCompetition();
         await server.factories.createDish();
 
         expect(await getMatchup(entrants[0].api, id)).toBeNull();
     });
 
-    test('pairs the least-served entry with the nearest entry rating', async () => {
+    it('pairs the least-served entry with the nearest entry rating', async () => {
         const {id} = await createCompetition();
         await createEntrants(id, [
             {serveCount: 9, rating: 1700},
@@ -53,20 +54,20 @@ describe('the pool of a competition', () => {
             {},
         ]);
 
-        expect(getTitles(await getMatchup(await createClient(), id))).toEqual(['Dish 2', 'Dish 4']);
+        expect(getTitles(await getMatchup(await server.createClient(), id))).toEqual(['Dish 2', 'Dish 4']);
     });
 
-    test('counts exposure when a pair is served', async () => {
+    it('counts exposure when a pair is served', async () => {
         const {id} = await createCompetition();
         await createEntrants(id, [{rating: 1600}, {rating: 1600}, {}, {}]);
 
-        const first = await getMatchup(await createClient(), id);
-        const second = await getMatchup(await createClient(), id);
+        const first = await getMatchup(await server.createClient(), id);
+        const second = await getMatchup(await server.createClient(), id);
 
         expect(new Set([...getTitles(first), ...getTitles(second)]).size).toBe(4);
     });
 
-    test('does not repeat a pair from another pool', async () => {
+    it('does not repeat a pair from another pool', async () => {
         const {id, voter} = await createContestedCompetition();
         await voteOnNextMatchup(voter);
 
@@ -75,17 +76,17 @@ describe('the pool of a competition', () => {
 });
 
 describe('a vote between two entries', () => {
-    test('rates dishes and entries separately', async () => {
+    it('rates dishes and entries separately', async () => {
         const {id} = await createCompetition();
         await createEntrants(id, [{rating: 1400}, {rating: 1600}]);
 
-        const {body} = await voteOnNextMatchup(await createClient(), 'Dish 1', id);
+        const {body} = await voteOnNextMatchup(await server.createClient(), 'Dish 1', id);
 
         expect(body.result[body.result.winner].rating).toBe(1516);
         expect(await listEntries(id)).toMatchObject([{rating: 1576}, {rating: 1424}]);
     });
 
-    test('updates them from the worldwide pool', async () => {
+    it('updates them from the worldwide pool', async () => {
         const {id, voter} = await createContestedCompetition();
 
         await voteOnNextMatchup(voter, 'Dish 1');
@@ -93,7 +94,7 @@ describe('a vote between two entries', () => {
         expect(await listEntries(id)).toMatchObject(AFTER_ONE_VOTE);
     });
 
-    test('updates every running competition that has both dishes', async () => {
+    it('updates every running competition that has both dishes', async () => {
         const {id, entrants, voter} = await createContestedCompetition();
         const other = await createCompetition();
         for (const {dish} of entrants) {
@@ -105,7 +106,7 @@ describe('a vote between two entries', () => {
         expect(await listEntries(other.id)).toMatchObject(AFTER_ONE_VOTE);
     });
 
-    test('counts once when repeated', async () => {
+    it('counts once when repeated', async () => {
         const {id, voter} = await createContestedCompetition();
         const matchup = await getMatchup(voter, id);
 
@@ -114,7 +115,7 @@ describe('a vote between two entries', () => {
         expect(await listEntries(id)).toMatchObject(AFTER_ONE_VOTE);
     });
 
-    test('returns 409 when an entry was withdrawn after the pair was served', async () => {
+    it('returns 409 when an entry was withdrawn after the pair was served', async () => {
         const {id, entrants, voter} = await createContestedCompetition();
         const matchup = await getMatchup(voter, id);
 
@@ -123,21 +124,21 @@ describe('a vote between two entries', () => {
         expect(await castVote(voter, matchup)).toMatchObject({status: 409, body: {code: 'matchup_unavailable'}});
     });
 
-    test.each([
+    it.each([
         ['1 second before the end', -1000, 201],
         ['at the end', 0, 409],
     ])('applies the deadline %s', async (_title, offsetMs, expectedStatus) => {
         const {id, votingEndsAt, voter} = await createContestedCompetition();
         const matchup = await getMatchup(voter, id);
 
-        server.clock.freezeTime(new Date(votingEndsAt.getTime() + offsetMs));
+        server.clock.freezeTime(addMilliseconds(votingEndsAt, offsetMs));
 
         expect((await castVote(voter, matchup)).status).toBe(expectedStatus);
     });
 });
 
 describe('entries are unchanged by', () => {
-    test('a skip', async () => {
+    it('a skip', async () => {
         const {id, voter} = await createContestedCompetition();
 
         await skipMatchup(voter, await getMatchup(voter, id));
@@ -145,26 +146,30 @@ describe('entries are unchanged by', () => {
         expect(await listEntries(id)).toMatchObject(UNCHANGED);
     });
 
-    test('a vote against a dish outside the competition', async () => {
+    it('a vote against a dish outside the competition', async () => {
         const {id} = await createCompetition();
         await createEntrants(id, [{}]);
         await server.factories.createDish();
 
-        expect((await voteOnNextMatchup(await createClient())).status).toBe(201);
+        expect((await voteOnNextMatchup(await server.createClient())).status).toBe(201);
         expect(await listEntries(id)).toMatchObject([UNCHANGED[0]]);
     });
 
-    test('a worldwide vote after the close', async () => {
+    it('a worldwide vote after the close', async () => {
         const {id, voter} = await createContestedCompetition({state: 'closed'});
 
         expect((await voteOnNextMatchup(voter)).status).toBe(201);
         expect(await listEntries(id)).toMatchObject(UNCHANGED);
     });
 
-    test('a vote on a pair that the voter chose', async () => {
+    it('a vote on a pair that the voter chose', async () => {
         const {id} = await createCompetition();
-        const createOregonCook = () => createCook({cityId: PORTLAND_OREGON});
-        const [first, second, voter] = [await createOregonCook(), await createOregonCook(), await createOregonCook()];
+        const createOregonOwner = () => createOwnerWithDish({cityId: PORTLAND_OREGON});
+        const [first, second, voter] = [
+            await createOregonOwner(),
+            await createOregonOwner(),
+            await createOregonOwner(),
+        ];
         await createEntry({competitionId: id, dish: first.dish});
         await createEntry({competitionId: id, dish: second.dish});
         const user = await server.app.get(SessionsService).authenticateToken(voter.user.token);
@@ -178,10 +183,10 @@ describe('entries are unchanged by', () => {
 });
 
 describe('a vote racing the close', () => {
-    /** Holds the locks of `work` until `startRival` has begun and waits for one of them. Returns the rival's result. */
-    async function runBefore<Result>(work: () => Promise<unknown>, startRival: () => Promise<Result>) {
+    /** Holds the locks of `work` until `startBlockedWork` has begun and waits for one of them. Returns its result. */
+    async function runWhileLocked<Result>(work: () => Promise<unknown>, startBlockedWork: () => Promise<Result>) {
         let markLocked = () => {};
-        const rival = new Promise<void>(resolve => (markLocked = resolve)).then(startRival);
+        const blockedWork = new Promise<void>(resolve => (markLocked = resolve)).then(startBlockedWork);
         await server.database.runInTransaction(async () => {
             await work();
             markLocked();
@@ -193,16 +198,16 @@ describe('a vote racing the close', () => {
                 {timeout: 10_000},
             );
         });
-        return rival;
+        return blockedWork;
     }
 
-    test('counts when it takes the lock first', async () => {
+    it('counts when it takes the lock first', async () => {
         const {id, votingEndsAt} = await createContestedCompetition();
         const voter = await server.factories.createUser();
         const matchup = await getMatchup(server.getClient(voter), id);
         const choice = matchup.left.title === 'Dish 1' ? 'left' : 'right';
 
-        await runBefore(
+        await runWhileLocked(
             () => server.app.get(VotesService).castVote(voter.id, {matchupId: matchup.id, choice}),
             () => {
                 server.clock.freezeTime(votingEndsAt);
@@ -214,12 +219,12 @@ describe('a vote racing the close', () => {
         expect(await listEntries(id)).toMatchObject(AFTER_ONE_VOTE);
     });
 
-    test('gets 409 when the close takes the lock first', async () => {
+    it('gets 409 when the close takes the lock first', async () => {
         const {id, votingEndsAt, voter} = await createContestedCompetition();
         const matchup = await getMatchup(voter, id);
         server.clock.freezeTime(votingEndsAt);
 
-        const response = await runBefore(
+        const response = await runWhileLocked(
             () => server.runJob('advance-competitions'),
             () => {
                 server.clock.advanceTime(-1000);

@@ -1,11 +1,12 @@
-import {describe, expect, test} from 'vitest';
-import {DAY_MS, HOUR_MS, setUpCompetitionTests} from './competition-test-server.js';
+import {describe, expect, it} from 'vitest';
+import {addMilliseconds, DAY_MS, HOUR_MS} from '../../src/common/time.js';
+import {setUpCompetitionTests} from './competition-test-server.js';
 
-const {server, createCompetition, createClient, createCook, createEntrants, listEntries, listRanks} =
+const {server, createCompetition, createOwnerWithDish, createEntrants, listEntries, listRanks} =
     setUpCompetitionTests();
 
 describe('state', () => {
-    test.each([
+    it.each([
         ['1 second before the start', -1000, 'upcoming', 'open'],
         ['at the start', 0, 'open', 'open'],
         ['1 second before the last 48 hours', 5 * DAY_MS - 1000, 'open', 'open'],
@@ -14,8 +15,8 @@ describe('state', () => {
         ['at the end', 7 * DAY_MS, 'closed', 'closed'],
     ])('follows the clock without a job %s', async (_title, offsetMs, expectedState, expectedFilter) => {
         const {opensAt} = await createCompetition();
-        const api = await createClient();
-        server.clock.freezeTime(new Date(opensAt.getTime() + offsetMs));
+        const api = await server.createClient();
+        server.clock.freezeTime(addMilliseconds(opensAt, offsetMs));
 
         const statesByFilter = {};
         for (const filter of ['open', 'voting', 'closed']) {
@@ -29,50 +30,50 @@ describe('state', () => {
 });
 
 describe('GET /competitions', () => {
-    test('pages open competitions by deadline, then upcoming ones', async () => {
-        const endIn = (dayCount: number) => new Date(server.clock.getNow().getTime() + dayCount * DAY_MS);
-        await createCompetition({title: 'Upcoming', state: 'upcoming', votingEndsAt: endIn(4)});
-        await createCompetition({title: 'Later', votingEndsAt: endIn(6)});
-        await createCompetition({title: 'Sooner', votingEndsAt: endIn(5)});
+    it('pages open competitions by deadline, then upcoming ones', async () => {
+        const getTimeInDays = (dayCount: number) => addMilliseconds(server.clock.getNow(), dayCount * DAY_MS);
+        await createCompetition({title: 'Upcoming', state: 'upcoming', votingEndsAt: getTimeInDays(4)});
+        await createCompetition({title: 'Later', votingEndsAt: getTimeInDays(6)});
+        await createCompetition({title: 'Sooner', votingEndsAt: getTimeInDays(5)});
 
-        const items = await (await createClient()).getAllItems('/competitions?filter=open&limit=2');
+        const items = await (await server.createClient()).getAllItems('/competitions?filter=open&limit=2');
 
         expect(items.map(({title}) => title)).toEqual(['Sooner', 'Later', 'Upcoming']);
     });
 
-    test('pages closed competitions from the latest', async () => {
+    it('pages closed competitions from the latest', async () => {
         for (const title of ['First', 'Second', 'Third']) {
             await createCompetition({title, state: 'closed'});
             server.clock.advanceTime(HOUR_MS);
         }
 
-        const items = await (await createClient()).getAllItems('/competitions?filter=closed&limit=2');
+        const items = await (await server.createClient()).getAllItems('/competitions?filter=closed&limit=2');
 
         expect(items.map(({title}) => title)).toEqual(['Third', 'Second', 'First']);
     });
 
-    test('lists open and voting competitions as running', async () => {
+    it('lists open and voting competitions as running', async () => {
         for (const state of ['upcoming', 'open', 'voting', 'closed'] as const) {
             await createCompetition({state});
         }
 
-        const {body} = await (await createClient()).get('/competitions?filter=running');
+        const {body} = await (await server.createClient()).get('/competitions?filter=running');
 
         expect(body.items.map(({state}) => state)).toEqual(['voting', 'open']);
     });
 
-    test('has no cover without an entry', async () => {
+    it('has no cover without an entry', async () => {
         await createCompetition();
 
-        const {body} = await (await createClient()).get('/competitions');
+        const {body} = await (await server.createClient()).get('/competitions');
 
         expect(body.items).toMatchObject([{cover: null, entryCount: 0}]);
     });
 
-    test('takes the cover from the best entry that the viewer may see', async () => {
+    it('takes the cover from the best entry that the viewer may see', async () => {
         const {id} = await createCompetition();
         const [leader, runnerUp] = await createEntrants(id, [{rating: 1600}, {rating: 1550}, {}]);
-        const viewer = await createCook();
+        const viewer = await createOwnerWithDish();
         await server.factories.createBlock(leader.user.id, viewer.user.id);
 
         const {body} = await viewer.api.get('/competitions');
@@ -82,7 +83,7 @@ describe('GET /competitions', () => {
 });
 
 describe('GET /competitions/:id/entries', () => {
-    test('breaks rating ties by wins, then by the earlier entry', async () => {
+    it('breaks rating ties by wins, then by the earlier entry', async () => {
         const {id, opensAt} = await createCompetition();
         await createEntrants(id, [{wins: 1}, {wins: 1, createdAt: opensAt}, {wins: 2}, {rating: 1500.2}]);
 
@@ -94,7 +95,7 @@ describe('GET /competitions/:id/entries', () => {
         ]);
     });
 
-    test.each([
+    it.each([
         ['rank', [1, 2, 3, 4, 5]],
         ['newest', [3, 5, 1, 4, 2]],
         ['votes', [4, 1, 5, 3, 2]],
@@ -109,22 +110,24 @@ describe('GET /competitions/:id/entries', () => {
         ];
         await createEntrants(
             id,
-            records.map((record, index) => ({...record, createdAt: new Date(opensAt.getTime() + index)})),
+            records.map((record, index) => ({...record, createdAt: addMilliseconds(opensAt, index)})),
         );
 
-        const items = await (await createClient()).getAllItems(`/competitions/${id}/entries?sort=${sort}&limit=2`);
+        const items = await (
+            await server.createClient()
+        ).getAllItems(`/competitions/${id}/entries?sort=${sort}&limit=2`);
 
         expect(items.map(({rank}) => rank)).toEqual(expectedRanks);
     });
 
-    test('names the chef of each entry', async () => {
+    it('names the chef of each entry', async () => {
         const {id} = await createCompetition();
         const [{user}] = await createEntrants(id, [{}]);
 
         expect(await listEntries(id)).toMatchObject([{owner: {id: user.id, displayName: user.displayName}}]);
     });
 
-    test('omits a blocked member without renumbering the others', async () => {
+    it('omits a blocked member without renumbering the others', async () => {
         const {id} = await createCompetition();
         const [leader, viewer] = await createEntrants(id, [{rating: 1600}, {}]);
         await server.factories.createBlock(viewer.user.id, leader.user.id);
@@ -134,23 +137,23 @@ describe('GET /competitions/:id/entries', () => {
         expect(body.items).toMatchObject([{id: viewer.entryId, rank: 2}]);
     });
 
-    test('returns 400 for a malformed cursor', async () => {
+    it('returns 400 for a malformed cursor', async () => {
         const {id} = await createCompetition();
 
-        const {status} = await (await createClient()).get(`/competitions/${id}/entries?cursor=W10`);
+        const {status} = await (await server.createClient()).get(`/competitions/${id}/entries?cursor=W10`);
 
         expect(status).toBe(400);
     });
 
-    test('returns 404 for an unknown competition', async () => {
-        const {status} = await (await createClient()).get(`/competitions/${crypto.randomUUID()}/entries`);
+    it('returns 404 for an unknown competition', async () => {
+        const {status} = await (await server.createClient()).get(`/competitions/${crypto.randomUUID()}/entries`);
 
         expect(status).toBe(404);
     });
 });
 
 describe('own entries', () => {
-    test('show their rank, record and entry count', async () => {
+    it('show their rank, record and entry count', async () => {
         const {id, title} = await createCompetition();
         const [, {api}] = await createEntrants(id, [{rating: 1600}, {wins: 3, losses: 2}]);
 
@@ -159,20 +162,22 @@ describe('own entries', () => {
         expect(body.items).toMatchObject([{rank: 2, wins: 3, losses: 2, competition: {id, title, entryCount: 2}}]);
     });
 
-    test('leave the list 7 days after the end', async () => {
+    it('leave the list 7 days after the end', async () => {
         const {id, votingEndsAt} = await createCompetition();
         const [{api}] = await createEntrants(id, [{}]);
-        server.clock.freezeTime(new Date(votingEndsAt.getTime() + 7 * DAY_MS));
+        server.clock.freezeTime(addMilliseconds(votingEndsAt, 7 * DAY_MS));
 
         expect((await api.get('/me/entries')).body.items).toEqual([]);
     });
 });
 
-test('returns 404 for the entries and awards of a member who blocked the viewer', async () => {
+it.each([
+    ['entries', ({dish}) => `/dishes/${dish.id}/entries`],
+    ['awards', ({user}) => `/users/${user.id}/awards`],
+])('returns 404 for the %s of a member who blocked the viewer', async (_subject, getPath) => {
     const {id} = await createCompetition();
     const [blocker, viewer] = await createEntrants(id, [{}, {}]);
     await server.factories.createBlock(blocker.user.id, viewer.user.id);
 
-    expect((await viewer.api.get(`/dishes/${blocker.dish.id}/entries`)).status).toBe(404);
-    expect((await viewer.api.get(`/users/${blocker.user.id}/awards`)).status).toBe(404);
+    expect((await viewer.api.get(getPath(blocker))).status).toBe(404);
 });

@@ -1,9 +1,10 @@
-import {describe, expect, test} from 'vitest';
+import {describe, expect, it} from 'vitest';
+import {addMilliseconds, DAY_MS, HOUR_MS} from '../../src/common/time.js';
 import {PORTLAND_OREGON} from '../support/cities.js';
 import {voteOnNextMatchup} from '../support/voting.js';
-import {DAY_MS, HOUR_MS, setUpCompetitionTests} from './competition-test-server.js';
+import {setUpCompetitionTests} from './competition-test-server.js';
 
-const {server, createCompetition, createEntry, createClient, createCook, createEntrants} = setUpCompetitionTests();
+const {server, createCompetition, createEntry, createOwnerWithDish, createEntrants} = setUpCompetitionTests();
 
 const INPUT = {
     title: 'Soup Week',
@@ -14,11 +15,11 @@ const INPUT = {
     votingEndsAt: '2030-05-27T00:00:00.000Z',
 };
 
-const createAdmin = () => createClient({role: 'admin'});
-const getTimeIn = (durationMs: number) => new Date(server.clock.getNow().getTime() + durationMs);
+const createAdmin = () => server.createClient({role: 'admin'});
+const getTimeIn = (durationMs: number) => addMilliseconds(server.clock.getNow(), durationMs);
 
 describe.each(['member', 'moderator'])('a %s', role => {
-    test.each([
+    it.each([
         ['GET', '/admin/regions'],
         ['POST', '/admin/competitions'],
         ['PUT', '/admin/competitions/:id'],
@@ -27,14 +28,14 @@ describe.each(['member', 'moderator'])('a %s', role => {
         ['PUT', '/admin/entries/:id/disqualification'],
         ['DELETE', '/admin/entries/:id/disqualification'],
     ])('gets 403 for %s %s', async (method, path) => {
-        const api = await createClient({role});
+        const api = await server.createClient({role});
 
         expect((await api.sendRequest(method, path.replace(':id', crypto.randomUUID()))).status).toBe(403);
     });
 });
 
 describe('POST /admin/competitions', () => {
-    test('creates a regional competition', async () => {
+    it('creates a regional competition', async () => {
         const response = await (
             await createAdmin()
         ).post('/admin/competitions', {...INPUT, scope: 'regional', regionIds: ['US.OR']});
@@ -51,7 +52,7 @@ describe('POST /admin/competitions', () => {
         });
     });
 
-    test.each([
+    it.each([
         ['exactly 48 hours', {votingEndsAt: '2030-05-22T00:00:00Z'}, 'competition_too_short'],
         [
             '49 local hours that daylight saving time shortens to 48',
@@ -72,7 +73,7 @@ describe('POST /admin/competitions', () => {
         expect(response).toMatchObject({status: 400, body: {code}});
     });
 
-    test('accepts 48 hours and 1 second', async () => {
+    it('accepts 48 hours and 1 second', async () => {
         const {status} = await (
             await createAdmin()
         ).post('/admin/competitions', {...INPUT, votingEndsAt: '2030-05-22T00:00:01Z'});
@@ -84,18 +85,18 @@ describe('POST /admin/competitions', () => {
 describe('PUT /admin/competitions/:id', () => {
     async function editEnteredCompetition(changes: object) {
         const competition = await createCompetition();
-        const {dish} = await createCook({cityId: PORTLAND_OREGON});
+        const {dish} = await createOwnerWithDish({cityId: PORTLAND_OREGON});
         await createEntry({competitionId: competition.id, dish});
         return (await createAdmin()).put(`/admin/competitions/${competition.id}`, {...competition, ...changes});
     }
 
-    test('accepts changes that keep the entries valid', async () => {
+    it('accepts changes that keep the entries valid', async () => {
         const changes = {title: 'Oregon Pans', scope: 'regional', regionIds: ['US.OR'], opensAt: getTimeIn(-HOUR_MS)};
 
         expect(await editEnteredCompetition(changes)).toMatchObject({status: 200, body: {title: 'Oregon Pans'}});
     });
 
-    test.each([
+    it.each([
         ['a start after an entered dish was posted', () => ({opensAt: getTimeIn(1000)}), 'competition_start_conflict'],
         [
             'an entry deadline before an entry',
@@ -111,7 +112,7 @@ describe('PUT /admin/competitions/:id', () => {
         expect(await editEnteredCompetition(getChanges())).toMatchObject({status: 409, body: {code}});
     });
 
-    test('refuses to reopen a closed competition', async () => {
+    it('refuses to reopen a closed competition', async () => {
         const {id} = await createCompetition({state: 'closed'});
 
         expect((await (await createAdmin()).put(`/admin/competitions/${id}`, INPUT)).body.code).toBe(
@@ -121,22 +122,22 @@ describe('PUT /admin/competitions/:id', () => {
 });
 
 describe('DELETE /admin/competitions/:id', () => {
-    test.each([
+    it.each([
         ['cancels 1 second before the start', -1000, 204, 0],
         ['returns 409 at the start', 0, 409, 1],
     ])('%s', async (_title, offsetMs, expectedStatus, expectedCount) => {
         const {id, opensAt} = await createCompetition({state: 'upcoming'});
         const admin = await createAdmin();
-        server.clock.freezeTime(new Date(opensAt.getTime() + offsetMs));
+        server.clock.freezeTime(addMilliseconds(opensAt, offsetMs));
 
         expect((await admin.delete(`/admin/competitions/${id}`)).status).toBe(expectedStatus);
         expect((await admin.get('/competitions')).body.items).toHaveLength(expectedCount);
     });
 
-    test('cancels a competition that was judged, emptied by withdrawals and postponed', async () => {
+    it('cancels a competition that was judged, emptied by withdrawals and postponed', async () => {
         const {id} = await createCompetition();
         const entrants = await createEntrants(id, [{}, {}]);
-        await voteOnNextMatchup(await createClient(), undefined, id);
+        await voteOnNextMatchup(await server.createClient(), undefined, id);
         await Promise.all(entrants.map(({api, entryId}) => api.delete(`/entries/${entryId}`)));
         const admin = await createAdmin();
         await admin.put(`/admin/competitions/${id}`, INPUT);

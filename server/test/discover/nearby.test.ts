@@ -6,9 +6,8 @@ import {setUpTestServer} from '../support/test-server.js';
 const server = setUpTestServer();
 const BEAVERTON_OREGON = 5713376;
 
-async function createViewer(cityId = PORTLAND_OREGON) {
-    const viewer = await server.factories.createUser({cityId});
-    return {viewer, api: server.getClient(viewer)};
+function createViewer(cityId = PORTLAND_OREGON) {
+    return server.createUserWithClient({cityId});
 }
 
 async function createChefWithDish(name, cityId) {
@@ -104,13 +103,13 @@ describe('nearby results', () => {
 });
 
 it('lists the dishes of followed chefs only, newest first', async () => {
-    const {viewer, api} = await createViewer();
+    const {id: viewerId, api} = await createViewer();
     const chefs = [await createChefWithDish('first', null), await createChefWithDish('second', null)];
     await createChefWithDish('stranger', null);
     await server.factories.createDish({ownerId: chefs[0].id, title: 'third'});
     await server.database.execute(sql`
         INSERT INTO follows (follower_id, followee_id, created_at)
-        SELECT ${viewer.id}, unnest(${chefs.map(chef => chef.id)}::uuid[]), ${server.clock.getNow()}`);
+        SELECT ${viewerId}, unnest(${chefs.map(chef => chef.id)}::uuid[]), ${server.clock.getNow()}`);
 
     const items = await api.getAllItems('/discover/following?limit=1');
 

@@ -4,7 +4,7 @@ import {setUpTestServer} from '../support/test-server.js';
 const server = setUpTestServer();
 
 async function searchNames(subject, query, limit = 30) {
-    const api = server.getClient(await server.factories.createUser());
+    const api = await server.createClient();
     const items = await api.getAllItems(
         `/discover/search?subject=${subject}&limit=${limit}&q=${encodeURIComponent(query)}`,
     );

@@ -2,17 +2,11 @@ import {range} from 'es-toolkit';
 import sql from 'sql-template-tag';
 import {beforeEach, describe, expect, it} from 'vitest';
 import type {TestUser} from '../../dev/factories.js';
-import {
-    createClient,
-    createUpload,
-    generatePhoto,
-    postDish,
-    postPhotoDish,
-    uploadContent,
-} from '../media/upload-media.js';
+import {DAY_MS} from '../../src/common/time.js';
 import type {ApiClient} from '../support/api-client.js';
 import {PORTLAND_OREGON} from '../support/cities.js';
 import {setUpTestServer} from '../support/test-server.js';
+import {createUpload, generatePhoto, postDish, postPhotoDish, uploadContent} from '../support/uploads.js';
 
 const server = setUpTestServer();
 let owner: TestUser;
@@ -68,7 +62,7 @@ describe('POST /dishes', () => {
     it('returns the same dish for a repeated request, also after the upload has expired', async () => {
         const uploadId = await uploadContent(api, await generatePhoto());
         const first = await postDish(api, uploadId);
-        server.clock.advanceTime(8 * 24 * 3_600_000);
+        server.clock.advanceTime(8 * DAY_MS);
         await server.runJob('clean-up-media');
 
         expect((await postDish(api, uploadId, {title: 'Another title'})).body).toEqual(first.body);
@@ -127,13 +121,13 @@ describe('GET /dishes/:id', () => {
     it('shows another member a live dish with its rating rounded', async () => {
         const dish = await createOwnDish({rating: 1516.6});
 
-        expect((await (await createClient(server)).get(`/dishes/${dish.id}`)).body.rating).toBe(1517);
+        expect((await (await server.createClient()).get(`/dishes/${dish.id}`)).body.rating).toBe(1517);
     });
 
     it('returns 404 for a hidden dish of another member', async () => {
         const dish = await createOwnDish({status: 'hidden'});
 
-        expect((await (await createClient(server)).get(`/dishes/${dish.id}`)).status).toBe(404);
+        expect((await (await server.createClient()).get(`/dishes/${dish.id}`)).status).toBe(404);
     });
 
     it('shows a suspended owner their own dish', async () => {
@@ -145,15 +139,17 @@ describe('GET /dishes/:id', () => {
 });
 
 describe.each(['owner', 'viewer'])('when the %s has blocked the other', blocker => {
-    it('returns 404 for the dish and for the list', async () => {
+    it.each([
+        ['dish', dish => `/dishes/${dish.id}`],
+        ['list', dish => `/users/${dish.ownerId}/dishes`],
+    ])('returns 404 for the %s', async (_subject, getPath) => {
         const dish = await createOwnDish();
         const viewer = await server.factories.createUser();
         await (blocker === 'owner'
             ? server.factories.createBlock(owner.id, viewer.id)
             : server.factories.createBlock(viewer.id, owner.id));
 
-        expect((await server.getClient(viewer).get(`/dishes/${dish.id}`)).status).toBe(404);
-        expect((await server.getClient(viewer).get(`/users/${owner.id}/dishes`)).status).toBe(404);
+        expect((await server.getClient(viewer).get(getPath(dish))).status).toBe(404);
     });
 });
 
@@ -212,7 +208,7 @@ describe('GET /users/:id/dishes', () => {
     });
 
     it('lists only live dishes for other members', async () => {
-        expect(await listStatuses(await createClient(server))).toEqual(['live']);
+        expect(await listStatuses(await server.createClient())).toEqual(['live']);
     });
 
     it('pages through dishes that were posted at the same instant', async () => {

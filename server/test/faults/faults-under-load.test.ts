@@ -1,14 +1,13 @@
 import {randomBytes, randomUUID} from 'node:crypto';
 import {range} from 'es-toolkit';
 import {expect, it, vi} from 'vitest';
-import {createUpload, putChunk} from '../media/upload-media.js';
 import {ApiClient, type ApiResponse} from '../support/api-client.js';
 import {startServerProcess} from '../support/server-process.js';
 import {connectSocket} from '../support/socket-client.js';
 import {setUpTestServer} from '../support/test-server.js';
+import {createUpload, putChunk, readUploadContent} from '../support/uploads.js';
 import {castVote} from '../support/voting.js';
 import {createFaultInjector} from './fault-injector.js';
-import {readUploadContent} from './read-upload-content.js';
 
 const CLIENT_COUNT = 3;
 const WRITES_PER_CLIENT = 20;
@@ -76,7 +75,7 @@ class Workload {
     }
 }
 
-async function createClient() {
+async function createUserWithUpload() {
     const user = await server.factories.createUser();
     const content = randomBytes(WRITES_PER_CLIENT * CHUNK_BYTES);
     return {user, content, uploadId: await createUpload(server.getClient(user), content.length)};
@@ -87,7 +86,7 @@ it('stores every acknowledged vote, message and chunk exactly once', {timeout: 1
     const injector = await createFaultInjector(server);
     const recipient = await server.factories.createUser();
     await Promise.all(range(10).map(() => server.factories.createDish()));
-    const clients = await Promise.all(range(CLIENT_COUNT).map(createClient));
+    const clients = await Promise.all(range(CLIENT_COUNT).map(createUserWithUpload));
     const instance = await startServerProcess(server);
     const workload = new Workload([server.url, instance.url]);
 

@@ -1,9 +1,9 @@
 import {beforeEach, expect, it} from 'vitest';
-import {generateVideo} from '../media/generate-media.js';
-import {createClient, postVideoDish} from '../media/upload-media.js';
 import {ApiClient} from '../support/api-client.js';
+import {generateVideo} from '../support/generate-media.js';
 import {startServerProcess} from '../support/server-process.js';
 import {setUpTestServer} from '../support/test-server.js';
+import {postVideoDish} from '../support/uploads.js';
 import {createFaultInjector, type FaultInjector} from './fault-injector.js';
 import {startTcpProxy} from './tcp-proxy.js';
 
@@ -21,7 +21,7 @@ beforeEach(async () => {
 
 /** Starts a worker process, and resolves when its transcoding job is about to publish the dish. */
 async function startBlockedJob(variables = {}) {
-    await postVideoDish(await createClient(server), await generateVideo());
+    await postVideoDish(await server.createClient(), await generateVideo());
     await injector.blockWrites('dishes');
     const worker = await startServerProcess(server, {RUN_JOBS: 'true', ...variables});
     await injector.waitForBlockedWrite();

@@ -1,13 +1,19 @@
 import {randomUUID} from 'node:crypto';
 import {beforeEach, describe, expect, it} from 'vitest';
-import {createUpload, generatePhoto, getStoredOffset, postDish, putChunk} from '../media/upload-media.js';
 import {ApiClient} from '../support/api-client.js';
 import {startServerProcess} from '../support/server-process.js';
 import {connectSocket} from '../support/socket-client.js';
 import {setUpTestServer} from '../support/test-server.js';
+import {
+    createUpload,
+    generatePhoto,
+    getStoredOffset,
+    postDish,
+    putChunk,
+    readUploadContent,
+} from '../support/uploads.js';
 import {castVote, getMatchup} from '../support/voting.js';
 import {createFaultInjector, type FaultInjector, type TransactionPhase} from './fault-injector.js';
-import {readUploadContent} from './read-upload-content.js';
 
 const server = setUpTestServer({LOG_LEVEL: 'silent'});
 

@@ -1,5 +1,7 @@
 import {rename, rm, writeFile} from 'node:fs/promises';
 import {afterEach, beforeEach, describe, expect, it, vi} from 'vitest';
+import type {ApiClient} from '../support/api-client.js';
+import {setUpTestServer} from '../support/test-server.js';
 import {
     createUpload,
     generatePhoto,
@@ -8,11 +10,9 @@ import {
     postDish,
     postPhotoDish,
     putChunk,
+    readUploadContent,
     uploadContent,
-} from '../media/upload-media.js';
-import type {ApiClient} from '../support/api-client.js';
-import {setUpTestServer} from '../support/test-server.js';
-import {readUploadContent} from './read-upload-content.js';
+} from '../support/uploads.js';
 
 // A test cannot fill a real disk, so `writeFile` fails as it would on one.
 vi.mock('node:fs/promises', async importOriginal => {

@@ -2,7 +2,6 @@ import {range} from 'es-toolkit';
 import sql from 'sql-template-tag';
 import {describe, expect, it} from 'vitest';
 import {MAX_BOOKMARK_COUNT} from '../../src/bookmarks/bookmarks.service.js';
-import {Database} from '../../src/database/database.js';
 import type {ApiClient} from '../support/api-client.js';
 import {setUpTestServer} from '../support/test-server.js';
 
@@ -20,7 +19,7 @@ async function createBookmark() {
 async function createFullList() {
     const user = await server.factories.createUser();
     const dish = await server.factories.createDish();
-    await server.app.get(Database).execute(sql`
+    await server.database.execute(sql`
         WITH copies AS (
             INSERT INTO dishes (owner_id, title, story, tags, media_key, status, season_id, created_at)
             SELECT owner_id, title, story, tags, media_key, status, season_id, created_at
@@ -47,7 +46,7 @@ describe('bookmarks', () => {
     });
 
     it('pages from the newest bookmark to the oldest', async () => {
-        const api = server.getClient(await server.factories.createUser());
+        const api = await server.createClient();
         const dishes = await Promise.all(range(5).map(() => server.factories.createDish()));
         for (const dish of dishes) {
             server.clock.advanceTime(60_000);

@@ -28,7 +28,7 @@ describe('GET /me/votes', () => {
     it("omits skipped and pending matchups, and other users' votes", async () => {
         await createDecidedMatchup(server);
         await server.factories.createDish();
-        const api = server.getClient(await server.factories.createUser());
+        const api = await server.createClient();
         await skipMatchup(api, await getMatchup(api));
         await getMatchup(api);
 

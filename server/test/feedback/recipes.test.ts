@@ -1,9 +1,8 @@
 import sql from 'sql-template-tag';
 import {describe, expect, it} from 'vitest';
 import {DomainEvents} from '../../src/common/domain-events.js';
-import {Database} from '../../src/database/database.js';
-import {createClient, postPhotoDish} from '../media/upload-media.js';
 import {setUpTestServer} from '../support/test-server.js';
+import {postPhotoDish} from '../support/uploads.js';
 import {getMatchup} from '../support/voting.js';
 import {createDecidedMatchup} from './decided-matchup.js';
 
@@ -13,7 +12,7 @@ const RECIPE_TEXT = {ingredients: '• 2 eggs\r\n\r\n• Salt', method: '1. Whis
 const EXPECTED_RECIPE = {ingredients: ['2 eggs', 'Salt'], steps: ['Whisk.', 'Bake.']};
 
 async function postDishWithRecipe() {
-    const api = await createClient(server);
+    const api = await server.createClient();
     const {body} = await postPhotoDish(api, undefined, {story: 'For Sundays.', recipe: RECIPE_TEXT});
     return {api, path: `/dishes/${body.id}`, dishId: body.id};
 }
@@ -21,13 +20,13 @@ async function postDishWithRecipe() {
 describe('a recipe', () => {
     it('is shown to other users as clean lists', async () => {
         const {path} = await postDishWithRecipe();
-        const viewerApi = await createClient(server);
+        const viewerApi = await server.createClient();
 
         expect((await viewerApi.get(path)).body.recipe).toEqual(EXPECTED_RECIPE);
     });
 
     it('is optional', async () => {
-        const {body} = await postPhotoDish(await createClient(server));
+        const {body} = await postPhotoDish(await server.createClient());
 
         expect(body.recipe).toBeNull();
     });
@@ -64,7 +63,7 @@ describe('a recipe', () => {
 
     it('cannot be edited by another user', async () => {
         const {path} = await postDishWithRecipe();
-        const viewerApi = await createClient(server);
+        const viewerApi = await server.createClient();
 
         expect((await viewerApi.patch(path, {recipe: RECIPE_TEXT})).status).toBe(403);
     });
@@ -84,7 +83,7 @@ describe('a recipe', () => {
         await postDishWithRecipe();
         await postDishWithRecipe();
 
-        const matchup = await getMatchup(await createClient(server));
+        const matchup = await getMatchup(await server.createClient());
 
         expect(Object.keys(matchup.left)).toEqual(['title', 'story', 'media']);
         expect(JSON.stringify(matchup)).not.toContain('Whisk');
@@ -95,7 +94,7 @@ describe('a recipe', () => {
 
         await api.delete(path);
 
-        expect(await server.app.get(Database).queryRows(sql`SELECT dish_id FROM recipes`)).toEqual([]);
+        expect(await server.database.queryRows(sql`SELECT dish_id FROM recipes`)).toEqual([]);
     });
 
     it('leaves the rating unchanged', async () => {

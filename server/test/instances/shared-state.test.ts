@@ -1,10 +1,10 @@
 import {countBy, range} from 'es-toolkit';
 import sql from 'sql-template-tag';
 import {beforeAll, beforeEach, expect, it} from 'vitest';
-import {createUpload, generatePhoto, postDish, putChunk} from '../media/upload-media.js';
 import {ApiClient, type ApiResponse} from '../support/api-client.js';
 import {connectSocket} from '../support/socket-client.js';
 import {setUpTestServer} from '../support/test-server.js';
+import {createUpload, generatePhoto, postDish, putChunk} from '../support/uploads.js';
 import {castVote, getMatchup} from '../support/voting.js';
 
 const server = setUpTestServer();

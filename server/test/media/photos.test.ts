@@ -3,10 +3,9 @@ import sharp, {type Sharp} from 'sharp';
 import sql from 'sql-template-tag';
 import {beforeEach, describe, expect, it} from 'vitest';
 import type {ApiClient} from '../support/api-client.js';
+import {createQuadrantImage, generateVideo, measureColorError, type Rgb} from '../support/generate-media.js';
 import {setUpTestServer} from '../support/test-server.js';
-import {createQuadrantImage, generateVideo, measureColorError, type Rgb} from './generate-media.js';
 import {
-    createClient,
     downloadFile,
     generatePhoto,
     getMediaKey,
@@ -14,7 +13,7 @@ import {
     postDish,
     postPhotoDish,
     uploadContent,
-} from './upload-media.js';
+} from '../support/uploads.js';
 
 const JPEG_TOLERANCE = 8;
 
@@ -22,7 +21,7 @@ const server = setUpTestServer();
 let api: ApiClient;
 
 beforeEach(async () => {
-    api = await createClient(server);
+    api = await server.createClient();
 });
 
 async function postImage(image: Sharp) {

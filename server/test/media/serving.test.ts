@@ -2,6 +2,7 @@ import {randomBytes} from 'node:crypto';
 import sql from 'sql-template-tag';
 import {beforeEach, describe, expect, it} from 'vitest';
 import type {TestUser} from '../../dev/factories.js';
+import {DAY_MS, MINUTE_MS} from '../../src/common/time.js';
 import {MediaCleanupService} from '../../src/media/media-cleanup.service.js';
 import type {ApiClient} from '../support/api-client.js';
 import {setUpTestServer} from '../support/test-server.js';
@@ -12,10 +13,9 @@ import {
     listStoredFiles,
     postPhotoDish,
     uploadContent,
-} from './upload-media.js';
+} from '../support/uploads.js';
 
-const MINUTE_MS = 60_000;
-const WEEK_MS = 7 * 24 * 60 * MINUTE_MS;
+const WEEK_MS = 7 * DAY_MS;
 
 const server = setUpTestServer();
 let owner: TestUser;

@@ -1,17 +1,16 @@
 import {randomBytes} from 'node:crypto';
 import {once} from 'node:events';
-import {rm, writeFile, mkdir} from 'node:fs/promises';
+import {mkdir, rm, writeFile} from 'node:fs/promises';
 import {request} from 'node:http';
 import {join} from 'node:path';
 import {noop, range} from 'es-toolkit';
 import fc from 'fast-check';
 import {beforeEach, describe, expect, it} from 'vitest';
 import type {TestUser} from '../../dev/factories.js';
-import {UploadsService} from '../../src/media/uploads/uploads.service.js';
+import {DAY_MS, HOUR_MS} from '../../src/common/time.js';
 import {ApiClient} from '../support/api-client.js';
 import {setUpTestServer} from '../support/test-server.js';
 import {
-    createClient,
     createUpload,
     generatePhoto,
     getStoredOffset,
@@ -19,10 +18,10 @@ import {
     postDish,
     postPhotoDish,
     putChunk,
-} from './upload-media.js';
+    readUploadContent,
+} from '../support/uploads.js';
 
 const MEGABYTE = 1024 * 1024;
-const DAY_MS = 24 * 3_600_000;
 
 const server = setUpTestServer({LOG_LEVEL: 'silent'});
 let user: TestUser;
@@ -32,11 +31,6 @@ beforeEach(async () => {
     user = await server.factories.createUser();
     api = server.getClient(user);
 });
-
-async function readStoredContent(uploadId: string) {
-    const uploadsService = server.app.get(UploadsService);
-    return uploadsService.readContent(await uploadsService.getUpload(user.id, uploadId));
-}
 
 function requestUpload(byteLength: unknown = 10, mediaType = 'photo') {
     return api.post('/media/uploads', {byteLength, mediaType});
@@ -67,7 +61,7 @@ describe('POST /media/uploads', () => {
 
     it('replaces the oldest of 10 unfinished uploads once it is an hour old', async () => {
         const uploadIds = [await createUpload(api, 10)];
-        server.clock.advanceTime(3_600_000);
+        server.clock.advanceTime(HOUR_MS);
         uploadIds.push(...(await Promise.all(range(9).map(() => createUpload(api, 10)))));
 
         uploadIds.push(await createUpload(api, 10));
@@ -100,7 +94,7 @@ describe('PUT /media/uploads/:id', () => {
         const response = await putChunk(api, uploadId, 0, Buffer.from('abcd'));
 
         expect([response.status, response.headers.get('upload-offset')]).toEqual([409, '4']);
-        expect(await readStoredContent(uploadId)).toEqual(Buffer.from('abcd'));
+        expect(await readUploadContent(server, user.id, uploadId)).toEqual(Buffer.from('abcd'));
     });
 
     it('stores nothing of a body that is cut off mid-chunk', async () => {
@@ -132,7 +126,7 @@ describe('PUT /media/uploads/:id', () => {
         );
 
         expect(statuses.filter(status => status === 409)).toHaveLength(7);
-        expect(await readStoredContent(uploadId)).toEqual(chunks[statuses.indexOf(204)]);
+        expect(await readUploadContent(server, user.id, uploadId)).toEqual(chunks[statuses.indexOf(204)]);
         expect(await listStoredFiles(server, uploadId)).toHaveLength(1);
     });
 
@@ -203,7 +197,7 @@ describe('PUT /media/uploads/:id', () => {
                 }
 
                 expect(await getStoredOffset(api, uploadId)).toBe(expectedOffset);
-                expect(await readStoredContent(uploadId)).toEqual(content.subarray(0, expectedOffset));
+                expect(await readUploadContent(server, user.id, uploadId)).toEqual(content.subarray(0, expectedOffset));
                 await api.delete(`/media/uploads/${uploadId}`);
             }),
             {seed: 1, numRuns: 25},
@@ -214,7 +208,7 @@ describe('PUT /media/uploads/:id', () => {
 describe('access to an upload', () => {
     it("treats another user's upload id as unknown on every route", async () => {
         const uploadId = await createUpload(api, 10);
-        const otherApi = await createClient(server);
+        const otherApi = await server.createClient();
 
         const responses = [
             await otherApi.head(`/media/uploads/${uploadId}`),
@@ -230,9 +224,9 @@ describe('access to an upload', () => {
     it('expires after 7 days', async () => {
         const uploadId = await createUpload(api, 10);
 
-        server.clock.advanceTime(7 * DAY_MS - 3_600_000);
+        server.clock.advanceTime(7 * DAY_MS - HOUR_MS);
         expect(await getStoredOffset(api, uploadId)).toBe(0);
-        server.clock.advanceTime(3_600_000);
+        server.clock.advanceTime(HOUR_MS);
         expect((await putChunk(api, uploadId, 0, randomBytes(10))).body.code).toBe('upload_not_found');
     });
 

@@ -5,23 +5,22 @@ import {assertVideoToolsInstalled} from '../../src/media/processing/run-media-to
 import {MediaStorage} from '../../src/media/storage/media-storage.js';
 import {getChunkKey} from '../../src/media/storage/storage-keys.js';
 import type {ApiClient} from '../support/api-client.js';
-import {setUpTestServer} from '../support/test-server.js';
 import {
     convertWithFfmpeg,
     extractFirstFrame,
     generateVideo,
     inspectVideo,
     measureColorError,
-} from './generate-media.js';
+} from '../support/generate-media.js';
+import {setUpTestServer} from '../support/test-server.js';
 import {
-    createClient,
     downloadFile,
     listStoredFiles,
     postDish,
     postPhotoDish,
     postVideoDish,
     uploadContent,
-} from './upload-media.js';
+} from '../support/uploads.js';
 
 const VIDEO_TOLERANCE = 12;
 const SINE_INPUT = '-f lavfi -i sine';
@@ -33,7 +32,7 @@ const server = setUpTestServer({LOG_LEVEL: 'silent'});
 let api: ApiClient;
 
 beforeEach(async () => {
-    api = await createClient(server);
+    api = await server.createClient();
 });
 afterEach(() => vi.unstubAllEnvs());
 
@@ -59,7 +58,7 @@ describe('processing', () => {
     it('hides a processing dish from other members', async () => {
         const {body: dish} = await postVideoDish(api, await generateVideo());
 
-        expect((await (await createClient(server)).get(`/dishes/${dish.id}`)).status).toBe(404);
+        expect((await (await server.createClient()).get(`/dishes/${dish.id}`)).status).toBe(404);
     });
 
     it('publishes the dish with the measured duration', async () => {

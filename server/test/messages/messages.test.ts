@@ -201,7 +201,7 @@ describe('PUT /threads/:id/read', () => {
 
     it('returns 404 to a non-member', async () => {
         const {threadPath} = await createThread();
-        const api = server.getClient(await server.factories.createUser());
+        const api = await server.createClient();
 
         expect((await api.put(`${threadPath}/read`, {sequence: 1})).status).toBe(404);
     });

@@ -17,7 +17,7 @@ async function runCleanupAfter(dayCount: number) {
 }
 
 async function voteAsNewUser() {
-    const {status} = await voteOnNextMatchup(server.getClient(await server.factories.createUser()));
+    const {status} = await voteOnNextMatchup(await server.createClient());
     expect(status).toBe(201);
 }
 

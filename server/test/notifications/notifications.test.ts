@@ -3,6 +3,7 @@ import sql from 'sql-template-tag';
 import {describe, expect, it} from 'vitest';
 import {CompetitionFactories} from '../../dev/competition-factories.js';
 import {DomainEvents} from '../../src/common/domain-events.js';
+import {DAY_MS} from '../../src/common/time.js';
 import {RECIPIENT_BATCH_SIZE} from '../../src/notifications/competition-notifications.service.js';
 import {BURLINGTON_VERMONT, PORTLAND_OREGON} from '../support/cities.js';
 import {createMessagingPair} from '../support/messaging.js';
@@ -11,7 +12,6 @@ import {setUpTestServer} from '../support/test-server.js';
 import {castVote, getMatchup, voteOnNextMatchup} from '../support/voting.js';
 
 const server = setUpTestServer();
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 const emitEvent: DomainEvents['emit'] = async (name, event) => {
     await server.app.get(DomainEvents).emit(name, event);
@@ -43,8 +43,7 @@ const TRIGGER_BY_TYPE = {
     competition_closed: ({entry}: Entrant) => emitEvent('competitionClosed', entry),
     entry_disqualified: ({entry}: Entrant) => emitEvent('entryDisqualified', entry),
     dish_under_review: ({entry}: Entrant) => emitEvent('dishAutoHidden', entry),
-    new_follower: async ({user}: Entrant) =>
-        server.getClient(await server.factories.createUser()).put(`/users/${user.id}/follow`),
+    new_follower: async ({user}: Entrant) => (await server.createClient()).put(`/users/${user.id}/follow`),
     new_message: async ({user}: Entrant) =>
         (await connectSocket(server, await server.factories.createUser())).sendMessage(user, 'Hi'),
 };
@@ -121,7 +120,7 @@ describe('the first-vote notification', () => {
         const {user} = await createEntrant();
         await server.factories.createDish({title: 'Stew'});
 
-        await voteOnNextMatchup(server.getClient(await server.factories.createUser()), 'Stew');
+        await voteOnNextMatchup(await server.createClient(), 'Stew');
 
         const [notification] = await listNotifications(user);
         expect(Object.keys(notification).toSorted()).toEqual(['createdAt', 'dish', 'id', 'isRead', 'type']);
@@ -131,7 +130,7 @@ describe('the first-vote notification', () => {
 describe('repeated events', () => {
     it('notify once of a member who follows, unfollows and follows again', async () => {
         const {user} = await createEntrant();
-        const api = server.getClient(await server.factories.createUser({displayName: 'Ada'}));
+        const api = await server.createClient({displayName: 'Ada'});
 
         await api.put(`/users/${user.id}/follow`);
         await api.delete(`/users/${user.id}/follow`);
@@ -230,7 +229,7 @@ describe('marking notifications read', () => {
         await TRIGGER_BY_TYPE.first_vote(entrant);
         const [{id}] = await listNotifications(entrant.user);
 
-        await server.getClient(await server.factories.createUser()).put(`/notifications/${id}/read`);
+        await (await server.createClient()).put(`/notifications/${id}/read`);
         expect((await entrant.api.get('/notifications/unread-count')).body.unreadCount).toBe(1);
 
         await entrant.api.put(`/notifications/${id}/read`);

@@ -15,7 +15,7 @@ async function createTwoDevices() {
 
 describe('notification preferences', () => {
     it('start with every toggle on', async () => {
-        const {body} = await server.getClient(await server.factories.createUser()).get(PATH);
+        const {body} = await (await server.createClient()).get(PATH);
 
         expect(body).toEqual({
             firstVote: true,
@@ -67,7 +67,7 @@ describe('the push token', () => {
     it('moves to the account that saves it last', async () => {
         const {phone} = await createTwoDevices();
 
-        await server.getClient(await server.factories.createUser()).patch(PATH, {pushToken: 'phone-token'});
+        await (await server.createClient()).patch(PATH, {pushToken: 'phone-token'});
 
         expect((await phone.get(PATH)).body.pushToken).toBeNull();
     });

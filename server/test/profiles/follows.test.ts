@@ -59,7 +59,7 @@ describe('following', () => {
 
     it('returns 403 to a suspended user', async () => {
         const chef = await server.factories.createUser();
-        const api = server.getClient(await server.factories.createUser({status: 'suspended'}));
+        const api = await server.createClient({status: 'suspended'});
 
         expect((await api.put(`/users/${chef.id}/follow`)).body.code).toBe('account_suspended');
     });

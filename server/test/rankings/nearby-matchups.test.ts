@@ -1,6 +1,7 @@
 import {range} from 'es-toolkit';
 import sql from 'sql-template-tag';
 import {describe, expect, it} from 'vitest';
+import {CompetitionFactories} from '../../dev/competition-factories.js';
 import {BURLINGTON_VERMONT, PORTLAND_OREGON} from '../support/cities.js';
 import {setUpTestServer} from '../support/test-server.js';
 import {castVote, getMatchup, getTitles, skipMatchup, voteOnNextMatchup} from '../support/voting.js';
@@ -29,33 +30,28 @@ async function createDecidedPair() {
     return {soup, stew, viewer, api: server.getClient(viewer)};
 }
 
-async function getNearby(api) {
+async function listNearbyMatchups(api) {
     return (await api.get('/matchups/nearby')).body.items;
 }
 
-async function serveNearby(api) {
-    const [item] = await getNearby(api);
+async function serveNearbyMatchup(api) {
+    const [item] = await listNearbyMatchups(api);
     return api.post(`/matchups/nearby/${item.id}/serve`);
 }
 
 async function enterRunningCompetition(dishes) {
-    const now = server.clock.getNow();
-    await server.database.execute(sql`
-        WITH competition AS (
-            INSERT INTO competitions (title, theme, prize_text, scope, region_ids, opens_at, voting_ends_at, season_id)
-            SELECT 'Soups', '', '', 'worldwide', '{}', ${now}, ${now}::timestamptz + interval '7 days', id FROM seasons
-            RETURNING id
-        )
-        INSERT INTO entries (competition_id, dish_id, owner_id, created_at)
-        SELECT competition.id, dishes.id, owner_id, ${now} FROM competition, dishes
-        WHERE dishes.id = ANY (${dishes.map(dish => dish.id)})`);
+    const factories = new CompetitionFactories(server.app);
+    const {id: competitionId} = await factories.createCompetition();
+    for (const dish of dishes) {
+        await factories.createEntry({competitionId, dish});
+    }
 }
 
 describe('GET /matchups/nearby', () => {
     it('names no dish id, owner or result of an unjudged pair', async () => {
         const {soup, stew, api} = await createDecidedPair();
 
-        const items = await getNearby(api);
+        const items = await listNearbyMatchups(api);
 
         expect(items).toMatchObject([{result: null}]);
         for (const secret of [soup, stew].flatMap(({id, owner}) => [id, owner.id, owner.displayName])) {
@@ -65,17 +61,17 @@ describe('GET /matchups/nearby', () => {
 
     it('lists a pair once, with the same sides whichever dish won last', async () => {
         const {api} = await createDecidedPair();
-        const [{left}] = await getNearby(api);
+        const [{left}] = await listNearbyMatchups(api);
 
         await voteAsNewUser('Stew');
 
-        expect(await getNearby(api)).toMatchObject([{left: {title: left.title}}]);
+        expect(await listNearbyMatchups(api)).toMatchObject([{left: {title: left.title}}]);
     });
 
     it('reveals the result to the owner of a dish', async () => {
         const {soup, stew} = await createDecidedPair();
 
-        const [{result}] = await getNearby(server.getClient(stew.owner));
+        const [{result}] = await listNearbyMatchups(server.getClient(stew.owner));
 
         expect(result[result.winner]).toMatchObject({dishId: soup.id, owner: {id: soup.ownerId}});
     });
@@ -91,7 +87,7 @@ describe('GET /matchups/nearby', () => {
             pairs.unshift(getTitles(matchup));
         }
 
-        expect((await getNearby(api)).map(getTitles)).toEqual(pairs.slice(0, 20));
+        expect((await listNearbyMatchups(api)).map(getTitles)).toEqual(pairs.slice(0, 20));
     });
 
     it('omits a pair that the viewer skipped', async () => {
@@ -99,7 +95,7 @@ describe('GET /matchups/nearby', () => {
 
         await skipMatchup(api, await getMatchup(api));
 
-        expect(await getNearby(api)).toEqual([]);
+        expect(await listNearbyMatchups(api)).toEqual([]);
     });
 
     it('omits an unjudged pair within one running competition', async () => {
@@ -107,7 +103,7 @@ describe('GET /matchups/nearby', () => {
 
         await enterRunningCompetition([soup, stew]);
 
-        expect(await getNearby(api)).toEqual([]);
+        expect(await listNearbyMatchups(api)).toEqual([]);
     });
 
     it('omits a pair with a blocked chef', async () => {
@@ -115,17 +111,19 @@ describe('GET /matchups/nearby', () => {
 
         await server.factories.createBlock(stew.ownerId, viewer.id);
 
-        expect(await getNearby(api)).toEqual([]);
+        expect(await listNearbyMatchups(api)).toEqual([]);
     });
 
     it("omits another region's pairs", async () => {
         await createDecidedPair();
 
-        expect(await getNearby(server.getClient(await createOregonUser({cityId: BURLINGTON_VERMONT})))).toEqual([]);
+        expect(
+            await listNearbyMatchups(server.getClient(await createOregonUser({cityId: BURLINGTON_VERMONT}))),
+        ).toEqual([]);
     });
 
     it('returns 409 without a saved location', async () => {
-        const api = server.getClient(await server.factories.createUser());
+        const api = await server.createClient();
 
         expect((await api.get('/matchups/nearby')).body.code).toBe('location_required');
     });
@@ -134,30 +132,30 @@ describe('GET /matchups/nearby', () => {
 describe('voting to reveal', () => {
     it("reveals the result beside the viewer's choice, without moving the pair up", async () => {
         const {soup, stew, api} = await createDecidedPair();
-        const [{decidedAt}] = await getNearby(api);
+        const [{decidedAt}] = await listNearbyMatchups(api);
         server.clock.advanceTime(60_000);
 
-        await castVote(api, (await serveNearby(api)).body.matchup, 'Stew');
+        await castVote(api, (await serveNearbyMatchup(api)).body.matchup, 'Stew');
 
-        const [{result, ...item}] = await getNearby(api);
+        const [{result, ...item}] = await listNearbyMatchups(api);
         expect(item.decidedAt).toBe(decidedAt);
         expect([result[result.winner].dishId, result[result.viewerChoice].dishId]).toEqual([soup.id, stew.id]);
     });
 
     it('does not move up a pair that was already pending in a pool', async () => {
         const {api} = await createDecidedPair();
-        const [{id}] = await getNearby(api);
+        const [{id}] = await listNearbyMatchups(api);
         await getMatchup(api);
 
-        await castVote(api, (await serveNearby(api)).body.matchup);
+        await castVote(api, (await serveNearbyMatchup(api)).body.matchup);
 
-        expect(await getNearby(api)).toMatchObject([{id}]);
+        expect(await listNearbyMatchups(api)).toMatchObject([{id}]);
     });
 
     it('leaves a pair that was opened and not answered to a pool that has no other', async () => {
         const {api} = await createDecidedPair();
 
-        const {matchup} = (await serveNearby(api)).body;
+        const {matchup} = (await serveNearbyMatchup(api)).body;
 
         expect(await getMatchup(api)).toEqual(matchup);
     });
@@ -165,7 +163,7 @@ describe('voting to reveal', () => {
     it('counts toward the daily limit', async () => {
         const {api} = await createDecidedPair();
 
-        await castVote(api, (await serveNearby(api)).body.matchup);
+        await castVote(api, (await serveNearbyMatchup(api)).body.matchup);
 
         expect((await api.get('/matchups/next')).body.dailyLimit.answeredCount).toBe(1);
     });
@@ -177,19 +175,19 @@ describe('voting to reveal', () => {
             SELECT ${viewer.id}, gen_random_uuid(), gen_random_uuid(), 'answered', ${server.clock.getNow()}
             FROM generate_series(1, 200)`);
 
-        expect((await serveNearby(api)).body).toMatchObject({matchup: null, dailyLimit: {isReached: true}});
+        expect((await serveNearbyMatchup(api)).body).toMatchObject({matchup: null, dailyLimit: {isReached: true}});
     });
 
     it('returns the pending matchup again', async () => {
         const {api} = await createDecidedPair();
-        const {matchup} = (await serveNearby(api)).body;
+        const {matchup} = (await serveNearbyMatchup(api)).body;
 
-        expect((await serveNearby(api)).body.matchup).toEqual(matchup);
+        expect((await serveNearbyMatchup(api)).body.matchup).toEqual(matchup);
     });
 
     it('never updates entries', async () => {
         const {soup, stew, api} = await createDecidedPair();
-        const {matchup} = (await serveNearby(api)).body;
+        const {matchup} = (await serveNearbyMatchup(api)).body;
         await enterRunningCompetition([soup, stew]);
 
         await castVote(api, matchup);
@@ -201,13 +199,13 @@ describe('voting to reveal', () => {
         const {api} = await createDecidedPair();
         await voteOnNextMatchup(api);
 
-        expect((await serveNearby(api)).body.code).toBe('matchup_unavailable');
+        expect((await serveNearbyMatchup(api)).body.code).toBe('matchup_unavailable');
     });
 
     it('returns 403 to a suspended user', async () => {
         const {viewer, api} = await createDecidedPair();
         await server.factories.setUserStatus(viewer.id, 'suspended');
 
-        expect((await serveNearby(api)).body.code).toBe('account_suspended');
+        expect((await serveNearbyMatchup(api)).body.code).toBe('account_suspended');
     });
 });

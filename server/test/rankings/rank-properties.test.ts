@@ -87,7 +87,7 @@ it('matches a brute-force calculation of live and snapshot ranks in every league
         }
         await server.runJob(TAKE_SNAPSHOT_JOB);
 
-        const api = server.getClient(await server.factories.createUser({cityId: PORTLAND_OREGON}));
+        const api = await server.createClient({cityId: PORTLAND_OREGON});
         const dishes = await server.database.queryRows<RatedDish>(sql`
             SELECT dishes.id, owner_id, rating, users.region_id
             FROM dishes JOIN users ON users.id = owner_id WHERE dishes.status = 'live'`);

@@ -12,11 +12,6 @@ async function takeSnapshotAt(instant: string) {
     await server.runJob(TAKE_SNAPSHOT_JOB);
 }
 
-/** Signs in at the present time of the clock, because the tests move it past a token's lifetime. */
-async function createClient() {
-    return server.getClient(await server.factories.createUser());
-}
-
 async function getStoredWeeks() {
     const rows = await server.database.queryRows<{weekOf: Date}>(sql`SELECT week_of FROM weekly_standings
         GROUP BY week_of ORDER BY week_of`);
@@ -31,7 +26,10 @@ describe('movement', () => {
             await server.runJob(TAKE_SNAPSHOT_JOB);
             await server.factories.createDish({rating: 1600});
 
-            expect(await getStandings(await createClient(), query)).toMatchObject([{movement: null}, {movement: -1}]);
+            expect(await getStandings(await server.createClient(), query)).toMatchObject([
+                {movement: null},
+                {movement: -1},
+            ]);
         },
     );
 
@@ -42,7 +40,7 @@ describe('movement', () => {
         await takeSnapshotAt('2030-05-27T00:00:00Z');
         await server.factories.setDishStatus(dish, 'live');
 
-        expect(await getStandings(await createClient())).toMatchObject([{movement: null}]);
+        expect(await getStandings(await server.createClient())).toMatchObject([{movement: null}]);
     });
 });
 
@@ -54,7 +52,7 @@ describe('the snapshot job', () => {
 
         await takeSnapshotAt('2030-05-26T23:59:59.999Z');
 
-        expect(await getStandings(await createClient())).toMatchObject([{movement: null}, {movement: -1}]);
+        expect(await getStandings(await server.createClient())).toMatchObject([{movement: null}, {movement: -1}]);
     });
 
     it('stores one snapshot when two instances run it at once', async () => {
@@ -103,7 +101,7 @@ describe('the rank history', () => {
         await server.factories.createDish({rating: 1600});
         await takeSnapshotAt('2030-06-03T00:00:00Z');
 
-        const {body} = await (await createClient()).get(`/dishes/${dish.id}/rankings`);
+        const {body} = await (await server.createClient()).get(`/dishes/${dish.id}/rankings`);
 
         expect(body.leagues[0].history.map(({rank}) => rank)).toEqual([null, null, null, null, null, 1, null, 2]);
     });

@@ -6,18 +6,13 @@ import {getRanks, getStandings} from './ranking-requests.js';
 
 const server = setUpTestServer();
 
-async function createViewer(overrides = {}) {
-    const viewer = await server.factories.createUser(overrides);
-    return {viewer, api: server.getClient(viewer)};
-}
-
 function createOregonUsers(count: number) {
     return Promise.all(range(count).map(() => server.factories.createUser({cityId: PORTLAND_OREGON})));
 }
 
 describe('GET /rankings', () => {
     it('gives equal rounded ratings one rank, and skips the next', async () => {
-        const {api} = await createViewer();
+        const api = await server.createClient();
         await server.factories.createDish({title: 'Soup', rating: 1600.4});
         await server.factories.createDish({title: 'Stew', rating: 1599.5});
         await server.factories.createDish({title: 'Pie', rating: 1599.4});
@@ -30,7 +25,7 @@ describe('GET /rankings', () => {
     });
 
     it('keeps ranks across a page boundary inside a tie', async () => {
-        const {api} = await createViewer();
+        const api = await server.createClient();
         await Promise.all([1600, 1600, 1600, 1500].map(rating => server.factories.createDish({rating})));
 
         const first = (await api.get('/rankings?limit=2')).body;
@@ -42,16 +37,16 @@ describe('GET /rankings', () => {
     });
 
     it.each(['dish', 'chef'])('hides a blocked %s without renumbering', async subject => {
-        const {viewer, api} = await createViewer();
+        const {id: viewerId, api} = await server.createUserWithClient();
         const {ownerId} = await server.factories.createDish({rating: 1600});
         await server.factories.createDish({rating: 1500});
-        await server.factories.createBlock(ownerId, viewer.id);
+        await server.factories.createBlock(ownerId, viewerId);
 
         expect(await getStandings(api, `subject=${subject}`)).toMatchObject([{rank: 2}]);
     });
 
     it.each(['dish', 'chef'])('renumbers after a suspension removes a %s', async subject => {
-        const {api} = await createViewer();
+        const api = await server.createClient();
         const {ownerId} = await server.factories.createDish({rating: 1600});
         await server.factories.createDish({rating: 1500});
         await server.factories.setUserStatus(ownerId, 'suspended');
@@ -60,7 +55,7 @@ describe('GET /rankings', () => {
     });
 
     it('marks a dish with fewer than 5 decided matchups as provisional', async () => {
-        const {api} = await createViewer();
+        const api = await server.createClient();
         await server.factories.createDish({rating: 1600, wins: 4});
         await server.factories.createDish({rating: 1500, wins: 3, losses: 2});
 
@@ -68,10 +63,10 @@ describe('GET /rankings', () => {
     });
 
     it("returns the viewer's best dish although it is not on the page", async () => {
-        const {viewer, api} = await createViewer();
+        const {id: viewerId, api} = await server.createUserWithClient();
         await server.factories.createDish({rating: 1700});
-        await server.factories.createDish({ownerId: viewer.id, title: 'Soup', rating: 1600});
-        await server.factories.createDish({ownerId: viewer.id, title: 'Stew', rating: 1500});
+        await server.factories.createDish({ownerId: viewerId, title: 'Soup', rating: 1600});
+        await server.factories.createDish({ownerId: viewerId, title: 'Stew', rating: 1500});
 
         expect((await api.get('/rankings?limit=1')).body.ownStanding).toMatchObject({rank: 2, dish: {title: 'Soup'}});
     });
@@ -79,7 +74,7 @@ describe('GET /rankings', () => {
     it.each(['league=galaxy', 'subject=pan', 'cursor=abc', 'limit=0', 'seasonId=1'])(
         'returns 400 for %s',
         async query => {
-            const {api} = await createViewer();
+            const api = await server.createClient();
 
             expect((await api.get(`/rankings?${query}`)).status).toBe(400);
         },
@@ -100,11 +95,19 @@ describe('a regional league', () => {
         const [member] = await createOregonUsers(19);
         await server.factories.createDish({ownerId: member!.id, title: 'Soup'});
         await server.factories.createDish({rating: 1700});
-        const {api} = await createViewer();
+        const api = await server.createClient();
 
         await api.patch('/me', {cityId: SALEM_OREGON});
 
         expect(await getRanks(api, 'league=regional')).toEqual([[1, 'Soup']]);
+    });
+
+    it("gives a chef's profile a regional rank", async () => {
+        const [member] = await createOregonUsers(20);
+        await server.factories.createDish({ownerId: member!.id});
+        await server.factories.createDish({rating: 1700});
+        const api = await server.createClient();
+
         expect((await api.get(`/users/${member!.id}`)).body).toMatchObject({worldwideRank: 2, regionalRank: 1});
     });
 
@@ -125,7 +128,7 @@ describe('a regional league', () => {
     });
 
     it('returns 409 to a member without a location', async () => {
-        const {api} = await createViewer();
+        const api = await server.createClient();
 
         expect((await api.get('/rankings?league=regional')).body.code).toBe('location_required');
     });
@@ -136,7 +139,7 @@ describe('GET /dishes/:id/rankings', () => {
         const [member] = await createOregonUsers(20);
         const dish = await server.factories.createDish({ownerId: member!.id});
         await server.factories.createDish({rating: 1700});
-        const {api} = await createViewer();
+        const api = await server.createClient();
 
         expect((await api.get(`/dishes/${dish.id}/rankings`)).body.leagues).toMatchObject([
             {league: 'worldwide', rank: 2},
@@ -146,9 +149,9 @@ describe('GET /dishes/:id/rankings', () => {
     });
 
     it('returns 404 for the dish of a blocked member', async () => {
-        const {viewer, api} = await createViewer();
+        const {id: viewerId, api} = await server.createUserWithClient();
         const dish = await server.factories.createDish();
-        await server.factories.createBlock(viewer.id, dish.ownerId);
+        await server.factories.createBlock(viewerId, dish.ownerId);
 
         expect((await api.get(`/dishes/${dish.id}/rankings`)).status).toBe(404);
     });

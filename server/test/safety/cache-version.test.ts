@@ -1,16 +1,11 @@
 import {describe, expect, it} from 'vitest';
+import {createModerator, postReport, resolveFirstCase} from '../support/moderation.js';
 import {setUpTestServer} from '../support/test-server.js';
-import {createModerator, postReport, resolveFirstCase} from './moderation-steps.js';
 
 const server = setUpTestServer();
 
-async function createMember() {
-    const user = await server.factories.createUser();
-    return {id: user.id, api: server.getClient(user)};
-}
-
 async function createThreadPeers() {
-    const [member, peer] = [await createMember(), await createMember()];
+    const [member, peer] = [await server.createUserWithClient(), await server.createUserWithClient()];
     await member.api.post('/threads', {peerId: peer.id});
     return {member, peer};
 }
@@ -21,7 +16,11 @@ async function getCacheVersion({api}) {
 
 describe('cacheVersion', () => {
     it('changes on both sides of a block, and for nobody else', async () => {
-        const [blocker, blocked, bystander] = [await createMember(), await createMember(), await createMember()];
+        const [blocker, blocked, bystander] = [
+            await server.createUserWithClient(),
+            await server.createUserWithClient(),
+            await server.createUserWithClient(),
+        ];
 
         await blocker.api.put(`/users/${blocked.id}/block`);
 

@@ -6,19 +6,12 @@ import {SessionsService} from '../../src/auth/sessions.service.js';
 import {MessagesService} from '../../src/messages/messages.service.js';
 import {TAKE_SNAPSHOT_JOB} from '../../src/rankings/snapshots.service.js';
 import {FINALIZE_SEASONS_JOB} from '../../src/seasons/seasons.service.js';
-import {
-    createUpload,
-    generatePhoto,
-    getMediaKey,
-    postPhotoDish,
-    putChunk,
-    uploadContent,
-} from '../media/upload-media.js';
 import type {ApiClient} from '../support/api-client.js';
 import {PORTLAND_OREGON} from '../support/cities.js';
+import {postReport, resolveFirstCase} from '../support/moderation.js';
 import type {TestServer} from '../support/test-server.js';
+import {createUpload, generatePhoto, getMediaKey, postPhotoDish, putChunk, uploadContent} from '../support/uploads.js';
 import {castVote, getMatchup} from '../support/voting.js';
-import {postReport, resolveFirstCase} from './moderation-steps.js';
 
 /** Every text that the subject writes contains one of these words. */
 export const USER_MARKER = 'quokka';
@@ -27,9 +20,8 @@ export const DISH_MARKER = 'zabaglione';
 type Member = TestUser & {api: ApiClient};
 export type Community = Awaited<ReturnType<typeof createCommunity>>;
 
-async function createMember(server: TestServer, overrides = {}): Promise<Member> {
-    const user = await server.factories.createUser({cityId: PORTLAND_OREGON, ...overrides});
-    return {...user, api: server.getClient(user)};
+function createOregonMember(server: TestServer, overrides = {}): Promise<Member> {
+    return server.createUserWithClient({cityId: PORTLAND_OREGON, ...overrides});
 }
 
 async function postSubjectDish({api}: Member, title: string) {
@@ -72,13 +64,13 @@ export async function createCommunity(server: TestServer) {
     server.clock.setTime('2030-06-25T12:00:00Z');
     await server.database.execute(sql`UPDATE regions SET min_members = 1 WHERE id = 'US.OR'`);
     const subjectProfile = {email: `${USER_MARKER}@cloche.test`, displayName: USER_MARKER, bio: `${USER_MARKER} bio`};
-    const subject = await createMember(server, subjectProfile);
+    const subject = await createOregonMember(server, subjectProfile);
     const [viewer, bystander, voter] = [
-        await createMember(server),
-        await createMember(server),
-        await createMember(server),
+        await createOregonMember(server),
+        await createOregonMember(server),
+        await createOregonMember(server),
     ];
-    const admin = await createMember(server, {role: 'admin'});
+    const admin = await createOregonMember(server, {role: 'admin'});
     const avatarUploadId = await uploadContent(subject.api, await generatePhoto());
     const {avatarUrl} = (await subject.api.patch('/me', {avatarUploadId})).body;
 

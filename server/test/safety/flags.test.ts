@@ -4,9 +4,9 @@ import sql from 'sql-template-tag';
 import {describe, expect, it} from 'vitest';
 import {findAbusiveTerms} from '../../src/moderation/flags/abusive-terms.js';
 import {listNeighborSegments, MAX_HAMMING_DISTANCE} from '../../src/moderation/flags/hash-segments.js';
-import {createClient, postPhotoDish} from '../media/upload-media.js';
+import {addReports, createModerator, listOpenCases, resolveFirstCase} from '../support/moderation.js';
 import {setUpTestServer} from '../support/test-server.js';
-import {addReports, createModerator, listOpenCases, resolveFirstCase} from './moderation-steps.js';
+import {postPhotoDish} from '../support/uploads.js';
 
 const server = setUpTestServer();
 
@@ -54,7 +54,7 @@ describe('findAbusiveTerms', () => {
 
 describe('the abusive text flag', () => {
     it.each(['title', 'story'])('queues a dish for its %s', async field => {
-        await postPhotoDish(await createClient(server), undefined, {[field]: 'Shit on a plate'});
+        await postPhotoDish(await server.createClient(), undefined, {[field]: 'Shit on a plate'});
 
         expect(await listFlaggedCases()).toMatchObject([
             {reportCount: 0, notes: [{reason: 'abusive_text', text: 'shit'}]},
@@ -62,7 +62,7 @@ describe('the abusive text flag', () => {
     });
 
     it('queues a dish whose story was edited', async () => {
-        const api = await createClient(server);
+        const api = await server.createClient();
         const {body: dish} = await postPhotoDish(api);
 
         await api.patch(`/dishes/${dish.id}`, {story: 'Shit on a plate'});
@@ -73,13 +73,13 @@ describe('the abusive text flag', () => {
     it.each(['ingredients', 'method'])('queues a dish for the %s of its recipe', async field => {
         const recipe = {ingredients: '', method: '', [field]: 'Shit on a plate'};
 
-        await postPhotoDish(await createClient(server), undefined, {recipe});
+        await postPhotoDish(await server.createClient(), undefined, {recipe});
 
         expect(await listFlaggedCases()).toHaveLength(1);
     });
 
     it('shows an edited recipe after the story', async () => {
-        const api = await createClient(server);
+        const api = await server.createClient();
         const {body: dish} = await postPhotoDish(api, undefined, {story: 'For Sundays.'});
 
         await api.patch(`/dishes/${dish.id}`, {recipe: {ingredients: '2 eggs', method: 'Shit on a plate'}});
@@ -88,13 +88,13 @@ describe('the abusive text flag', () => {
     });
 
     it.each(['displayName', 'bio'])('queues a member for their %s', async field => {
-        await (await createClient(server)).patch('/me', {[field]: 'shit_cook'});
+        await (await server.createClient()).patch('/me', {[field]: 'shit_cook'});
 
         expect(await listFlaggedCases()).toMatchObject([{target: {type: 'user'}}]);
     });
 
     it('does not return after Dismiss while the terms stay the same', async () => {
-        const api = await createClient(server);
+        const api = await server.createClient();
         await api.patch('/me', {bio: 'Shit happens'});
         await resolveFirstCase(await createModerator(server), 'dismiss');
 
@@ -104,7 +104,7 @@ describe('the abusive text flag', () => {
     });
 
     it('does not count toward auto-hide', async () => {
-        const api = await createClient(server);
+        const api = await server.createClient();
         const {body: dish} = await postPhotoDish(api, undefined, {title: 'Shit on a plate'});
 
         await addReports(server, 'dish', dish.id, 2);
@@ -116,8 +116,8 @@ describe('the abusive text flag', () => {
 describe('the duplicate photo flag', () => {
     it("queues a resized copy of another chef's photo beside the original, and leaves it live", async () => {
         const photo = await generatePattern(1);
-        const {body: original} = await postPhotoDish(await createClient(server), photo);
-        const api = await createClient(server);
+        const {body: original} = await postPhotoDish(await server.createClient(), photo);
+        const api = await server.createClient();
 
         const {body: copy} = await postPhotoDish(api, await sharp(photo).resize(400).jpeg({quality: 50}).toBuffer());
 
@@ -128,7 +128,7 @@ describe('the duplicate photo flag', () => {
     });
 
     it("ignores a chef's own earlier photo", async () => {
-        const api = await createClient(server);
+        const api = await server.createClient();
         await postPhotoDish(api, await generatePattern(1));
 
         await postPhotoDish(api, await generatePattern(1));
@@ -137,9 +137,9 @@ describe('the duplicate photo flag', () => {
     });
 
     it('ignores a different photo', async () => {
-        await postPhotoDish(await createClient(server), await generatePattern(1));
+        await postPhotoDish(await server.createClient(), await generatePattern(1));
 
-        await postPhotoDish(await createClient(server), await generatePattern(2));
+        await postPhotoDish(await server.createClient(), await generatePattern(2));
 
         expect(await listFlaggedCases()).toEqual([]);
     });

@@ -1,8 +1,6 @@
 import {describe, expect, it} from 'vitest';
 import {CompetitionFactories} from '../../dev/competition-factories.js';
-import {generatePhoto, uploadContent} from '../media/upload-media.js';
 import {createMessagingPair} from '../support/messaging.js';
-import {setUpTestServer} from '../support/test-server.js';
 import {
     addReports,
     createModerator,
@@ -12,7 +10,9 @@ import {
     resolveFirstCase,
     SUSPENSION_REASON,
     undoLatestAction,
-} from './moderation-steps.js';
+} from '../support/moderation.js';
+import {setUpTestServer} from '../support/test-server.js';
+import {generatePhoto, uploadContent} from '../support/uploads.js';
 
 const server = setUpTestServer();
 
@@ -269,9 +269,7 @@ describe('Undo', () => {
         await moderator.patch('/me', {displayName: 'first_mod'});
         await resolveFirstCase(moderator, 'hide');
 
-        await undoLatestAction(
-            server.getClient(await server.factories.createUser({role: 'admin', displayName: 'second_mod'})),
-        );
+        await undoLatestAction(await server.createClient({role: 'admin', displayName: 'second_mod'}));
 
         expect(await moderator.getAllItems('/moderation/actions')).toMatchObject([
             {type: 'hide', moderatorName: 'first_mod', undoneByName: 'second_mod', canUndo: false},

@@ -1,9 +1,9 @@
 import {range} from 'es-toolkit';
 import {describe, expect, it} from 'vitest';
 import {createMessagingPair} from '../support/messaging.js';
+import {addReports, createModerator, listOpenCases, postReport, resolveFirstCase} from '../support/moderation.js';
 import {setUpTestServer} from '../support/test-server.js';
 import {getMatchup} from '../support/voting.js';
-import {addReports, createModerator, listOpenCases, postReport, resolveFirstCase} from './moderation-steps.js';
 
 const server = setUpTestServer();
 
@@ -14,13 +14,9 @@ async function createOwnedDish() {
     return {dish, ownerApi, getDish: async () => (await ownerApi.get(`/dishes/${dish.id}`)).body};
 }
 
-async function createMemberApi() {
-    return server.getClient(await server.factories.createUser());
-}
-
 async function serveMatchup() {
     const dishes = [await server.factories.createDish(), await server.factories.createDish()];
-    const api = await createMemberApi();
+    const api = await server.createClient();
     const matchup = await getMatchup(api);
     return {api, matchup, rightDish: dishes.find(dish => dish.title === matchup.right.title)!};
 }
@@ -36,7 +32,7 @@ describe('auto-hide', () => {
 
     it('hides a dish on three parallel reports and tells its owner once', async () => {
         const {dish, ownerApi, getDish} = await createOwnedDish();
-        const reporters = await Promise.all(range(3).map(createMemberApi));
+        const reporters = await Promise.all(range(3).map(() => server.createClient()));
 
         await Promise.all(reporters.map(api => postReport(api, 'dish', dish.id)));
 
@@ -46,7 +42,7 @@ describe('auto-hide', () => {
 
     it('counts three reports from one member as one', async () => {
         const {dish, getDish} = await createOwnedDish();
-        const api = await createMemberApi();
+        const api = await server.createClient();
 
         await Promise.all(range(3).map(() => postReport(api, 'dish', dish.id)));
 
@@ -108,7 +104,7 @@ describe('a report from a blind card', () => {
     it("returns 404 for another voter's matchup", async () => {
         const {matchup} = await serveMatchup();
 
-        expect((await postReport(await createMemberApi(), 'matchup', matchup.id, {side: 'left'})).status).toBe(404);
+        expect((await postReport(await server.createClient(), 'matchup', matchup.id, {side: 'left'})).status).toBe(404);
     });
 });
 
@@ -130,7 +126,7 @@ describe('a report on a message', () => {
         const {socket, recipient} = await createMessagingPair(server);
         const {message} = await socket.sendMessage(recipient, 'Hi');
 
-        expect((await postReport(await createMemberApi(), 'message', message.id)).status).toBe(404);
+        expect((await postReport(await server.createClient(), 'message', message.id)).status).toBe(404);
     });
 });
 
@@ -148,7 +144,7 @@ describe('POST /reports', () => {
     ])('returns 400 for an invalid %s', async (field, value) => {
         const {dish} = await createOwnedDish();
 
-        const {body} = await postReport(await createMemberApi(), 'dish', dish.id, {[field]: value});
+        const {body} = await postReport(await server.createClient(), 'dish', dish.id, {[field]: value});
 
         expect(Object.keys(body.details.fields)).toEqual([field]);
     });

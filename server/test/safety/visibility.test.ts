@@ -1,8 +1,8 @@
 import {afterAll, beforeAll, describe, expect, it} from 'vitest';
+import {addReports, listOpenCases, postAction} from '../support/moderation.js';
 import {TestServer} from '../support/test-server.js';
 import {API_ROUTES, splitRoute} from './api-routes.js';
 import {type Community, createCommunity, DISH_MARKER, USER_MARKER} from './community.js';
-import {addReports, listOpenCases, postAction} from './moderation-steps.js';
 import {type Probe, PROBES, type State, STATES, UNPROBED_ROUTES} from './visibility-probes.js';
 
 const SETUP_TIMEOUT_MS = 60_000;

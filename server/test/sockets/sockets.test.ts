@@ -3,6 +3,7 @@ import sql from 'sql-template-tag';
 import {describe, expect, it} from 'vitest';
 import {SessionsService} from '../../src/auth/sessions.service.js';
 import {DomainEvents} from '../../src/common/domain-events.js';
+import {DAY_MS} from '../../src/common/time.js';
 import {LISTENER_APPLICATION_NAME} from '../../src/sockets/socket-event-listener.js';
 import {FRAMES_PER_USER} from '../../src/sockets/socket-frames.service.js';
 import {SocketHub} from '../../src/sockets/socket-hub.js';
@@ -11,7 +12,7 @@ import {connectSocket} from '../support/socket-client.js';
 import {setUpTestServer} from '../support/test-server.js';
 
 const server = setUpTestServer();
-const TOKEN_LIFETIME_MS = 30 * 24 * 60 * 60 * 1000;
+const TOKEN_LIFETIME_MS = 30 * DAY_MS;
 
 describe('the upgrade', () => {
     it.each(['', 'not-a-token'])('gets 401 with the token "%s"', async token => {

@@ -7,7 +7,7 @@ import {afterAll, beforeAll, beforeEach, inject} from 'vitest';
 import {AdjustableClock} from '../../dev/adjustable-clock.js';
 import {createTemporaryDatabase, deleteAllRows, dropDatabase} from '../../dev/database-admin.js';
 import {createDevelopmentConfig} from '../../dev/development-config.js';
-import {Factories} from '../../dev/factories.js';
+import {Factories, type UserOverrides} from '../../dev/factories.js';
 import {MailCatcher} from '../../dev/mail-catcher.js';
 import {runQueuedJobs} from '../../dev/run-queued-jobs.js';
 import {createApp} from '../../src/create-app.js';
@@ -73,6 +73,17 @@ export class TestServer {
     /** A client that is signed in as `user`, or anonymous without one. */
     getClient(user?: {token: string}) {
         return new ApiClient(this.url, user?.token);
+    }
+
+    /** A client of a new user. */
+    async createClient(overrides?: UserOverrides) {
+        return this.getClient(await this.factories.createUser(overrides));
+    }
+
+    /** A new user, with their client as `api`. */
+    async createUserWithClient(overrides?: UserOverrides) {
+        const user = await this.factories.createUser(overrides);
+        return {...user, api: this.getClient(user)};
     }
 
     runJob(name: string, data?: unknown) {

@@ -86,7 +86,7 @@ describe('cityId', () => {
 });
 
 it('saves no field of a refused update', async () => {
-    const api = server.getClient(await server.factories.createUser({displayName: 'socarrat'}));
+    const api = await server.createClient({displayName: 'socarrat'});
 
     await api.patch('/me', {displayName: 'paprikash', cityId: 1});
 

@@ -1,5 +1,5 @@
 import {spawnSync} from 'node:child_process';
-import {expect, test} from 'vitest';
+import {expect, it} from 'vitest';
 import {setUpTestServer} from '../support/test-server.js';
 
 const server = setUpTestServer();
@@ -15,7 +15,7 @@ function runCommand(...commandArguments: string[]) {
     );
 }
 
-test.each([
+it.each([
     ['grants a role', 'member', 'admin'],
     ['revokes a role', 'moderator', 'member'],
 ] as const)('%s by the address, ignoring case', async (_title, role, expectedRole) => {
@@ -26,7 +26,7 @@ test.each([
     expect((await server.getClient(user).get('/me')).body.role).toBe(expectedRole);
 });
 
-test.each([
+it.each([
     ['an unknown address', 'admin', 'No user has the email'],
     ['an unknown role', 'owner', 'Usage'],
 ])('fails for %s', (_title, role, message) => {

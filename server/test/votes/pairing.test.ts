@@ -7,11 +7,6 @@ import {castVote, getMatchup, getTitles, skipMatchup, voteOnNextMatchup} from '.
 
 const server = setUpTestServer();
 
-async function createVoter(overrides = {}) {
-    const voter = await server.factories.createUser(overrides);
-    return {voter, api: server.getClient(voter)};
-}
-
 async function createDishInCity(title, cityId) {
     const owner = await server.factories.createUser({cityId});
     return server.factories.createDish({title, ownerId: owner.id});
@@ -24,7 +19,7 @@ function createDishes(count, overrides = {}) {
 describe('a served matchup', () => {
     it('has only a title, a story and media on each side', async () => {
         await createDishes(2);
-        const {api} = await createVoter();
+        const api = await server.createClient();
 
         const matchup = await getMatchup(api);
 
@@ -34,7 +29,7 @@ describe('a served matchup', () => {
 
     it('contains no id of a dish or an owner', async () => {
         const dishes = await createDishes(2);
-        const {api} = await createVoter();
+        const api = await server.createClient();
 
         const json = JSON.stringify(await getMatchup(api));
 
@@ -44,9 +39,9 @@ describe('a served matchup', () => {
     it('puts the least-served dish on either side', async () => {
         await server.factories.createDish({title: 'New'});
         await server.factories.createDish({title: 'Old', serveCount: 1000});
-        const voters = await Promise.all(Array.from({length: 30}, () => createVoter()));
+        const clients = await Promise.all(Array.from({length: 30}, () => server.createClient()));
 
-        const matchups = await Promise.all(voters.map(({api}) => getMatchup(api)));
+        const matchups = await Promise.all(clients.map(api => getMatchup(api)));
 
         expect(new Set(matchups.map(matchup => matchup.left.title))).toEqual(new Set(['New', 'Old']));
     });
@@ -54,7 +49,7 @@ describe('a served matchup', () => {
     it('counts as exposure before it is answered', async () => {
         await createDishes(2);
 
-        await getMatchup((await createVoter()).api);
+        await getMatchup(await server.createClient());
 
         expect(await server.database.queryRows(sql`SELECT serve_count FROM dishes`)).toEqual([
             {serveCount: 1},
@@ -65,12 +60,12 @@ describe('a served matchup', () => {
 
 describe('pair selection', () => {
     it('serves nothing from an empty pool', async () => {
-        expect(await getMatchup((await createVoter()).api)).toBeNull();
+        expect(await getMatchup(await server.createClient())).toBeNull();
     });
 
     it("excludes the voter's own dishes", async () => {
-        const {voter, api} = await createVoter();
-        await server.factories.createDish({ownerId: voter.id});
+        const {id: voterId, api} = await server.createUserWithClient();
+        await server.factories.createDish({ownerId: voterId});
         await server.factories.createDish();
 
         expect(await getMatchup(api)).toBeNull();
@@ -79,7 +74,7 @@ describe('pair selection', () => {
     it('never pairs two dishes of one owner', async () => {
         await createDishes(2, {ownerId: (await server.factories.createUser()).id});
 
-        expect(await getMatchup((await createVoter()).api)).toBeNull();
+        expect(await getMatchup(await server.createClient())).toBeNull();
     });
 
     it('pairs the least-served dish with the nearest rating', async () => {
@@ -87,7 +82,7 @@ describe('pair selection', () => {
         await server.factories.createDish({title: 'Below', rating: 1460, serveCount: 9});
         await server.factories.createDish({title: 'Above', rating: 1550, serveCount: 5});
 
-        expect(getTitles(await getMatchup((await createVoter()).api))).toEqual(['Anchor', 'Below']);
+        expect(getTitles(await getMatchup(await server.createClient()))).toEqual(['Anchor', 'Below']);
     });
 
     it('prefers a pair within 300 points to the least-served dish', async () => {
@@ -95,12 +90,12 @@ describe('pair selection', () => {
         await server.factories.createDish({title: 'Soup', rating: 1500, serveCount: 9});
         await server.factories.createDish({title: 'Stew', rating: 1200, serveCount: 9});
 
-        expect(getTitles(await getMatchup((await createVoter()).api))).toEqual(['Soup', 'Stew']);
+        expect(getTitles(await getMatchup(await server.createClient()))).toEqual(['Soup', 'Stew']);
     });
 
     it('avoids dishes whose chefs were just revealed', async () => {
         await createDishes(2);
-        const {api} = await createVoter();
+        const api = await server.createClient();
         await voteOnNextMatchup(api);
         await server.factories.createDish({title: 'Soup', serveCount: 50});
         await server.factories.createDish({title: 'Stew', serveCount: 50});
@@ -110,7 +105,7 @@ describe('pair selection', () => {
 
     it('reuses a just-revealed dish rather than exceed 300 points', async () => {
         await createDishes(2);
-        const {api} = await createVoter();
+        const api = await server.createClient();
         await voteOnNextMatchup(api);
         await server.factories.createDish({title: 'Near', rating: 1500});
         await server.factories.createDish({title: 'Far', rating: 2500});
@@ -121,7 +116,7 @@ describe('pair selection', () => {
     it('does not repeat a skipped pair in another pool', async () => {
         await createDishInCity('Soup', PORTLAND_OREGON);
         await createDishInCity('Stew', PORTLAND_OREGON);
-        const {api} = await createVoter({cityId: PORTLAND_OREGON});
+        const api = await server.createClient({cityId: PORTLAND_OREGON});
 
         await skipMatchup(api, await getMatchup(api, 'worldwide'));
 
@@ -129,7 +124,7 @@ describe('pair selection', () => {
     });
 
     it('returns 404 for an unknown competition', async () => {
-        const {api} = await createVoter();
+        const api = await server.createClient();
 
         expect((await api.get(`/matchups/next?pool=${crypto.randomUUID()}`)).status).toBe(404);
     });
@@ -139,7 +134,7 @@ describe('the regional pool', () => {
     it("contains only dishes from the voter's region", async () => {
         await createDishInCity('Chowder', BURLINGTON_VERMONT);
         await createDishInCity('Soup', PORTLAND_OREGON);
-        const {api} = await createVoter({cityId: SALEM_OREGON});
+        const api = await server.createClient({cityId: SALEM_OREGON});
 
         expect(await getMatchup(api, 'regional')).toBeNull();
     });
@@ -151,12 +146,12 @@ describe('the regional pool', () => {
 
         await server.getClient(mover).patch('/me', {cityId: SALEM_OREGON});
 
-        const {api} = await createVoter({cityId: PORTLAND_OREGON});
+        const api = await server.createClient({cityId: PORTLAND_OREGON});
         expect(getTitles(await getMatchup(api, 'regional'))).toEqual(['Chowder', 'Soup']);
     });
 
     it('returns 409 to a voter without a location', async () => {
-        const {api} = await createVoter();
+        const api = await server.createClient();
 
         expect((await api.get('/matchups/next?pool=regional')).body).toMatchObject({
             statusCode: 409,
@@ -168,7 +163,7 @@ describe('the regional pool', () => {
 describe('a pending matchup', () => {
     it('is returned to every parallel request', async () => {
         await createDishes(6);
-        const {api} = await createVoter();
+        const api = await server.createClient();
 
         const matchups = await Promise.all(Array.from({length: 10}, () => getMatchup(api)));
 
@@ -177,7 +172,7 @@ describe('a pending matchup', () => {
 
     it('is replaced when one of its dishes is hidden', async () => {
         const dishes = await createDishes(3);
-        const {api} = await createVoter();
+        const api = await server.createClient();
         const {left} = await getMatchup(api);
 
         await server.factories.setDishStatus(
@@ -190,7 +185,7 @@ describe('a pending matchup', () => {
 
     it('cannot be voted on once it was voided, even after its dish returns', async () => {
         const [dish] = await createDishes(2);
-        const {api} = await createVoter();
+        const api = await server.createClient();
         const matchup = await getMatchup(api);
         await server.factories.setDishStatus(dish, 'hidden');
         await getMatchup(api);
@@ -202,7 +197,7 @@ describe('a pending matchup', () => {
     it('is offered in another pool that has no other pair', async () => {
         await createDishInCity('Soup', PORTLAND_OREGON);
         await createDishInCity('Stew', PORTLAND_OREGON);
-        const {api} = await createVoter({cityId: PORTLAND_OREGON});
+        const api = await server.createClient({cityId: PORTLAND_OREGON});
 
         const matchup = await getMatchup(api, 'worldwide');
 
@@ -212,10 +207,10 @@ describe('a pending matchup', () => {
 
 describe('the daily limit', () => {
     async function createVoterWithAnsweredMatchups(count) {
-        const {voter, api} = await createVoter({cityId: PORTLAND_OREGON});
+        const {id: voterId, api} = await server.createUserWithClient({cityId: PORTLAND_OREGON});
         await server.database.execute(sql`
             INSERT INTO matchups (voter_id, pool_key, left_dish_id, right_dish_id, status, created_at)
-            SELECT ${voter.id}, 'worldwide', gen_random_uuid(), gen_random_uuid(), 'answered', ${server.clock.getNow()}
+            SELECT ${voterId}, 'worldwide', gen_random_uuid(), gen_random_uuid(), 'answered', ${server.clock.getNow()}
             FROM generate_series(1, ${count})`);
         const dishes = await Promise.all(['A', 'B', 'C', 'D'].map(title => createDishInCity(title, PORTLAND_OREGON)));
         return {api, dishes};
@@ -269,7 +264,7 @@ it('serves another pair when a dish is deleted between its selection and the res
     const deletedDish = await server.factories.createDish({ownerId: owner.id});
     const soup = await server.factories.createDish({title: 'Soup'});
     await server.factories.createDish({title: 'Stew'});
-    const {api} = await createVoter();
+    const api = await server.createClient();
     vi.spyOn(server.app.get(PairingRepository), 'findPair').mockImplementationOnce(async () => {
         await server.getClient(owner).delete(`/dishes/${deletedDish.id}`);
         return [deletedDish.id, soup.id];

@@ -57,7 +57,7 @@ describe('a vote', () => {
 
     it('uses the ratings at the time of the vote, not of serving', async () => {
         const {api, matchup, soup} = await serveMatchup();
-        await voteOnNextMatchup(server.getClient(await server.factories.createUser()), 'Soup');
+        await voteOnNextMatchup(await server.createClient(), 'Soup');
 
         await castVote(api, matchup, 'Soup');
 
@@ -77,7 +77,7 @@ describe('a vote', () => {
     it('returns the first result when repeated with another choice after later votes', async () => {
         const {api, matchup} = await serveMatchup();
         const first = await castVote(api, matchup, 'Soup');
-        await voteOnNextMatchup(server.getClient(await server.factories.createUser()));
+        await voteOnNextMatchup(await server.createClient());
 
         const repeated = await castVote(api, matchup, 'Stew');
 
@@ -87,7 +87,7 @@ describe('a vote', () => {
     it("returns 404 for another voter's matchup", async () => {
         const {matchup} = await serveMatchup();
 
-        const response = await castVote(server.getClient(await server.factories.createUser()), matchup);
+        const response = await castVote(await server.createClient(), matchup);
 
         expect(response.status).toBe(404);
     });

@@ -1,13 +1,10 @@
 import {readdir} from 'node:fs/promises';
-import type {ApiClient} from '../support/api-client.js';
-import type {TestServer} from '../support/test-server.js';
+import {UploadsService} from '../../src/media/uploads/uploads.service.js';
+import type {ApiClient} from './api-client.js';
 import {createQuadrantImage} from './generate-media.js';
+import type {TestServer} from './test-server.js';
 
 const CHUNK_BYTES = 512 * 1024;
-
-export async function createClient(server: TestServer) {
-    return server.getClient(await server.factories.createUser());
-}
 
 export function generatePhoto() {
     return createQuadrantImage().jpeg().toBuffer();
@@ -66,4 +63,9 @@ export function getMediaKey(url: string) {
 export async function listStoredFiles(server: TestServer, id: string) {
     const entries = await readdir(server.variables.MEDIA_DIRECTORY, {recursive: true, withFileTypes: true});
     return entries.filter(entry => entry.isFile() && entry.parentPath.includes(id)).map(entry => entry.name);
+}
+
+export async function readUploadContent(server: TestServer, ownerId: string, uploadId: string) {
+    const uploadsService = server.app.get(UploadsService);
+    return uploadsService.readContent(await uploadsService.getUpload(ownerId, uploadId));
 }

@@ -1,5 +1,5 @@
-import type {ApiClient} from '../support/api-client.js';
-import type {TestServer} from '../support/test-server.js';
+import type {ApiClient} from './api-client.js';
+import type {TestServer} from './test-server.js';
 
 export const SUSPENSION_REASON = 'Posting photos from a menu';
 
@@ -11,15 +11,15 @@ export function postReport(api: ApiClient, targetType: string, targetId: string,
 export async function addReports(server: TestServer, targetType: string, targetId: string, reporterCount = 1) {
     const reporters: ApiClient[] = [];
     for (let index = 0; index < reporterCount; index += 1) {
-        const reporter = server.getClient(await server.factories.createUser());
+        const reporter = await server.createClient();
         await postReport(reporter, targetType, targetId);
         reporters.push(reporter);
     }
     return reporters;
 }
 
-export async function createModerator(server: TestServer, role: 'moderator' | 'admin' = 'moderator') {
-    return server.getClient(await server.factories.createUser({role}));
+export function createModerator(server: TestServer, role: 'moderator' | 'admin' = 'moderator') {
+    return server.createClient({role});
 }
 
 export function listOpenCases(moderator: ApiClient) {

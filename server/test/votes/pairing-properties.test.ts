@@ -5,7 +5,7 @@ import {getMatchup, getTitles, skipMatchup} from '../support/voting.js';
 
 const server = setUpTestServer();
 
-const OWNER_RELATIONS = ['stranger', 'stranger', 'stranger', 'voter', 'blockedByVoter', 'blocksVoter', 'suspended'];
+const OWNER_RELATIONS = ['unrelated', 'unrelated', 'unrelated', 'voter', 'blockedByVoter', 'blocksVoter', 'suspended'];
 const RUN_OPTIONS = {seed: 20_300_515, numRuns: 25};
 
 const poolArbitrary = fc.array(
@@ -51,7 +51,7 @@ async function exhaustPool(dishes) {
 
 function findPairsByBruteForce(dishes) {
     const indexes = [...dishes.keys()].filter(
-        index => dishes[index].status === 'live' && OWNER_RELATIONS[dishes[index].ownerIndex] === 'stranger',
+        index => dishes[index].status === 'live' && OWNER_RELATIONS[dishes[index].ownerIndex] === 'unrelated',
     );
     return indexes.flatMap(first =>
         indexes
