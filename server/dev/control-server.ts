@@ -3,6 +3,7 @@ import type {INestApplicationContext} from '@nestjs/common';
 import {FastifyAdapter} from '@nestjs/platform-fastify';
 import type {FastifyInstance} from 'fastify';
 import {z} from 'zod';
+import {emailSchema} from '../src/auth/auth.schemas.js';
 import {SessionsService} from '../src/auth/sessions.service.js';
 import {Database} from '../src/database/database.js';
 import {Jobs} from '../src/jobs/jobs.js';
@@ -24,7 +25,6 @@ interface ControlTargets {
     mailCatcher: MailCatcher;
 }
 
-const emailSchema = z.string().trim().toLowerCase();
 const clockSchema = z.object({now: z.iso.datetime({offset: true}).nullable()});
 const jobSchema = z.object({name: z.string(), data: z.unknown().optional()});
 const userSchema = z

@@ -4,7 +4,8 @@ import type {NewestFirstQuery} from '../common/pagination.js';
 import {paginateDescending} from '../common/pagination.sql.js';
 import {isDishVisible} from '../common/visibility.js';
 import {Database} from '../database/database.js';
-import {DISH_COLUMNS, type DishRow} from '../dishes/dishes.repository.js';
+import type {DishRow} from '../dishes/dishes.repository.js';
+import {DISH_COLUMNS} from '../dishes/dishes.sql.js';
 import type {Bookmark} from './bookmark.entity.js';
 
 function selectFromVisibleBookmarks(columns: Sql, userId: string): Sql {

@@ -29,3 +29,14 @@ export function isUserVisible(alias: string, viewerId: string): Sql {
         AND ${isNotBlocked(`${alias}.id`, viewerId)}
     )`;
 }
+
+// The next two are scalar subqueries, so that the planner keeps the index order of the surrounding query and stops at
+// the end of the page. It could turn a join or an EXISTS into a scan of the whole table.
+
+export function isDishIdVisible(dishIdColumn: string, viewerId: string): Sql {
+    return sql`(SELECT ${isDishVisible('dish', viewerId)} FROM dishes dish WHERE dish.id = ${raw(dishIdColumn)})`;
+}
+
+export function isUserIdVisible(userIdColumn: string, viewerId: string): Sql {
+    return sql`(SELECT ${isUserVisible('users', viewerId)} FROM users WHERE users.id = ${raw(userIdColumn)})`;
+}

@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {oidcProvidersJsonSchema} from './oidc-provider.schema.js';
+import {oidcProvidersJsonSchema} from './oidc-provider.schemas.js';
 
 const environmentSchema = z.object({
     DATABASE_URL: z.url({protocol: /^postgres(ql)?$/}),

@@ -5,10 +5,10 @@ import type {NewestFirstQuery} from '../common/pagination.js';
 import {paginateDescending} from '../common/pagination.sql.js';
 import {isDishListed, isDishVisible} from '../common/visibility.js';
 import {Database} from '../database/database.js';
-import {selectRecipe} from '../recipes/recipes.sql.js';
-import {selectDishSummary, type StoredDishSummary} from '../summaries/summaries.sql.js';
+import type {StoredDishSummary} from '../summaries/summaries.sql.js';
 import type {Dish} from './dish.entity.js';
 import type {DishResponse} from './dishes.schemas.js';
+import {DISH_COLUMNS, DISH_LIST_COLUMNS} from './dishes.sql.js';
 
 export interface DishListRow {
     summary: StoredDishSummary;
@@ -25,12 +25,6 @@ type InsertedDish = Pick<
     Dish,
     'id' | 'ownerId' | 'title' | 'story' | 'tags' | 'mediaKey' | 'status' | 'seasonId' | 'createdAt'
 >;
-
-const LIST_COLUMNS = sql`${selectDishSummary('dish')} AS summary, ${isDishListed('dish')} AS is_listed, dish.created_at`;
-
-/** The columns of a `DishRow`, for a query in which `dish` is the alias of `dishes`. */
-export const DISH_COLUMNS = sql`${LIST_COLUMNS}, dish.story, dish.tags, dish.is_under_review, dish.failure_code,
-    ${selectRecipe('dish.id')} AS recipe, (SELECT name FROM regions WHERE regions.id = dish.region_id) AS region_name`;
 
 @Injectable()
 export class DishesRepository {
@@ -71,7 +65,7 @@ export class DishesRepository {
                 ? sql`dish.status IN ('processing', 'live', 'hidden')`
                 : isDishVisible('dish', viewerId);
         return this.database.queryRows(sql`
-            SELECT ${LIST_COLUMNS} FROM dishes dish
+            SELECT ${DISH_LIST_COLUMNS} FROM dishes dish
             WHERE dish.owner_id = ${ownerId} AND ${isShown}
                 ${paginateDescending(['dish.created_at', 'dish.id'], query)}`);
     }

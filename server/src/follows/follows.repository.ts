@@ -2,7 +2,7 @@ import {Injectable} from '@nestjs/common';
 import sql, {raw, type Sql} from 'sql-template-tag';
 import type {NewestFirstQuery} from '../common/pagination.js';
 import {paginateDescending, selectBoundedCount} from '../common/pagination.sql.js';
-import {isNotBlocked, isUserVisible} from '../common/visibility.js';
+import {isNotBlocked, isUserIdVisible} from '../common/visibility.js';
 import {Database} from '../database/database.js';
 import {selectUserSummary, type StoredUserSummary} from '../summaries/summaries.sql.js';
 import type {FollowDirection} from './follows.schemas.js';
@@ -22,10 +22,7 @@ const COLUMNS_BY_DIRECTION = {
 /** True for the rows of `follows` that the viewer sees in one of the user's lists. */
 function isFollowListed(userId: string, direction: FollowDirection, viewerId: string): Sql {
     const {listOwner, listedUser} = COLUMNS_BY_DIRECTION[direction];
-    return sql`(
-        ${raw(listOwner)} = ${userId}
-        AND (SELECT ${isUserVisible('users', viewerId)} FROM users WHERE users.id = ${raw(listedUser)})
-    )`;
+    return sql`(${raw(listOwner)} = ${userId} AND ${isUserIdVisible(listedUser, viewerId)})`;
 }
 
 @Injectable()

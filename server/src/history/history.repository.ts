@@ -1,6 +1,6 @@
 import {Injectable} from '@nestjs/common';
-import sql, {empty, raw, type Sql} from 'sql-template-tag';
-import {isDishVisible} from '../common/visibility.js';
+import sql, {empty, type Sql} from 'sql-template-tag';
+import {isDishIdVisible} from '../common/visibility.js';
 import {Database} from '../database/database.js';
 import {selectOwnReaction} from '../reactions/reactions.sql.js';
 import {selectDishSummaryById, type StoredDishSummary} from '../summaries/summaries.sql.js';
@@ -14,11 +14,6 @@ interface VoteHistoryRow extends Omit<VoteHistoryItem, 'winner' | 'loser'> {
 interface MatchupHistoryRow extends Omit<MatchupHistoryItem, 'opponent' | 'ratingChange'> {
     opponent: StoredDishSummary;
     ratingDelta: number;
-}
-
-/** A scalar subquery, so that the planner keeps the order of the `votes` index and stops at the page's end. */
-function isDishIdVisible(dishIdColumn: string, viewerId: string): Sql {
-    return sql`(SELECT ${isDishVisible('dish', viewerId)} FROM dishes dish WHERE dish.id = ${raw(dishIdColumn)})`;
 }
 
 /** A subquery with one page of the votes that meet `condition`, newest first. */

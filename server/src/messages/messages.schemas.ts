@@ -1,7 +1,7 @@
 import {z} from 'zod';
 import {createPageQuerySchema, createPageSchema} from '../common/pagination.js';
 import {createTextSchema, idSchema, instantOutputSchema} from '../common/schemas.js';
-import {unreadCountSchema} from '../notifications/unread-count.js';
+import {unreadCountSchema} from '../notifications/unread-count.schemas.js';
 import {userSummarySchema} from '../summaries/summaries.schemas.js';
 
 const sequenceSchema = z.int32().min(0);

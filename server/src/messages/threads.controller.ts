@@ -3,7 +3,7 @@ import {CurrentUser, RequireProfile} from '../auth/access.decorators.js';
 import type {AuthenticatedUser} from '../auth/authenticated-user.js';
 import {IdParam, RespondEmpty, RespondWith} from '../common/http.decorators.js';
 import {type NewestFirstQuery, newestFirstQuerySchema, type Page} from '../common/pagination.js';
-import {type UnreadCount, unreadCountSchema} from '../notifications/unread-count.js';
+import {type UnreadCount, unreadCountSchema} from '../notifications/unread-count.schemas.js';
 import {RateLimit} from '../rate-limits/rate-limit.guard.js';
 import {
     messagePageSchema,

@@ -4,7 +4,7 @@ import type {NewestFirstQuery} from '../common/pagination.js';
 import {paginateDescending, selectBoundedCount} from '../common/pagination.sql.js';
 import {isUserVisible} from '../common/visibility.js';
 import {Database} from '../database/database.js';
-import {MAX_UNREAD_COUNT, type UnreadCount} from '../notifications/unread-count.js';
+import {MAX_UNREAD_COUNT, type UnreadCount} from '../notifications/unread-count.schemas.js';
 import {publishSocketEvent} from '../sockets/socket-events.js';
 import {selectUserSummary, type StoredUserSummary} from '../summaries/summaries.sql.js';
 import type {MessageResponse} from './messages.schemas.js';

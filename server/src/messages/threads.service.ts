@@ -4,7 +4,7 @@ import {DomainEvents} from '../common/domain-events.js';
 import {createPage, type NewestFirstQuery, type Page} from '../common/pagination.js';
 import {Database} from '../database/database.js';
 import {NotificationsService} from '../notifications/notifications.service.js';
-import type {UnreadCount} from '../notifications/unread-count.js';
+import type {UnreadCount} from '../notifications/unread-count.schemas.js';
 import {SummaryPresenter} from '../summaries/summary-presenter.js';
 import type {ThreadResponse, ThreadSummary} from './messages.schemas.js';
 import {ThreadsRepository} from './threads.repository.js';

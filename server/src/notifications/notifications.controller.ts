@@ -10,7 +10,7 @@ import {
     readRangeSchema,
 } from './notifications.schemas.js';
 import {NotificationsService} from './notifications.service.js';
-import {type UnreadCount, unreadCountSchema} from './unread-count.js';
+import {type UnreadCount, unreadCountSchema} from './unread-count.schemas.js';
 
 @Controller('notifications')
 export class NotificationsController {

@@ -2,12 +2,12 @@ import {Injectable} from '@nestjs/common';
 import sql, {raw, type Sql} from 'sql-template-tag';
 import type {NewestFirstQuery} from '../common/pagination.js';
 import {paginateDescending, selectBoundedCount} from '../common/pagination.sql.js';
-import {isDishListed, isUserVisible} from '../common/visibility.js';
+import {isDishListed, isUserIdVisible} from '../common/visibility.js';
 import {Database} from '../database/database.js';
 import {publishSocketEvent} from '../sockets/socket-events.js';
 import {selectMedia, selectUserSummary, type StoredMedia, type StoredUserSummary} from '../summaries/summaries.sql.js';
 import type {Notification, NotificationType} from './notification.entity.js';
-import {MAX_UNREAD_COUNT, type UnreadCount} from './unread-count.js';
+import {MAX_UNREAD_COUNT, type UnreadCount} from './unread-count.schemas.js';
 
 /** The column of `notification_preferences` that turns each type off. Moderation types have none. */
 const TOGGLE_COLUMN_BY_TYPE: Record<NotificationType, string | null> = {
@@ -49,7 +49,7 @@ const NOTIFICATION_COLUMNS = sql`
 function isNotificationVisible(viewerId: string): Sql {
     return sql`(
         user_id = ${viewerId}
-        AND (actor_id IS NULL OR (SELECT ${isUserVisible('users', viewerId)} FROM users WHERE users.id = actor_id))
+        AND (actor_id IS NULL OR ${isUserIdVisible('actor_id', viewerId)})
         AND (dish_id IS NULL OR (SELECT status <> 'deleted' FROM dishes WHERE dishes.id = dish_id))
     )`;
 }

@@ -5,7 +5,7 @@ import {createPage, type NewestFirstQuery, type Page} from '../common/pagination
 import {SummaryPresenter} from '../summaries/summary-presenter.js';
 import {type NewNotification, type NotificationRow, NotificationsRepository} from './notifications.repository.js';
 import type {NotificationResponse} from './notifications.schemas.js';
-import type {UnreadCount} from './unread-count.js';
+import type {UnreadCount} from './unread-count.schemas.js';
 
 @Injectable()
 export class NotificationsService implements OnModuleInit {

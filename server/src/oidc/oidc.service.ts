@@ -8,7 +8,7 @@ import {Clock} from '../common/clock.js';
 import {calculateKeyedHash} from '../common/keyed-hash.js';
 import {addMilliseconds, MINUTE_MS} from '../common/time.js';
 import {Config} from '../config/config.js';
-import type {OidcProvider} from '../config/oidc-provider.schema.js';
+import type {OidcProvider} from '../config/oidc-provider.schemas.js';
 import {Jobs} from '../jobs/jobs.js';
 import {UsersService} from '../users/users.service.js';
 import type {OidcFlow} from './oidc-flow.entity.js';

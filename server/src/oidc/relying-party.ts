@@ -2,7 +2,7 @@ import {Injectable} from '@nestjs/common';
 import jwt from 'jsonwebtoken';
 import * as openid from 'openid-client';
 import {Config} from '../config/config.js';
-import type {OidcProvider} from '../config/oidc-provider.schema.js';
+import type {OidcProvider} from '../config/oidc-provider.schemas.js';
 import type {OidcFlow} from './oidc-flow.entity.js';
 import type {CallbackParameters} from './oidc.schemas.js';
 

@@ -27,20 +27,20 @@ export async function createFixtures(server: TestServer) {
     const {factories} = server;
     const admin = await factories.createUser({role: 'admin', cityId: PORTLAND_OREGON});
     const member = await factories.createUser({displayName: 'Ramen Fan', cityId: SALEM_OREGON});
-    const rival = await factories.createUser({cityId: SALEM_OREGON});
+    const otherMember = await factories.createUser({cityId: SALEM_OREGON});
     const [api, memberApi] = [server.getClient(admin), server.getClient(member)];
 
     const {body: ownDish} = await postPhotoDish(api);
     const memberDish = await factories.createDish({ownerId: member.id, title: 'Ramen'});
-    const rivalDish = await factories.createDish({ownerId: rival.id});
-    await factories.createDish({ownerId: rival.id});
+    const otherDish = await factories.createDish({ownerId: otherMember.id});
+    await factories.createDish({ownerId: otherMember.id});
     await uploadContent(api, await generatePhoto());
     await createUpload(api, 1000);
 
     const competitions = new CompetitionFactories(server.app);
     for (const state of ['upcoming', 'open', 'closed'] as const) {
         const {id: competitionId} = await competitions.createCompetition({state});
-        for (const dish of state === 'upcoming' ? [] : [memberDish, rivalDish]) {
+        for (const dish of state === 'upcoming' ? [] : [memberDish, otherDish]) {
             await competitions.createEntry({competitionId, dish, wins: 1});
         }
     }
@@ -59,8 +59,8 @@ export async function createFixtures(server: TestServer) {
     await factories.createBlock(admin.id, blockedMember.id);
 
     await api.post('/reports', {targetType: 'message', targetId: message.id, reason: 'spam'});
-    await memberApi.post('/reports', {targetType: 'user', targetId: rival.id, reason: 'spam'});
-    await memberApi.post('/reports', {targetType: 'dish', targetId: rivalDish.id, reason: 'spam'});
+    await memberApi.post('/reports', {targetType: 'user', targetId: otherMember.id, reason: 'spam'});
+    await memberApi.post('/reports', {targetType: 'dish', targetId: otherDish.id, reason: 'spam'});
     const [firstCase] = await api.getAllItems('/moderation/cases');
     await api.post(`/moderation/cases/${firstCase.id}/actions`, {type: 'dismiss'});
 

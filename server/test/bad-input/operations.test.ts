@@ -3,11 +3,11 @@ import sql from 'sql-template-tag';
 import {afterAll, describe, expect, it} from 'vitest';
 import {LocalOidcProvider} from '../../dev/local-oidc-provider.js';
 import {apiErrorSchema} from '../../src/common/api-error.js';
+import {getNamedSchema, type Operation, OPERATIONS} from '../support/openapi-document.js';
 import {connectSocket} from '../support/socket-client.js';
 import {setUpTestServer} from '../support/test-server.js';
 import {createFixtures, PROVIDER_ID} from './create-fixtures.js';
 import {createCursorArbitrary, createExampleCursor, CURSOR_SHAPES} from './cursor-arbitraries.js';
-import {getNamedSchema, type Operation, OPERATIONS} from './openapi-document.js';
 import {createRequestArbitraries, type GeneratedRequest} from './request-arbitraries.js';
 import {
     createCorruptedArbitrary,

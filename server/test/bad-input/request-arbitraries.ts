@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import {type Operation, resolveSchema} from './openapi-document.js';
+import {type Operation, resolveSchema} from '../support/openapi-document.js';
 import {
     createCorruptedArbitrary,
     createValueArbitrary,

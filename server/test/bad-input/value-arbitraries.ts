@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import {resolveSchema, type Schema} from './openapi-document.js';
+import {resolveSchema, type Schema} from '../support/openapi-document.js';
 
 /** Values that exist in the database, so that a request passes the lookups and reaches the SQL behind them. */
 export interface KnownValues {
