@@ -1,5 +1,6 @@
 import {MAX_TEXT_LENGTHS} from '../../src/entities/CompetitionForm';
 import {MAX_STORY_LENGTH, MAX_TITLE_LENGTH} from '../../src/entities/DishText';
+import {MAX_SUSPENSION_REASON_LENGTH} from '../../src/entities/Moderation';
 import {MAX_BIO_LENGTH, MAX_DISPLAY_NAME_LENGTH} from '../../src/entities/ProfileForm';
 import {openSampleScreen, SAMPLE_SCREENS} from '../support/sampleScreens';
 import {test} from '../support/screenshots';
@@ -15,6 +16,7 @@ const LONGEST_VALUE_BY_KEY: Record<string, string | number> = {
     bio: createText(MAX_BIO_LENGTH),
     theme: createText(MAX_TEXT_LENGTHS.theme),
     prizeText: createText(MAX_TEXT_LENGTHS.prizeText),
+    suspensionReason: createText(MAX_SUSPENSION_REASON_LENGTH),
     wins: 468_024,
     losses: 246_802,
     movement: 135_790,

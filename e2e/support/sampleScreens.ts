@@ -1,7 +1,7 @@
 import {expect, type Locator} from '@playwright/test';
 
-import {createTestToken} from '../../__tests__/support/factories';
-import {SAMPLE_RESPONSES} from '../../__tests__/support/sampleResponses';
+import {createTestToken, createTestUser} from '../../__tests__/support/factories';
+import {chef, region, SAMPLE_RESPONSES} from '../../__tests__/support/sampleResponses';
 import {SCREEN_CASES} from '../../__tests__/support/screenCases';
 import type {RouteName} from '../../src/navigation/routes';
 import type {TabName} from '../../src/navigation/tabs';
@@ -10,6 +10,8 @@ import type {TestApp} from './TestApp';
 
 interface SampleScreen {
     routeName: RouteName;
+    /** Replaces some of `SAMPLE_RESPONSES`. */
+    responses?: Record<string, unknown>;
     /** Leads from the route's first state to another one. */
     changeState?(app: TestApp): Promise<void>;
 }
@@ -43,6 +45,34 @@ export const SAMPLE_SCREENS: Record<string, SampleScreen> = {
         routeName: 'Moderation/ModerationQueue',
         changeState: app => app.screen.getByRole('tab', {name: 'Resolved'}).click(),
     },
+    'Chef results': {
+        routeName: 'Discover/Discover',
+        responses: {
+            'GET /discover/search': {
+                items: [
+                    {chef, chefRating: 1580, regionName: region.name, isFollowing: false, dish: null, withinKm: null},
+                ],
+                nextCursor: null,
+            },
+        },
+        async changeState(app) {
+            await app.screen.getByRole('searchbox').fill('saf');
+            await app.screen.getByRole('tab', {name: 'Chefs'}).waitFor();
+        },
+    },
+    'Draft list': {
+        routeName: 'Dishes/Drafts',
+        async changeState(app) {
+            await pressButton(app, 'Post a dish');
+            await app.getField('Title').fill('Hand-Pulled Noodles');
+            await pressButton(app, 'Close');
+            await app.expectScreen('Dishes/Drafts');
+        },
+    },
+    'Suspended member': {
+        routeName: 'Dishes/PostDish',
+        responses: {'GET /me': createTestUser({status: 'suspended', suspensionReason: 'Repeated spam.'})},
+    },
     Reveal: {
         routeName: 'Vote/Vote',
         async changeState(app) {
@@ -59,13 +89,17 @@ export const SAMPLE_SCREENS: Record<string, SampleScreen> = {
 
 let photo: Buffer | undefined;
 
-async function routeSampleResponses({page}: TestApp, replaceValue?: ValueReplacer): Promise<void> {
+async function routeSampleResponses(
+    {page}: TestApp,
+    responses: Record<string, unknown>,
+    replaceValue?: ValueReplacer,
+): Promise<void> {
     photo ??= generatePhoto().buffer;
     await page.route('https://media.example.com/**', route => route.fulfill({body: photo}));
     await page.routeWebSocket(/\/ws/, () => undefined);
     await page.route(`http://127.0.0.1:${process.env.PORT}/**`, route => {
         const request = route.request();
-        const response = SAMPLE_RESPONSES[`${request.method()} ${new URL(request.url()).pathname}`];
+        const response = responses[`${request.method()} ${new URL(request.url()).pathname}`];
         return response === undefined
             ? route.abort()
             : route.fulfill({contentType: 'application/json', body: JSON.stringify(response, replaceValue)});
@@ -91,10 +125,10 @@ async function openRoute(app: TestApp, name: RouteName, replaceValue?: ValueRepl
 /** Shows a screen with the sample responses in place of the server, and resolves to its topmost layer. */
 export async function openSampleScreen(
     app: TestApp,
-    {routeName, changeState}: SampleScreen,
+    {routeName, responses, changeState}: SampleScreen,
     replaceValue?: ValueReplacer,
 ): Promise<Locator> {
-    await routeSampleResponses(app, replaceValue);
+    await routeSampleResponses(app, {...SAMPLE_RESPONSES, ...responses}, replaceValue);
     await app.signInAs({token: createTestToken()});
     await openRoute(app, routeName, replaceValue);
     await app.expectScreen(routeName);

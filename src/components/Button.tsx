@@ -3,6 +3,7 @@ import {ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle} fro
 import type {ColorName} from '../styles/colors';
 import {radii, sizes, spacing} from '../styles/metrics';
 import {useColors} from '../styles/useColors';
+import {useIsLargeText} from './accessibilitySettings';
 import {Icon, type IconName} from './Icon';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
@@ -41,7 +42,7 @@ const styles = StyleSheet.create({
         paddingVertical: spacing.xs,
         borderRadius: radii.full,
     },
-    compactShape: {minHeight: sizes.compactControl, paddingHorizontal: spacing.md + 2},
+    compactShape: {minHeight: sizes.compactControl, marginVertical: spacing.xs, paddingHorizontal: spacing.md + 2},
     bordered: {borderWidth: 1},
     content: {flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: spacing.sm},
     hiddenContent: {opacity: 0},
@@ -62,6 +63,7 @@ export function Button({
 }: ButtonProps): ReactElement {
     const colors = useColors();
     const {content, background, border} = variantColors[variant];
+    const isLargeText = useIsLargeText();
     const iconSize = isCompact ? 16 : 18;
 
     return (
@@ -79,7 +81,7 @@ export function Button({
                     border && [styles.bordered, {borderColor: colors[border]}],
                 ]}>
                 <View style={[styles.content, isLoading && styles.hiddenContent]}>
-                    {icon && <Icon name={icon} size={iconSize} color={content} />}
+                    {icon && !isLargeText && <Icon name={icon} size={iconSize} color={content} />}
                     <Text
                         variant={isCompact ? 'captionStrong' : 'bodyStrong'}
                         color={content}

@@ -20,7 +20,8 @@ const useStyles = makeStyles(({colors}) => ({
     touchArea: {minHeight: sizes.touchTarget, minWidth: sizes.touchTarget, justifyContent: 'center'},
     shape: {
         minHeight: sizes.compactControl,
-        maxWidth: 280,
+        maxWidth: sizes.maxChipWidth,
+        marginVertical: spacing.xs,
         flexDirection: 'row',
         alignItems: 'center',
         justifyContent: 'center',

@@ -1,4 +1,5 @@
 import type {ReactElement} from 'react';
+import {useIsLargeText} from './accessibilitySettings';
 import {Icon} from './Icon';
 import {IconButton} from './IconButton';
 import {Input, type InputProps} from './Input';
@@ -11,11 +12,12 @@ interface Props extends InputProps {
 }
 
 export function SearchField({label, value, onChangeText, ...inputProps}: Props): ReactElement {
+    const isLargeText = useIsLargeText();
     return (
         <Input
             role="searchbox"
             aria-label={label}
-            placeholder={label}
+            placeholder={isLargeText ? 'Search' : label}
             value={value}
             onChangeText={onChangeText}
             autoCapitalize="none"

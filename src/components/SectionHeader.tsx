@@ -1,11 +1,11 @@
 import type {ReactElement, Ref} from 'react';
-import {StyleSheet, type Text as NativeText, View} from 'react-native';
+import {StyleSheet, type Text as NativeText, type TextProps, View} from 'react-native';
 import {sizes, spacing} from '../styles/metrics';
 import {useIsLargeText} from './accessibilitySettings';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 
-interface Props {
+interface Props extends Pick<TextProps, 'maxFontSizeMultiplier'> {
     title: string;
     variant?: 'heading' | 'overline';
     detail?: string;
@@ -29,7 +29,14 @@ const styles = StyleSheet.create({
     stackedAction: {maxWidth: '100%', marginVertical: -spacing.xs},
 });
 
-export function SectionHeader({title, variant = 'heading', detail, titleRef, action}: Props): ReactElement {
+export function SectionHeader({
+    title,
+    variant = 'heading',
+    detail,
+    titleRef,
+    action,
+    ...textProps
+}: Props): ReactElement {
     const isLargeText = useIsLargeText();
     return (
         <View style={isLargeText ? styles.stackedHeader : styles.header}>
@@ -38,11 +45,12 @@ export function SectionHeader({title, variant = 'heading', detail, titleRef, act
                 role="heading"
                 variant={variant}
                 color={variant === 'overline' ? 'textMuted' : 'text'}
-                style={!isLargeText && styles.title}>
+                style={!isLargeText && styles.title}
+                {...textProps}>
                 {title}
             </Text>
             {detail !== undefined && (
-                <Text variant="caption" color="textMuted" style={!isLargeText && styles.detail}>
+                <Text variant="caption" color="textMuted" style={!isLargeText && styles.detail} {...textProps}>
                     {detail}
                 </Text>
             )}

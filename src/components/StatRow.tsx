@@ -8,9 +8,11 @@ interface Props {
     stats: readonly {label: string; value: string}[];
 }
 
+/** Columns are equally wide, unless a value has more characters than this. */
+const MIN_COLUMN_LENGTH = 7;
+
 const styles = StyleSheet.create({
     card: {flexDirection: 'row'},
-    stat: {flex: 1},
 });
 
 export function StatRow({stats}: Props): ReactElement {
@@ -23,7 +25,7 @@ export function StatRow({stats}: Props): ReactElement {
                     accessible
                     role="group"
                     aria-label={`${label}: ${value}`}
-                    style={!isLargeText && styles.stat}>
+                    style={!isLargeText && {flex: Math.max(value.length, MIN_COLUMN_LENGTH)}}>
                     <Text variant="title" align="center" numberOfLines={1} adjustsFontSizeToFit>
                         {value}
                     </Text>

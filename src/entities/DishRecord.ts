@@ -1,3 +1,5 @@
+import {formatNumber} from '../utils/numbers';
+
 interface DishRecord {
     wins: number;
     losses: number;
@@ -11,5 +13,5 @@ export function formatWinRate({wins, losses}: DishRecord): string {
 
 /** Example: "39-15". */
 export function formatRecord({wins, losses}: DishRecord): string {
-    return `${wins}-${losses}`;
+    return `${formatNumber(wins)}-${formatNumber(losses)}`;
 }

@@ -1,5 +1,8 @@
 import {formatNumber} from '../utils/numbers';
 
+/** From this rank on, a row must make room for the number. */
+export const MIN_WIDE_RANK = 1000;
+
 /** Example: "#1,204". */
 export function formatRank(rank: number): string {
     return `#${formatNumber(rank)}`;

@@ -8,6 +8,8 @@ export const sizes = {
     button: 50,
     /** Visible height of chips and compact buttons, whose touch area is `touchTarget` high. */
     compactControl: 36,
+    /** Fits the narrowest screen. */
+    maxChipWidth: 280,
     thumbnail: 48,
     profileAvatar: 84,
 } as const;

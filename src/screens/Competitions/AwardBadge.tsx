@@ -8,7 +8,7 @@ import {useNavigation} from '../../navigation/useNavigation';
 import {sizes} from '../../styles/metrics';
 
 const styles = StyleSheet.create({
-    touchArea: {minHeight: sizes.touchTarget, justifyContent: 'center'},
+    touchArea: {minHeight: sizes.touchTarget, maxWidth: sizes.maxChipWidth, justifyContent: 'center'},
 });
 
 export function AwardBadge({entry}: {entry: EntryWithCompetition}): ReactElement {

@@ -18,6 +18,9 @@ import {BookmarkButton} from './BookmarkButton';
 const MIN_ASPECT_RATIO = 1;
 const MAX_ASPECT_RATIO = 1.5;
 
+/** Keeps a long word on one line beside the bookmark button. */
+const MAX_TITLE_FONT_SCALE = 1.35;
+
 const styles = StyleSheet.create({
     frame: {justifyContent: 'flex-end'},
     // The gradient starts in the top padding, so it grows with the title.
@@ -51,7 +54,7 @@ export function DishHero({dish}: {dish: Dish}): ReactElement {
             />
             <View style={styles.caption}>
                 <Gradient colors={mediaGradientColors} style={StyleSheet.absoluteFill} />
-                <Text role="heading" variant="title" color="onMedia">
+                <Text role="heading" variant="title" color="onMedia" maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}>
                     {dish.title}
                 </Text>
                 {dish.tags.length > 0 && (

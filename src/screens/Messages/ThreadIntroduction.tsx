@@ -15,6 +15,7 @@ interface Props {
 
 const styles = StyleSheet.create({
     container: {alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.xl},
+    name: {alignSelf: 'stretch'},
 });
 
 /** The start of a thread. */
@@ -24,7 +25,7 @@ export function ThreadIntroduction({peer, isEmpty}: Props): ReactElement {
     return (
         <View style={styles.container}>
             <Avatar user={peer} size={72} />
-            <Text variant="heading" align="center">
+            <Text variant="heading" align="center" style={styles.name}>
                 {peer.displayName}
             </Text>
             {isEmpty && (

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
+import {useIsLargeText} from '../../components/accessibilitySettings';
 import {AdaptiveRow} from '../../components/AdaptiveRow';
 import {Badge} from '../../components/Badge';
 import {Button} from '../../components/Button';
@@ -36,6 +37,7 @@ export function ActionCard({action}: {action: ModerationAction}): ReactElement {
     const {verb, icon} = DISPLAY_BY_ACTION_TYPE[action.type];
     const {showError, showToast} = useOverlays();
     const isOffline = useIsOffline();
+    const isLargeText = useIsLargeText();
     const undo = useUndoAction(action.id);
 
     function undoAction(): void {
@@ -50,7 +52,7 @@ export function ActionCard({action}: {action: ModerationAction}): ReactElement {
             <TargetSummary target={target} />
             {target.type !== 'dish' && <TargetText target={target} />}
             <AdaptiveRow>
-                <Icon name={icon} size={18} color="textMuted" />
+                {!isLargeText && <Icon name={icon} size={18} color="textMuted" />}
                 <View style={styles.texts}>
                     <Text variant="captionStrong">{describeEvent(verb, moderatorName, createdAt)}</Text>
                     {suspensionReason !== null && (

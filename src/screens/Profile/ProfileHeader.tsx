@@ -15,6 +15,9 @@ interface Props {
     profile: PublicProfile | undefined;
 }
 
+/** A longer name gets a smaller style, because most names have no space at which to wrap. */
+const MAX_TITLE_NAME_LENGTH = 14;
+
 const styles = StyleSheet.create({
     row: {gap: spacing.lg},
     texts: {flexGrow: 1, flexShrink: 1, gap: spacing.xs},
@@ -28,7 +31,9 @@ export function ProfileHeader({user, profile}: Props): ReactElement {
             <AdaptiveRow style={styles.row}>
                 <Avatar user={user} size={sizes.profileAvatar} />
                 <View style={styles.texts}>
-                    <Text role="heading" variant="title">
+                    <Text
+                        role="heading"
+                        variant={user.displayName.length > MAX_TITLE_NAME_LENGTH ? 'heading' : 'title'}>
                         {user.displayName}
                     </Text>
                     {user.region && (

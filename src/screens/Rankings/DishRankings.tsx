@@ -11,7 +11,7 @@ import {SectionHeader} from '../../components/SectionHeader';
 import {RowsSkeleton} from '../../components/Skeleton';
 import {Text} from '../../components/Text';
 import {hasErrorCode} from '../../entities/ApiError';
-import {formatMovement, formatRank} from '../../entities/Rank';
+import {formatMovement, formatRank, MIN_WIDE_RANK} from '../../entities/Rank';
 import type {LeagueRank, LeagueType} from '../../entities/Standing';
 import {useOverlays} from '../../navigation/useOverlays';
 import {useDishRankings} from '../../services/rankings/useRankings';
@@ -27,6 +27,7 @@ const LEAGUE_ICONS: Record<LeagueType, IconName> = {
 
 const styles = StyleSheet.create({
     figures: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.md},
+    stackedFigures: {flexDirection: 'column-reverse', alignItems: 'flex-end'},
 });
 
 function LeagueRankRow({leagueRank: {league, name, rank, movement, isFinal}}: {leagueRank: LeagueRank}): ReactElement {
@@ -38,7 +39,7 @@ function LeagueRankRow({leagueRank: {league, name, rank, movement, isFinal}}: {l
             title={title}
             label={`${title}: rank ${rank}, ${isFinal ? 'final' : formatMovement(movement)}`}
             details={
-                <View style={styles.figures}>
+                <View style={rank < MIN_WIDE_RANK ? styles.figures : styles.stackedFigures}>
                     {isFinal ? (
                         <Text variant="caption" color="textMuted">
                             Final

@@ -8,6 +8,7 @@ import {ListRow} from '../../components/ListRow';
 import {RankMovement} from '../../components/RankMovement';
 import {Text} from '../../components/Text';
 import {formatRecord} from '../../entities/DishRecord';
+import {MIN_WIDE_RANK} from '../../entities/Rank';
 import {describeStanding, type Standing} from '../../entities/Standing';
 import {spacing} from '../../styles/metrics';
 import {formatNumber} from '../../utils/numbers';
@@ -19,8 +20,6 @@ interface Props {
     /** The user's own standing, pinned below the list. */
     isPinned?: boolean;
 }
-
-const MIN_WIDE_RANK = 1000;
 
 const styles = StyleSheet.create({
     rank: {minWidth: spacing.xl, marginRight: -spacing.xs},

@@ -5,7 +5,7 @@ import {Text} from '../../components/Text';
 import type {BlindDish} from '../../entities/Matchup';
 import {spacing} from '../../styles/metrics';
 import {typography} from '../../styles/typography';
-import {MAX_CARD_FONT_SCALE, MAX_TITLE_LINE_COUNT, useCardLayout} from './useCardLayout';
+import {MAX_TITLE_LINE_COUNT, useCardLayout} from './useCardLayout';
 
 interface Props {
     dish: BlindDish;
@@ -17,7 +17,7 @@ const styles = StyleSheet.create({
 
 /** A block of fixed height, in which the story gets the lines that the title leaves. */
 export function CardText({dish}: Props): ReactElement {
-    const {lineCount, titleVariant, textHeight, textScale} = useCardLayout();
+    const {lineCount, titleVariant, textHeight, textScale, maxFontScale} = useCardLayout();
     const [titleLineCount, setTitleLineCount] = useState(2);
 
     function measureTitle({nativeEvent}: LayoutChangeEvent): void {
@@ -30,7 +30,7 @@ export function CardText({dish}: Props): ReactElement {
             <Text
                 variant={titleVariant}
                 numberOfLines={MAX_TITLE_LINE_COUNT}
-                maxFontSizeMultiplier={MAX_CARD_FONT_SCALE}
+                maxFontSizeMultiplier={maxFontScale}
                 onLayout={measureTitle}>
                 {dish.title}
             </Text>
@@ -38,7 +38,7 @@ export function CardText({dish}: Props): ReactElement {
                 variant="caption"
                 color="textMuted"
                 numberOfLines={lineCount - titleLineCount}
-                maxFontSizeMultiplier={MAX_CARD_FONT_SCALE}>
+                maxFontSizeMultiplier={maxFontScale}>
                 {dish.story}
             </Text>
         </View>

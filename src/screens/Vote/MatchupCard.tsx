@@ -32,7 +32,7 @@ const useStyles = makeStyles(({colors}) => ({
     container: {flex: 1},
     fill: {flexGrow: 1},
     disabled: {opacity: opacities.disabled},
-    media: {flexGrow: 1, minHeight: 130, borderRadius: 0},
+    media: {flexGrow: 1, borderRadius: 0},
     owner: {overflow: 'hidden'},
     // An overlay instead of a wider border, which would move the content.
     outline: {
@@ -56,7 +56,7 @@ export function MatchupCard({
     onExpand,
 }: Props): ReactElement {
     const styles = useStyles();
-    const {ownerHeight} = useCardLayout();
+    const {ownerHeight, minMediaHeight} = useCardLayout();
     const [isPressed, setIsPressed] = useState(false);
     const isBlind = revealedDish === undefined;
     const revealProgress = useEntranceProgress(!isBlind);
@@ -78,7 +78,11 @@ export function MatchupCard({
                 onPressOut={() => updatePressed(false)}
                 style={[styles.fill, isDisabled && styles.disabled]}>
                 <Card isPadded={false} style={styles.fill}>
-                    <MediaView media={dish.media} rendition="card" isPaused={isPaused} style={styles.media}>
+                    <MediaView
+                        media={dish.media}
+                        rendition="card"
+                        isPaused={isPaused}
+                        style={[styles.media, {minHeight: minMediaHeight}]}>
                         {revealedDish && (
                             <ResultOverlay
                                 revealedDish={revealedDish}

@@ -19,7 +19,7 @@ import {useVote} from '../../services/votes/useVote';
 import {sizes, spacing} from '../../styles/metrics';
 import {MatchupCard} from './MatchupCard';
 import {RevealCountdown} from './RevealCountdown';
-import {CARD_GAP} from './useCardLayout';
+import {CARD_GAP, useCardLayout} from './useCardLayout';
 import {VersusBadge} from './VersusBadge';
 
 interface Props {
@@ -48,6 +48,7 @@ export function MatchupView({matchup, answeredCount, revealCaption, onSubmit, on
     const isVisible = useIsScreenVisible();
     const entranceProgress = useEntranceProgress();
     const isScreenReaderEnabled = useIsScreenReaderEnabled();
+    const {maxFontScale} = useCardLayout();
     const promptRef = useAccessibilityFocus();
     const [isHeld, setIsHeld] = useState(false);
     const vote = useVote(matchup.id);
@@ -82,6 +83,7 @@ export function MatchupView({matchup, answeredCount, revealCaption, onSubmit, on
         <View style={styles.container}>
             <SectionHeader
                 titleRef={promptRef}
+                maxFontSizeMultiplier={maxFontScale}
                 title={result ? 'Lids off!' : prompt}
                 detail={answeredCount === undefined ? undefined : `${answeredCount + (result ? 1 : 0)} judged today`}
             />

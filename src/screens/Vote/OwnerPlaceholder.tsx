@@ -6,7 +6,7 @@ import {Logo} from '../../components/Logo';
 import {Text} from '../../components/Text';
 import {spacing} from '../../styles/metrics';
 import {useColors} from '../../styles/useColors';
-import {MAX_CARD_FONT_SCALE, useCardLayout} from './useCardLayout';
+import {useCardLayout} from './useCardLayout';
 
 interface Props {
     /** 0 covers the owner, and 1 is out of sight. */
@@ -34,7 +34,7 @@ const useStyles = makeStyles(({colors}) => ({
 export function OwnerPlaceholder({liftProgress, isWaiting}: Props): ReactElement {
     const styles = useStyles();
     const colors = useColors();
-    const {ownerHeight} = useCardLayout();
+    const {ownerHeight, maxFontScale} = useCardLayout();
     const [isSlow, setIsSlow] = useState(false);
     const translateY = liftProgress.interpolate({inputRange: [0, 1], outputRange: [0, -ownerHeight]});
     const rotate = liftProgress.interpolate({inputRange: [0, 1], outputRange: ['0deg', '-35deg']});
@@ -59,11 +59,7 @@ export function OwnerPlaceholder({liftProgress, isWaiting}: Props): ReactElement
                     <Logo size={22} color="textMuted" />
                 </Animated.View>
             )}
-            <Text
-                variant="captionStrong"
-                color="textMuted"
-                maxFontSizeMultiplier={MAX_CARD_FONT_SCALE}
-                style={styles.label}>
+            <Text variant="captionStrong" color="textMuted" maxFontSizeMultiplier={maxFontScale} style={styles.label}>
                 Mystery chef
             </Text>
         </Animated.View>

@@ -2,13 +2,14 @@ import {makeStyles} from '@rneui/themed';
 import type {ReactElement} from 'react';
 import {Animated, StyleSheet, View} from 'react-native';
 
+import {useIsLargeText} from '../../components/accessibilitySettings';
 import {Badge} from '../../components/Badge';
 import {MediaGradient} from '../../components/MediaGradient';
 import {Text} from '../../components/Text';
 import {formatWinRate} from '../../entities/DishRecord';
 import type {RevealedDish} from '../../entities/Matchup';
 import {spacing} from '../../styles/metrics';
-import {MAX_CARD_FONT_SCALE, useCardLayout} from './useCardLayout';
+import {useCardLayout} from './useCardLayout';
 
 interface Props {
     revealedDish: RevealedDish;
@@ -25,20 +26,21 @@ const useStyles = makeStyles(({colors}) => ({
 /** The part of the result that is drawn over the photo. */
 export function ResultOverlay({revealedDish, isWinner, progress}: Props): ReactElement {
     const styles = useStyles();
-    const {titleVariant} = useCardLayout();
+    const {titleVariant, maxFontScale} = useCardLayout();
+    const isLargeText = useIsLargeText();
     const badgeScale = progress.interpolate({inputRange: [0, 0.8, 1], outputRange: [0.6, 1.1, 1]});
 
     return (
         <Animated.View style={[styles.overlay, {opacity: progress}]}>
             {isWinner ? (
                 <Animated.View style={[styles.badge, {transform: [{scale: badgeScale}]}]}>
-                    <Badge label="Winner" icon="crown" tone="accent" />
+                    <Badge label="Winner" icon={isLargeText ? undefined : 'crown'} tone="accent" />
                 </Animated.View>
             ) : (
                 <View style={styles.loserTint} />
             )}
             <MediaGradient />
-            <Text variant={titleVariant} color="onMedia" maxFontSizeMultiplier={MAX_CARD_FONT_SCALE}>
+            <Text variant={titleVariant} color="onMedia" maxFontSizeMultiplier={maxFontScale}>
                 {`${formatWinRate(revealedDish)} win rate`}
             </Text>
         </Animated.View>

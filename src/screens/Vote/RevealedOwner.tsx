@@ -6,7 +6,7 @@ import {Avatar} from '../../components/Avatar';
 import {Text} from '../../components/Text';
 import {formatRatingChange, type RevealedDish} from '../../entities/Matchup';
 import {spacing} from '../../styles/metrics';
-import {MAX_CARD_FONT_SCALE, useCardLayout} from './useCardLayout';
+import {useCardLayout} from './useCardLayout';
 
 interface Props {
     revealedDish: RevealedDish;
@@ -28,7 +28,7 @@ const useStyles = makeStyles(({colors}) => ({
 
 export function RevealedOwner({revealedDish: {owner, rating, ratingChange}, isWinner}: Props): ReactElement {
     const styles = useStyles();
-    const {avatarSize} = useCardLayout();
+    const {avatarSize, maxFontScale} = useCardLayout();
 
     return (
         <View style={[styles.row, isWinner && styles.winnerRow]}>
@@ -39,7 +39,7 @@ export function RevealedOwner({revealedDish: {owner, rating, ratingChange}, isWi
                     numberOfLines={1}
                     adjustsFontSizeToFit
                     minimumFontScale={0.75}
-                    maxFontSizeMultiplier={MAX_CARD_FONT_SCALE}>
+                    maxFontSizeMultiplier={maxFontScale}>
                     {owner.displayName}
                 </Text>
                 <Text
@@ -47,7 +47,7 @@ export function RevealedOwner({revealedDish: {owner, rating, ratingChange}, isWi
                     color="textMuted"
                     numberOfLines={1}
                     adjustsFontSizeToFit
-                    maxFontSizeMultiplier={MAX_CARD_FONT_SCALE}>
+                    maxFontSizeMultiplier={maxFontScale}>
                     {`${rating} · ${formatRatingChange(ratingChange)}`}
                 </Text>
             </View>
