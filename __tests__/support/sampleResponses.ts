@@ -161,7 +161,10 @@ export const SAMPLE_RESPONSES: Record<string, unknown> = {
                 rank: 12,
                 movement: 3,
                 isFinal: false,
-                history: [{weekOf: PAST_INSTANT, rank: 15}],
+                history: [
+                    {weekOf: '2026-09-28', rank: 21},
+                    {weekOf: '2026-10-05', rank: 15},
+                ],
             },
         ],
     } satisfies Schemas['DishRankings'],

@@ -17,7 +17,7 @@ const THUMB_INSET = 3;
 const useStyles = makeStyles(({colors}) => ({
     track: {flexDirection: 'row', borderRadius: radii.field, backgroundColor: colors.surfaceMuted},
     segment: {flexGrow: 1, flexShrink: 1, flexBasis: 0, minHeight: sizes.touchTarget, padding: THUMB_INSET},
-    fittedSegment: {flexBasis: 'auto'},
+
     thumb: {
         flexGrow: 1,
         justifyContent: 'center',
@@ -26,6 +26,11 @@ const useStyles = makeStyles(({colors}) => ({
     },
     selectedThumb: {borderWidth: 1, borderColor: colors.border, backgroundColor: colors.surface},
 }));
+
+/** Approximates the label's width with its padding, in characters. The limit protects the other labels. */
+function getWidthWeight(label: string): number {
+    return Math.min(label.length + 3, 12);
+}
 
 export function SegmentedControl<Value extends string | number>({
     options,
@@ -45,14 +50,14 @@ export function SegmentedControl<Value extends string | number>({
                         role="tab"
                         aria-selected={isSelected}
                         onPress={() => onChange(option.value)}
-                        style={[styles.segment, isLargeText && styles.fittedSegment]}>
+                        style={[styles.segment, isLargeText && {flexGrow: getWidthWeight(option.label)}]}>
                         <View style={[styles.thumb, isSelected && styles.selectedThumb]}>
                             <Text
                                 variant="captionStrong"
                                 color={isSelected ? 'text' : 'textMuted'}
                                 align="center"
                                 numberOfLines={1}
-                                maxFontSizeMultiplier={1.4}>
+                                maxFontSizeMultiplier={1.3}>
                                 {option.label}
                             </Text>
                         </View>

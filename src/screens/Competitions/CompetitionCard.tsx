@@ -50,7 +50,11 @@ export function CompetitionCard({competition}: {competition: Competition}): Reac
     );
     const texts = (
         <View style={styles.texts}>
-            <Text variant="title" color={cover ? 'onMedia' : 'text'} numberOfLines={lineCount}>
+            <Text
+                variant="title"
+                maxFontSizeMultiplier={1.5}
+                color={cover ? 'onMedia' : 'text'}
+                numberOfLines={lineCount}>
                 {title}
             </Text>
             <Text variant="caption" color={cover ? 'onMedia' : 'textMuted'} numberOfLines={lineCount}>

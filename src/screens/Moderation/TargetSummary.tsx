@@ -1,13 +1,13 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
+import {AdaptiveRow} from '../../components/AdaptiveRow';
 import {Avatar} from '../../components/Avatar';
 import {DishThumbnail} from '../../components/DishThumbnail';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {describeTargetType, getTargetTitle, type ModerationTarget} from '../../entities/Moderation';
 import {useNavigation} from '../../navigation/useNavigation';
-import {spacing} from '../../styles/metrics';
 
 interface Props {
     target: ModerationTarget;
@@ -17,8 +17,7 @@ interface Props {
 const PICTURE_SIZE = 56;
 
 const styles = StyleSheet.create({
-    summary: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
-    texts: {flex: 1},
+    texts: {flexGrow: 1, flexShrink: 1},
 });
 
 export function TargetSummary({target, detail}: Props): ReactElement {
@@ -27,7 +26,7 @@ export function TargetSummary({target, detail}: Props): ReactElement {
     const media = target.dish?.media;
 
     return (
-        <View style={styles.summary}>
+        <AdaptiveRow>
             {media ? (
                 <Touchable
                     aria-label={`View ${title}`}
@@ -50,6 +49,6 @@ export function TargetSummary({target, detail}: Props): ReactElement {
                     </Text>
                 )}
             </View>
-        </View>
+        </AdaptiveRow>
     );
 }
