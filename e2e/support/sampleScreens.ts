@@ -136,5 +136,5 @@ export async function openSampleScreen(
     await changeState?.(app);
     await expect(app.screen.getByLabel('Loading', {exact: true})).toHaveCount(0);
     await expect(app.getButton('Retry')).toHaveCount(0);
-    return app.screen.or(app.overlay).last();
+    return app.screen.or(app.overlay.getByRole('dialog')).last();
 }
