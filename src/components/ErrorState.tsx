@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {getErrorMessage} from '../entities/errorMessages';
+import {getErrorMessage} from '../entities/ErrorMessage';
 import {EmptyState} from './EmptyState';
 
 interface Props {

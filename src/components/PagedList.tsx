@@ -3,7 +3,7 @@ import type {UseInfiniteQueryResult, UseQueryResult} from '@tanstack/react-query
 import {type ReactElement, type ReactNode, useEffect, useMemo, useState} from 'react';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {getErrorMessage} from '../entities/errorMessages';
+import {getErrorMessage} from '../entities/ErrorMessage';
 import {sizes, spacing} from '../styles/metrics';
 import {useColors} from '../styles/useColors';
 import {useIsLargeText} from './accessibilitySettings';

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 
-import {getErrorMessage} from '../entities/errorMessages';
+import {getErrorMessage} from '../entities/ErrorMessage';
 import {useIsOffline} from '../platform/useIsOffline';
 import {Notice} from './Notice';
 import type {QueryFallbackProps} from './QueryFallback';

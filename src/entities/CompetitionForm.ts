@@ -3,7 +3,7 @@ import {DateTime} from 'luxon';
 import {hasErrorCode} from './ApiError';
 import type {Competition, CompetitionInput, Region} from './Competition';
 import {validateLength, validateRequiredText} from './TextValidation';
-import {getErrorCodeMessage, getErrorMessage} from './errorMessages';
+import {getErrorCodeMessage, getErrorMessage} from './ErrorMessage';
 
 export const MAX_TEXT_LENGTHS = {title: 60, theme: 200, rules: 1000, prizeText: 120};
 export const MAX_REGION_COUNT = 100;

@@ -1,5 +1,5 @@
 import type {RequestBody, Schemas} from './ApiTypes';
-import {getErrorCodeMessage} from './errorMessages';
+import {getErrorCodeMessage} from './ErrorMessage';
 
 export type Dish = Schemas['Dish'];
 export type DishSummary = Schemas['DishSummary'];

@@ -2,7 +2,7 @@ import {hasErrorCode} from './ApiError';
 import type {CuisineTag} from './CuisineTag';
 import type {NewDish} from './Dish';
 import {validateStory, validateTitle} from './DishText';
-import {getErrorMessage} from './errorMessages';
+import {getErrorMessage} from './ErrorMessage';
 import {isRecipeTooLong} from './Recipe';
 import type {StoredFile} from './StoredFile';
 import {hasErrors, INVALID_TEXT_MESSAGE} from './TextValidation';

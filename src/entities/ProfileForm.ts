@@ -1,6 +1,6 @@
 import {countCharacters} from '../utils/countCharacters';
 import {hasErrorCode} from './ApiError';
-import {getErrorMessage} from './errorMessages';
+import {getErrorMessage} from './ErrorMessage';
 import {describeLengthLimit, INVALID_TEXT_MESSAGE} from './TextValidation';
 
 const MIN_DISPLAY_NAME_LENGTH = 3;

@@ -5,7 +5,7 @@ import {useIsScreenReaderEnabled} from '../components/accessibilitySettings';
 import {ActionSheet} from '../components/ActionSheet';
 import {ConfirmationDialog} from '../components/ConfirmationDialog';
 import {Toast} from '../components/Toast';
-import {getErrorMessage} from '../entities/errorMessages';
+import {getErrorMessage} from '../entities/ErrorMessage';
 import type {Navigator} from '../platform/Navigator';
 import {usePlatform} from '../platform/PlatformContext';
 import {showOverlay} from './Overlay';

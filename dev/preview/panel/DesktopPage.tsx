@@ -1,6 +1,6 @@
 import {type ReactElement, useRef, useState} from 'react';
 
-import {getErrorMessage} from '../../../src/entities/errorMessages';
+import {getErrorMessage} from '../../../src/entities/ErrorMessage';
 import type {PermissionName} from '../../../src/platform/Permissions';
 import {type DeviceSettings, PERMISSION_NAMES, readDeviceSettings} from '../deviceSettings';
 import {requestSessionToken} from './emailCodes';

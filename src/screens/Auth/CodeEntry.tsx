@@ -7,7 +7,7 @@ import {FormScreen} from '../../components/FormScreen';
 import {Text} from '../../components/Text';
 import {hasErrorCode} from '../../entities/ApiError';
 import {EMAIL_CODE_LENGTH} from '../../entities/EmailSignIn';
-import {getErrorMessage} from '../../entities/errorMessages';
+import {getErrorMessage} from '../../entities/ErrorMessage';
 import {createScreenOptions} from '../../navigation/options';
 import type {ScreenProps} from '../../navigation/routes';
 import {useEmailSignIn, useSendEmailCode} from '../../services/session/useEmailSignIn';

@@ -10,7 +10,7 @@ import {TextField} from '../../components/TextField';
 import {Touchable} from '../../components/Touchable';
 import {hasErrorCode} from '../../entities/ApiError';
 import {isPlausibleEmail, normalizeEmail} from '../../entities/EmailSignIn';
-import {getErrorMessage} from '../../entities/errorMessages';
+import {getErrorMessage} from '../../entities/ErrorMessage';
 import {createScreenOptions} from '../../navigation/options';
 import {useNavigation} from '../../navigation/useNavigation';
 import {useSendEmailCode} from '../../services/session/useEmailSignIn';

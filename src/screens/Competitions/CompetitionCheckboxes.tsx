@@ -5,7 +5,7 @@ import {CheckboxRow} from '../../components/CheckboxRow';
 import {Notice} from '../../components/Notice';
 import {RowGroup} from '../../components/RowGroup';
 import {type Competition, formatCountdown} from '../../entities/Competition';
-import {getErrorCodeMessage} from '../../entities/errorMessages';
+import {getErrorCodeMessage} from '../../entities/ErrorMessage';
 import {useRunningCompetitions} from '../../services/competitions/useCompetitions';
 
 interface Props {

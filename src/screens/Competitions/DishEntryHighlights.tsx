@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 import {ChipRow} from '../../components/ChipRow';
 import {Notice} from '../../components/Notice';
 import {describeDisqualification} from '../../entities/Entry';
-import {getErrorCodeMessage} from '../../entities/errorMessages';
+import {getErrorCodeMessage} from '../../entities/ErrorMessage';
 import {useDishEntries} from '../../services/competitions/useEntries';
 import {AwardBadge} from './AwardBadge';
 

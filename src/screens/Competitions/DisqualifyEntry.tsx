@@ -8,7 +8,7 @@ import {RowGroup} from '../../components/RowGroup';
 import {TextField} from '../../components/TextField';
 import {validateRequiredText} from '../../entities/TextValidation';
 import {getEntryTitle, MAX_DISQUALIFICATION_REASON_LENGTH} from '../../entities/Entry';
-import {getErrorMessage} from '../../entities/errorMessages';
+import {getErrorMessage} from '../../entities/ErrorMessage';
 import {createScreenOptions} from '../../navigation/options';
 import type {ScreenProps} from '../../navigation/routes';
 import {useDiscardConfirmation} from '../../navigation/useDiscardConfirmation';

@@ -9,7 +9,7 @@ import {Screen} from '../../components/Screen';
 import {SectionHeader} from '../../components/SectionHeader';
 import {RowsSkeleton} from '../../components/Skeleton';
 import type {EntryCandidate} from '../../entities/Entry';
-import {getErrorCodeMessage} from '../../entities/errorMessages';
+import {getErrorCodeMessage} from '../../entities/ErrorMessage';
 import {createScreenOptions} from '../../navigation/options';
 import type {ScreenProps} from '../../navigation/routes';
 import {useNavigation} from '../../navigation/useNavigation';

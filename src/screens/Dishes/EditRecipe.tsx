@@ -3,7 +3,7 @@ import {type ReactElement, useState} from 'react';
 import {Button} from '../../components/Button';
 import {FormScreen} from '../../components/FormScreen';
 import {Notice} from '../../components/Notice';
-import {getErrorMessage} from '../../entities/errorMessages';
+import {getErrorMessage} from '../../entities/ErrorMessage';
 import {formatRecipeText, isRecipeTooLong} from '../../entities/Recipe';
 import {createScreenOptions} from '../../navigation/options';
 import type {ScreenProps} from '../../navigation/routes';

@@ -3,7 +3,7 @@ import {type ReactElement, useState} from 'react';
 import {Button} from '../../components/Button';
 import {FormScreen} from '../../components/FormScreen';
 import {validateStory} from '../../entities/DishText';
-import {getErrorMessage} from '../../entities/errorMessages';
+import {getErrorMessage} from '../../entities/ErrorMessage';
 import {createScreenOptions} from '../../navigation/options';
 import type {ScreenProps} from '../../navigation/routes';
 import {useDiscardConfirmation} from '../../navigation/useDiscardConfirmation';

@@ -2,7 +2,7 @@ import {type ReactElement, type ReactNode, type Ref, useState} from 'react';
 import {ActivityIndicator, FlatList, StyleSheet, View} from 'react-native';
 
 import {Notice} from '../../components/Notice';
-import {getErrorMessage} from '../../entities/errorMessages';
+import {getErrorMessage} from '../../entities/ErrorMessage';
 import type {TimelineEntry} from '../../entities/ThreadTimeline';
 import type {UserSummary} from '../../entities/User';
 import {useLoadOlderMessages} from '../../services/messages/useConversation';

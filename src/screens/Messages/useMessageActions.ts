@@ -1,6 +1,6 @@
 import type {SheetAction} from '../../components/ActionSheet';
 import {ApiError, type ApiErrorBody} from '../../entities/ApiError';
-import {getErrorMessage} from '../../entities/errorMessages';
+import {getErrorMessage} from '../../entities/ErrorMessage';
 import type {TimelineEntry} from '../../entities/ThreadTimeline';
 import {useOverlays} from '../../navigation/useOverlays';
 import {usePlatform} from '../../platform/PlatformContext';

@@ -7,7 +7,7 @@ import {Notice} from '../../components/Notice';
 import {RowGroup} from '../../components/RowGroup';
 import {Text} from '../../components/Text';
 import {TextField} from '../../components/TextField';
-import {getErrorMessage} from '../../entities/errorMessages';
+import {getErrorMessage} from '../../entities/ErrorMessage';
 import {LABEL_BY_REASON} from '../../entities/Moderation';
 import {listReportReasons, MAX_NOTE_LENGTH, type ReportReason, type ReportTarget} from '../../entities/Report';
 import {validateLength} from '../../entities/TextValidation';

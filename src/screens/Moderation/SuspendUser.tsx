@@ -4,7 +4,7 @@ import {Button} from '../../components/Button';
 import {FormScreen} from '../../components/FormScreen';
 import {Text} from '../../components/Text';
 import {TextField} from '../../components/TextField';
-import {getErrorMessage} from '../../entities/errorMessages';
+import {getErrorMessage} from '../../entities/ErrorMessage';
 import {MAX_SUSPENSION_REASON_LENGTH} from '../../entities/Moderation';
 import {validateLength} from '../../entities/TextValidation';
 import {createScreenOptions} from '../../navigation/options';

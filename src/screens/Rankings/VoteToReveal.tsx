@@ -4,7 +4,7 @@ import {EmptyState} from '../../components/EmptyState';
 import {QueryFallback} from '../../components/QueryFallback';
 import {ScrollScreen} from '../../components/ScrollScreen';
 import {hasErrorCode} from '../../entities/ApiError';
-import {getErrorMessage} from '../../entities/errorMessages';
+import {getErrorMessage} from '../../entities/ErrorMessage';
 import {isVoteRefused} from '../../entities/Matchup';
 import {createScreenOptions} from '../../navigation/options';
 import type {ScreenProps} from '../../navigation/routes';

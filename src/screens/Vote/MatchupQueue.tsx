@@ -3,7 +3,7 @@ import {type ReactElement, useState} from 'react';
 import {EmptyState} from '../../components/EmptyState';
 import {QueryFallback} from '../../components/QueryFallback';
 import {hasErrorCode} from '../../entities/ApiError';
-import {getErrorMessage} from '../../entities/errorMessages';
+import {getErrorMessage} from '../../entities/ErrorMessage';
 import type {NextMatchup} from '../../entities/Matchup';
 import {useNextMatchup} from '../../services/votes/useNextMatchup';
 import {MatchupSkeleton} from './MatchupSkeleton';

@@ -9,7 +9,7 @@ import {useAccessibilityFocus} from '../../components/useAccessibilityFocus';
 import {useAnnouncement} from '../../components/useAnnouncement';
 import {useEntranceProgress} from '../../components/useEntranceProgress';
 import {hasErrorCode} from '../../entities/ApiError';
-import {getErrorMessage} from '../../entities/errorMessages';
+import {getErrorMessage} from '../../entities/ErrorMessage';
 import {describeVoteResult, isVoteRefused, type Matchup, MATCHUP_SIDES, type VoteChoice} from '../../entities/Matchup';
 import {useIsScreenVisible} from '../../navigation/useIsScreenVisible';
 import {useNavigation} from '../../navigation/useNavigation';

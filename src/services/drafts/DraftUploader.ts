@@ -3,7 +3,7 @@ import {onlineManager} from '@tanstack/react-query';
 import {ApiError, hasErrorCode} from '../../entities/ApiError';
 import type {Dish} from '../../entities/Dish';
 import {type Draft, getRefusalErrors, isPostUnconfirmed, validateDraft} from '../../entities/Draft';
-import {getErrorMessage} from '../../entities/errorMessages';
+import {getErrorMessage} from '../../entities/ErrorMessage';
 import type {StoredFile} from '../../entities/StoredFile';
 import {hasErrors} from '../../entities/TextValidation';
 import {EventChannel} from '../../utils/EventChannel';

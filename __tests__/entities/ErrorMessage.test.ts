@@ -1,5 +1,5 @@
 import {ApiError, type ErrorCode} from '../../src/entities/ApiError';
-import {getErrorMessage} from '../../src/entities/errorMessages';
+import {getErrorMessage} from '../../src/entities/ErrorMessage';
 
 test('includes the reason for a suspension', () => {
     const error = new ApiError('account_suspended', 'suspended', {details: {reason: 'Restaurant photos'}});
