@@ -76,6 +76,7 @@ export class DiscoverRepository {
         const prefix = sql`(SELECT nullif(fold_search_text(${q}), '') COLLATE "C")`;
         const prefixEnd = sql`(${prefix} || chr(1114111))`;
         const [cursorTier, cursorTerm, cursorId] = cursor ?? [0, '', NIL_UUID];
+        // The lateral join yields the tiers in order. Sorting here would search tier 1 even when tier 0 fills the page.
         const matches = sql`
             SELECT found.* FROM generate_series(${cursorTier}::int, 1) current_tier, LATERAL (
                 SELECT subject_id AS id, tier, term FROM search_terms candidate
@@ -91,7 +92,7 @@ export class DiscoverRepository {
                     AND ${isDiscoverable(subject, sql`candidate.subject_id`, viewerId)}
                 ORDER BY term, subject_id LIMIT ${limit}
             ) found
-            ORDER BY tier, term, id LIMIT ${limit}`;
+            LIMIT ${limit}`;
         return this.database.queryRows(sql`${selectResults(subject, matches, viewerId)} ORDER BY tier, term, match.id`);
     }
 

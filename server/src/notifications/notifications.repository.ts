@@ -107,7 +107,7 @@ export class NotificationsRepository {
     }
 
     markReadUntil(userId: string, until: Date): Promise<void> {
-        return this.markRead(userId, sql`created_at <= ${until}`);
+        return this.markRead(userId, sql`NOT is_read AND created_at <= ${until}`);
     }
 
     markReadById(userId: string, notificationId: string): Promise<void> {
@@ -130,8 +130,9 @@ export class NotificationsRepository {
             ))`);
     }
 
+    /** With `NOT is_read`, the planner would look for a single row among all of the user's unread ones. */
     private async markRead(userId: string, condition: Sql): Promise<void> {
         await this.database.execute(sql`
-            UPDATE notifications SET is_read = true WHERE user_id = ${userId} AND NOT is_read AND ${condition}`);
+            UPDATE notifications SET is_read = true WHERE user_id = ${userId} AND is_read IS NOT TRUE AND ${condition}`);
     }
 }
