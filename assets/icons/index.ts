@@ -1,5 +1,6 @@
 import bell from './bell.png';
-import bellUnread from './bell-unread.png';
+import bellUnreadDark from './bell-unread-dark.png';
+import bellUnreadLight from './bell-unread-light.png';
 import bookmark from './bookmark.png';
 import chartNoAxesColumn from './chart-no-axes-column.png';
 import chefHat from './chef-hat.png';
@@ -8,7 +9,8 @@ import circlePlus from './circle-plus.png';
 import compass from './compass.png';
 import ellipsis from './ellipsis.png';
 import messageCircle from './message-circle.png';
-import messageCircleUnread from './message-circle-unread.png';
+import messageCircleUnreadDark from './message-circle-unread-dark.png';
+import messageCircleUnreadLight from './message-circle-unread-light.png';
 import plus from './plus.png';
 import settings from './settings.png';
 import share from './share.png';
@@ -19,7 +21,6 @@ import x from './x.png';
 /** Lucide icons for the native bars, rendered by `npm run codegen:icons`. */
 export const barIcons = {
     bell,
-    bellUnread,
     bookmark,
     chartNoAxesColumn,
     chefHat,
@@ -28,11 +29,16 @@ export const barIcons = {
     compass,
     ellipsis,
     messageCircle,
-    messageCircleUnread,
     plus,
     settings,
     share,
     swords,
     trophy,
     x,
+};
+
+/** Two-color icons with a dot, by color scheme. The bars must not tint them. */
+export const unreadBarIcons = {
+    light: {bell: bellUnreadLight, messageCircle: messageCircleUnreadLight},
+    dark: {bell: bellUnreadDark, messageCircle: messageCircleUnreadDark},
 };

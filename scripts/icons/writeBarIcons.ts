@@ -1,5 +1,6 @@
 import {readFile} from 'node:fs/promises';
 
+import {darkColors, lightColors, type ThemeColors} from '../../src/styles/colors';
 import {writePng} from './writePng';
 
 const ICON_SIZE_POINTS = 24;
@@ -26,12 +27,12 @@ function readLucideSvg(name: string): Promise<string> {
     return readFile(`node_modules/lucide-static/icons/${name}.svg`, 'utf8');
 }
 
-/** The bars tint an icon with one color, so a transparent ring separates the dot from the outline. */
-function addUnreadDot(svg: string): string {
+/** The bars can tint an icon with only one color, so both colors are drawn in, once for each color scheme. */
+function addUnreadDot(svg: string, colors: ThemeColors): string {
     return `<svg xmlns="http://www.w3.org/2000/svg" width="24" height="24" viewBox="0 0 24 24">
         <mask id="ring"><rect width="24" height="24" fill="white"/><circle cx="19" cy="5" r="6.5"/></mask>
-        <g mask="url(#ring)">${svg}</g>
-        <circle cx="19" cy="5" r="4.5"/>
+        <g mask="url(#ring)" color="${colors.text}">${svg}</g>
+        <circle cx="19" cy="5" r="4.5" fill="${colors.primary}"/>
     </svg>`;
 }
 
@@ -46,6 +47,8 @@ export async function writeBarIcons(): Promise<void> {
         await writeScales(name, await readLucideSvg(name));
     }
     for (const name of UNREAD_ICON_NAMES) {
-        await writeScales(`${name}-unread`, addUnreadDot(await readLucideSvg(name)));
+        const svg = await readLucideSvg(name);
+        await writeScales(`${name}-unread-light`, addUnreadDot(svg, lightColors));
+        await writeScales(`${name}-unread-dark`, addUnreadDot(svg, darkColors));
     }
 }

@@ -1,4 +1,6 @@
-import {barIcons} from '../../assets/icons';
+import {useColorScheme} from 'react-native';
+
+import {barIcons, unreadBarIcons} from '../../assets/icons';
 import {useHasUnreadThreads} from '../services/messages/useThreads';
 import {useHasUnreadNotifications} from '../services/notifications/useNotifications';
 import {useNavigation} from './useNavigation';
@@ -9,18 +11,21 @@ export function useInboxButtons(): TopBarButton[] {
     const navigation = useNavigation();
     const hasUnreadNotifications = useHasUnreadNotifications();
     const hasUnreadThreads = useHasUnreadThreads();
+    const unreadIcons = useColorScheme() === 'dark' ? unreadBarIcons.dark : unreadBarIcons.light;
 
     return [
         {
             id: 'notifications',
             label: hasUnreadNotifications ? 'Notifications, unread' : 'Notifications',
-            icon: hasUnreadNotifications ? barIcons.bellUnread : barIcons.bell,
+            icon: hasUnreadNotifications ? unreadIcons.bell : barIcons.bell,
+            isMulticolor: hasUnreadNotifications,
             onPress: () => navigation.push('Notifications/Notifications'),
         },
         {
             id: 'messages',
             label: hasUnreadThreads ? 'Messages, unread' : 'Messages',
-            icon: hasUnreadThreads ? barIcons.messageCircleUnread : barIcons.messageCircle,
+            icon: hasUnreadThreads ? unreadIcons.messageCircle : barIcons.messageCircle,
+            isMulticolor: hasUnreadThreads,
             onPress: () => navigation.push('Messages/Messages'),
         },
     ];

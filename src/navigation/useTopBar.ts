@@ -13,6 +13,8 @@ export interface TopBarButton {
     label: string;
     /** One of `barIcons`. */
     icon?: ImageRequireSource;
+    /** Keeps the icon's own colors instead of tinting it. */
+    isMulticolor?: boolean;
     isPrimary?: boolean;
     isDisabled?: boolean;
     onPress(): void;
@@ -24,14 +26,15 @@ interface TopBar {
     buttons?: TopBarButton[];
 }
 
-function createButtonOptions({id, label, icon, isPrimary, isDisabled}: TopBarButton): OptionsTopBarButton {
+function createButtonOptions(button: TopBarButton): OptionsTopBarButton {
+    const {id, label, icon, isMulticolor = false, isPrimary, isDisabled} = button;
     return {
         id,
         testID: id,
         accessibilityLabel: label,
         enabled: !isDisabled,
         showAsAction: 'always',
-        ...(icon === undefined ? {text: label, allCaps: false} : {icon}),
+        ...(icon === undefined ? {text: label, allCaps: false} : {icon, disableIconTint: isMulticolor}),
         ...(isPrimary && {color: getBarColor('primary')}),
     };
 }

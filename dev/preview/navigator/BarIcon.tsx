@@ -3,6 +3,7 @@ import type {ImageResource} from 'react-native-navigation';
 
 interface Props {
     icon: ImageResource | undefined;
+    isTinted?: boolean;
 }
 
 const URL_BY_PATH = import.meta.glob<string>('../../../assets/icons/*.png', {eager: true, import: 'default'});
@@ -12,7 +13,10 @@ const SHARP_URL_BY_URL = new Map<unknown, string>(
     Object.entries(URL_BY_PATH).map(([path, url]) => [url, URL_BY_PATH[path.replace('.png', '@3x.png')]]),
 );
 
-/** Draws a template image in the current text color. */
-export function BarIcon({icon}: Props): ReactElement {
-    return <span className="bar-icon" style={{maskImage: `url("${SHARP_URL_BY_URL.get(icon)}")`}} />;
+/** A tinted icon is a template image, drawn in the current text color. */
+export function BarIcon({icon, isTinted = true}: Props): ReactElement {
+    const image = `url("${SHARP_URL_BY_URL.get(icon)}")`;
+    return (
+        <span className="bar-icon" style={isTinted ? {maskImage: image} : {background: `${image} center / contain`}} />
+    );
 }
