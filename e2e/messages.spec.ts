@@ -208,3 +208,13 @@ test('a first message that waits offline is in the thread list', async ({app, se
 
     await expect(app.getButton(/^Ben, Waiting to send: Hello/)).toBeVisible();
 });
+
+test("the thread's title opens the member's profile", async ({app, server}) => {
+    const {ada} = await createThread(server);
+    await app.signInAs(ada);
+    await openThread(app, 'Ben');
+
+    await app.getButton("View Ben's profile").click();
+
+    await app.expectScreen('Profile/PublicProfile');
+});

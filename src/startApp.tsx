@@ -1,6 +1,7 @@
 import {createRootLayout} from './navigation/layouts';
 import {createDefaultOptions} from './navigation/options';
 import {registerOverlay} from './navigation/Overlay';
+import {registerUserTitle} from './navigation/UserTitle';
 import type {Platform} from './platform/Platform';
 import {registerScreens} from './screens/registerScreens';
 import {createServices} from './services/Services';
@@ -23,6 +24,7 @@ export function startApp(platform: Platform): void {
 
     registerScreens(services);
     registerOverlay(services);
+    registerUserTitle(navigator);
 
     // Android repeats this event when it recreates the activity while the JavaScript context lives on.
     navigator.events().registerAppLaunchedListener(() => {

@@ -29,6 +29,7 @@ export function Device({navigator}: Props): ReactElement {
     function renderScreen(stack: StackNode, screen: ScreenNode): ReactElement {
         const {topBar = {}, bottomTabs, layout: layoutOptions} = optionsById[screen.id];
         const isVisible = screen === topScreen;
+        const titleName = topBar.title?.component?.name;
         const hasTopBar = topBar.visible !== false;
         const hasTabBar = hasTabs && rootStacks.includes(stack) && bottomTabs?.visible !== false;
         const style = {
@@ -48,6 +49,7 @@ export function Device({navigator}: Props): ReactElement {
                 {hasTopBar && (
                     <TopBar
                         options={topBar}
+                        TitleComponent={titleName === undefined ? undefined : navigator.getComponent(titleName)}
                         hasBackButton={screen !== stack.screens[0]}
                         onBackPress={() => navigator.pressBackButton(screen.id)}
                         onButtonPress={buttonId => navigator.pressButton(screen.id, buttonId)}

@@ -24,6 +24,14 @@ export class FakeNavigator implements Navigator {
         this.providers.set(String(name), provider);
     }
 
+    getComponent(name: string): ReturnType<ComponentProvider> {
+        const provider = this.providers.get(name);
+        if (provider === undefined) {
+            throw new Error(`component ${name} is not registered`);
+        }
+        return provider();
+    }
+
     events(): ReturnType<Navigator['events']> {
         return {
             registerAppLaunchedListener: listener => {
@@ -47,8 +55,10 @@ export class FakeNavigator implements Navigator {
         if (tabIndex !== undefined) {
             this.selectTab(tabIndex);
         }
+        // A title component replaces the title text, as in the native bars.
+        const update = options.topBar?.title?.component ? mergeDeep(options, {topBar: {title: {text: ''}}}) : options;
         this.store.setState(({optionsById}) => ({
-            optionsById: {...optionsById, [componentId]: mergeDeep(optionsById[componentId], options)},
+            optionsById: {...optionsById, [componentId]: mergeDeep(optionsById[componentId], update)},
         }));
     }
 
@@ -145,12 +155,11 @@ export class FakeNavigator implements Navigator {
     }
 
     private createScreen<Props>({component}: Layout<Props>): ScreenNode {
-        const name = String(component?.name);
-        const provider = this.providers.get(name);
-        if (component === undefined || provider === undefined) {
-            throw new Error(`component ${name} is not registered`);
+        if (component === undefined) {
+            throw new Error('the preview draws only components as screens');
         }
-        const Component: ScreenNode['Component'] & {options?: Options} = provider();
+        const name = String(component.name);
+        const Component: ScreenNode['Component'] & {options?: Options} = this.getComponent(name);
         const id = component.id ?? `Component${++this.nodeCount}`;
         this.mergeOptions(id, mergeDeep(mergeDeep(this.defaultOptions, Component.options), component.options));
         return {id, name, Component, passProps: component.passProps as object | undefined};

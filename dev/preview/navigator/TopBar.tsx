@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import type {ComponentType, ReactElement} from 'react';
 import type {Color, OptionsTopBar, OptionsTopBarButton} from 'react-native-navigation';
 
 import {BarIcon} from './BarIcon';
@@ -6,6 +6,8 @@ import {resolveColor} from './resolveColor';
 
 interface Props {
     options: OptionsTopBar;
+    /** The registered component that `options.title.component` names. */
+    TitleComponent?: ComponentType;
     hasBackButton: boolean;
     onBackPress(): void;
     onButtonPress(buttonId: string): void;
@@ -20,12 +22,16 @@ function renderButton(button: OptionsTopBarButton, defaultColor: Color | undefin
             disabled={button.enabled === false}
             style={{color: resolveColor(button.color ?? defaultColor)}}
             onClick={onPress}>
-            {button.icon === undefined ? button.text : <BarIcon icon={button.icon} />}
+            {button.icon === undefined ? (
+                button.text
+            ) : (
+                <BarIcon icon={button.icon} isTinted={!button.disableIconTint} />
+            )}
         </button>
     );
 }
 
-export function TopBar({options, hasBackButton, onBackPress, onButtonPress}: Props): ReactElement {
+export function TopBar({options, TitleComponent, hasBackButton, onBackPress, onButtonPress}: Props): ReactElement {
     const {title, backButton, leftButtons = [], rightButtons = [], leftButtonColor, rightButtonColor} = options;
     const titleStyle = {color: resolveColor(title?.color), fontFamily: title?.fontFamily, fontSize: title?.fontSize};
 
@@ -33,7 +39,13 @@ export function TopBar({options, hasBackButton, onBackPress, onButtonPress}: Pro
         <header className="top-bar" style={{background: resolveColor(options.background?.color)}}>
             {hasBackButton && renderButton({...backButton, id: 'back'}, leftButtonColor, onBackPress)}
             {leftButtons.map(button => renderButton(button, leftButtonColor, () => onButtonPress(button.id)))}
-            <div className="top-bar-title">{title?.text && <h1 style={titleStyle}>{title.text}</h1>}</div>
+            <div className="top-bar-title">
+                {title?.text ? (
+                    <h1 style={titleStyle}>{title.text}</h1>
+                ) : (
+                    TitleComponent && <TitleComponent {...title?.component?.passProps} />
+                )}
+            </div>
             {rightButtons
                 .toReversed()
                 .map(button => renderButton(button, rightButtonColor, () => onButtonPress(button.id)))}

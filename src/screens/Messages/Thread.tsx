@@ -13,6 +13,7 @@ import {createScreenOptions} from '../../navigation/options';
 import type {ScreenProps} from '../../navigation/routes';
 import {UnavailableState} from '../../navigation/UnavailableState';
 import {useIsScreenVisible} from '../../navigation/useIsScreenVisible';
+import {useUserTitle} from '../../navigation/UserTitle';
 import {useTopBar} from '../../navigation/useTopBar';
 import {useIsOffline} from '../../platform/useIsOffline';
 import {useConversation, useMarkConversationRead} from '../../services/messages/useConversation';
@@ -54,7 +55,8 @@ export default function Thread({peer: initialPeer}: ScreenProps<'Messages/Thread
     const isUnavailable = hasErrorCode(query.error, 'not_found');
 
     const menuButton = useThreadMenu(peer);
-    useTopBar(isUnavailable ? {title: 'Messages', buttons: []} : {title: peer.displayName, buttons: [menuButton]});
+    useTopBar(isUnavailable ? {title: 'Messages', buttons: []} : {buttons: [menuButton]});
+    useUserTitle(isUnavailable ? null : peer);
     useMarkConversationRead(query.data, isVisible && !isOffline);
     // The open thread shows no alert, so a screen reader has no other sign of a new or refused message.
     useAnnouncement(isVisible ? describeLatestEntry(entries[0], peer.displayName) : null);
