@@ -20,7 +20,9 @@ const useStyles = makeStyles(({colors}) => ({
     footer: {
         gap: spacing.sm,
         paddingHorizontal: sizes.screenMargin,
-        paddingTop: spacing.sm,
+        paddingTop: spacing.md,
+        borderTopWidth: 1,
+        borderTopColor: colors.border,
         backgroundColor: colors.background,
     },
 }));

@@ -1,6 +1,7 @@
 import {Switch} from '@rneui/themed';
 import type {ReactElement} from 'react';
-import {spacing} from '../styles/metrics';
+import {StyleSheet, View} from 'react-native';
+import {opacities, spacing} from '../styles/metrics';
 import {useColors} from '../styles/useColors';
 import {ListRow, type ListRowProps} from './ListRow';
 
@@ -8,6 +9,10 @@ interface Props extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon' | 'isDi
     isOn: boolean;
     onChange: (isOn: boolean) => void;
 }
+
+const styles = StyleSheet.create({
+    disabled: {opacity: opacities.disabled},
+});
 
 export function SwitchRow({isOn, onChange, isDisabled, ...rowProps}: Props): ReactElement {
     const colors = useColors();
@@ -22,15 +27,17 @@ export function SwitchRow({isOn, onChange, isDisabled, ...rowProps}: Props): Rea
             isDisabled={isDisabled}
             onPress={() => onChange(!isOn)}
             action={
-                <Switch
-                    aria-label={rowProps.title}
-                    value={isOn}
-                    disabled={isDisabled}
-                    hitSlop={spacing.sm}
-                    thumbColor={colors.onMedia}
-                    trackColor={{true: colors.primary, false: colors.textMuted}}
-                    onValueChange={onChange}
-                />
+                <View style={isDisabled && styles.disabled}>
+                    <Switch
+                        aria-label={rowProps.title}
+                        value={isOn}
+                        disabled={isDisabled}
+                        hitSlop={spacing.sm}
+                        thumbColor={colors.onMedia}
+                        trackColor={{true: colors.primary, false: colors.textMuted}}
+                        onValueChange={onChange}
+                    />
+                </View>
             }
         />
     );

@@ -15,14 +15,17 @@ export function DraftsSection(): ReactElement | null {
         return null;
     }
     const action = {
-        title: `See all ${drafts.length}`,
-        label: `See all ${drafts.length} drafts`,
+        title: 'See all',
+        label: 'See all drafts',
         onPress: () => navigation.push('Dishes/Drafts'),
     };
 
     return (
         <>
-            <SectionHeader title="Drafts" action={drafts.length > 1 ? action : undefined} />
+            <SectionHeader
+                title={drafts.length > 1 ? `Drafts (${drafts.length})` : 'Drafts'}
+                action={drafts.length > 1 ? action : undefined}
+            />
             <DraftCard draft={shownDraft} />
         </>
     );

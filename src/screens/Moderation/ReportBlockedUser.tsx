@@ -54,7 +54,7 @@ export default function ReportBlockedUser({user}: ScreenProps<'Moderation/Report
                         isCompact
                         icon="message-circle"
                         title="No messages"
-                        message="There is no message from this member to report."
+                        message="They haven't sent you any."
                     />
                 }
             />
