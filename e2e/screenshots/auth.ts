@@ -42,3 +42,15 @@ test('edit profile', async ({app, server, screenshots}) => {
     await app.getButton('Close').click();
     await screenshots.captureScreen('edit-profile-discard');
 });
+
+test('launch failure', async ({app, server, screenshots}) => {
+    const {token} = await server.createSession('cook@cloche.test');
+    await app.launch();
+    await app.page.route('**/me', route => route.abort());
+    // `app.launch` would wait for the launch screen to close.
+    await app.page.goto(new URL(`?token=${token}`, app.page.url()).href);
+    await expect(app.getButton('Retry')).toBeVisible();
+    await screenshots.captureScreen('launch-error');
+    await app.setOffline(true);
+    await screenshots.captureScreen('launch-offline');
+});

@@ -1,6 +1,13 @@
 import {createCompetition, openCompetition, openCompetitionEditor} from '../support/competitions';
 import {EMPTY_PAGE} from '../support/responses';
 import {test} from '../support/screenshots';
+import type {TestApp} from '../support/TestApp';
+
+async function chooseEditorAction(app: TestApp, competitionTitle: string, actionTitle: string): Promise<void> {
+    await openEditor(app);
+    await app.screen.getByText(competitionTitle).click();
+    await app.overlay.getByText(actionTitle).click();
+}
 
 test.describe('as a cook', () => {
     test.beforeEach(async ({app, server}) => {
@@ -37,10 +44,20 @@ test.describe('as a cook', () => {
         await screenshots.captureScreen('competition-winning-dish');
     });
 
+    test('enter a dish', async ({app, screenshots}) => {
+        await screenshots.captureStates('competition-enter', {
+            async openScreen() {
+                await openCompetition(app, 'Market Haul');
+                await app.getButton('Enter a dish').click();
+            },
+            requestPath: /\/candidates$/,
+            emptyResponse: EMPTY_PAGE,
+        });
+    });
+
     test('entering and withdrawing', async ({app, screenshots}) => {
         await openCompetition(app, 'Market Haul');
         await app.getButton('Enter a dish').click();
-        await screenshots.captureScreen('competition-enter');
         await app.getButton('Post a new dish').click();
         await app.screen.getByRole('checkbox', {name: 'Enter Market Haul'}).scrollIntoViewIfNeeded();
         await screenshots.captureScreen('competition-checkboxes');
@@ -68,25 +85,50 @@ test.describe('as a cook', () => {
     });
 });
 
-test('competition editor', async ({app, server, screenshots}) => {
-    await app.signInAs(await server.createSession('admin@cloche.test'));
-    await openCompetitionEditor(app);
-    await screenshots.captureScreen('competition-editor-list');
-    await app.screen.getByText('Coast to Coast').click();
-    await app.overlay.getByText('Edit').click();
-    await screenshots.captureScreen('competition-editor');
-    await app.screen.getByText(/^Entries close 48 hours/).scrollIntoViewIfNeeded();
-    await screenshots.captureScreen('competition-editor-dates');
-    await app.screen.getByText('Oregon, Vermont').click();
-    await screenshots.captureScreen('competition-editor-regions');
-    await app.launch();
-    await openCompetitionEditor(app);
-    await app.screen.getByText('Pantry Raid').click();
-    await app.overlay.getByText('Manage entries').click();
-    await screenshots.captureScreen('competition-editor-entries');
-    await app
-        .getButton(/^Disqualify /)
-        .first()
-        .click();
-    await screenshots.captureScreen('competition-editor-disqualify');
+test.describe('as an admin', () => {
+    test.beforeEach(async ({app, server}) => {
+        await app.signInAs(await server.createSession('admin@cloche.test'));
+    });
+
+    test('editor list', async ({app, screenshots}) => {
+        await screenshots.captureStates('competition-editor-list', {
+            openScreen: () => openEditor(app),
+            requestPath: '/competitions',
+            emptyResponse: EMPTY_PAGE,
+        });
+    });
+
+    test('editor form', async ({app, screenshots}) => {
+        await chooseEditorAction(app, 'Coast to Coast', 'Edit');
+        await screenshots.captureScreen('competition-editor');
+        await app.screen.getByText(/^Entries close 48 hours/).scrollIntoViewIfNeeded();
+        await screenshots.captureScreen('competition-editor-dates');
+    });
+
+    test('editor regions', async ({app, screenshots}) => {
+        await screenshots.captureStates('competition-editor-regions', {
+            async openScreen() {
+                await chooseEditorAction(app, 'Coast to Coast', 'Edit');
+                await app.screen.getByText('Oregon, Vermont').click();
+            },
+            requestPath: '/admin/regions',
+        });
+    });
+
+    test('editor entries', async ({app, screenshots}) => {
+        await screenshots.captureStates('competition-editor-entries', {
+            openScreen: () => chooseEditorAction(app, 'Pantry Raid', 'Manage entries'),
+            requestPath: /^\/admin\/competitions\/.+\/entries$/,
+            emptyResponse: EMPTY_PAGE,
+        });
+    });
+
+    test('disqualification', async ({app, screenshots}) => {
+        await chooseEditorAction(app, 'Pantry Raid', 'Manage entries');
+        await app
+            .getButton(/^Disqualify /)
+            .first()
+            .click();
+        await screenshots.captureScreen('competition-editor-disqualify');
+    });
 });

@@ -3,7 +3,7 @@ import {expect} from '../support/fixtures';
 import {getDishLink} from '../support/navigation';
 import {chooseMedia, fillDishForm, generateVideo, interruptUpload, overrideDishResponse} from '../support/posting';
 import {test} from '../support/screenshots';
-import type {TestServer} from '../support/TestServer';
+import type {TestServer, TestUser} from '../support/TestServer';
 
 const LONGEST_TITLE = 'Slow-Roasted Pomegranate Lamb Shoulder with Saffron Couscous';
 
@@ -19,9 +19,18 @@ async function downloadSeededPhoto(server: TestServer) {
     return {name: 'dish.jpg', mimeType: 'image/jpeg', buffer: Buffer.from(await response.arrayBuffer())};
 }
 
-test.beforeEach(async ({app, server}) => app.signInAs(await server.createUser({cityId: PORTLAND_CITY_ID})));
+let user: TestUser;
 
-test.afterEach(({page}) => page.unrouteAll({behavior: 'wait'}));
+test.beforeEach(async ({app, server}) => {
+    user = await server.createUser({displayName: 'sunday_roast', cityId: PORTLAND_CITY_ID});
+    await app.signInAs(user);
+});
+
+// The other areas share this server, and must not show the dishes posted here.
+test.afterEach(async ({page}) => {
+    await page.unrouteAll({behavior: 'wait'});
+    await user.api.DELETE('/me');
+});
 
 test('post dish', async ({app, server, screenshots}) => {
     await app.getButton('Post dish').click();
@@ -77,7 +86,7 @@ test('drafts', async ({app, server, screenshots}) => {
     await app.launch();
     await app.selectTab('Profile');
     await screenshots.captureScreen('drafts-section');
-    await app.getButton('See all 2 drafts').click();
+    await app.getButton('See all drafts').click();
     await screenshots.captureScreen('drafts');
 
     await overrideDishResponse(app, {status: 'processing'});

@@ -1,4 +1,3 @@
-import {expect} from '../support/fixtures';
 import {openFromProfile} from '../support/navigation';
 import {EMPTY_PAGE} from '../support/responses';
 import {test} from '../support/screenshots';
@@ -79,9 +78,18 @@ test('compliments', async ({app, screenshots}) => {
 
 test('duels', async ({app, screenshots}) => {
     await openOwnDish(app);
-    await expect(app.getButton('See all duels')).toBeVisible();
-    await scrollToHeading(app, 'Duels');
-    await screenshots.captureScreen('matchup-history-section');
     await app.getButton('See all duels').click();
     await screenshots.captureScreen('matchup-history');
+});
+
+test('duel states', async ({app, screenshots}) => {
+    await screenshots.captureStates('matchup-history-section', {
+        async openScreen() {
+            await openOwnDish(app);
+            await app.expectScreen('Dishes/DishDetail');
+            await scrollToHeading(app, 'Duels');
+        },
+        requestPath: /^\/dishes\/.+\/matchups$/,
+        emptyResponse: EMPTY_PAGE,
+    });
 });

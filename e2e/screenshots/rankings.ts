@@ -24,7 +24,6 @@ test.describe('as the test cook', () => {
         await selectView(app, 'Chefs');
         await screenshots.captureScreen('rankings-chefs');
         await selectView(app, 'Nearby matchups');
-        await screenshots.captureScreen('rankings-nearby');
         await app
             .getButton(/^Vote to reveal/)
             .first()
@@ -39,19 +38,15 @@ test.describe('as the test cook', () => {
         await screenshots.captureScreen('rankings-chart');
     });
 
-    test('profiles', async ({app, screenshots}) => {
-        await app.selectTab('Profile');
-        await screenshots.captureScreen('profile-tab');
-        await app.getButton(/followers?$/).click();
-        await screenshots.captureScreen('profile-followers');
-        await app.launch();
-        await app.selectTab('Rankings');
-        await selectView(app, 'Chefs');
-        await app
-            .getButton(/^Rank \d/)
-            .first()
-            .click();
-        await screenshots.captureScreen('profile-public');
+    test('nearby matchups', async ({app, screenshots}) => {
+        await screenshots.captureStates('rankings-nearby', {
+            async openScreen() {
+                await app.selectTab('Rankings');
+                await selectView(app, 'Nearby matchups');
+            },
+            requestPath: '/matchups/nearby',
+            emptyResponse: EMPTY_PAGE,
+        });
     });
 });
 

@@ -46,7 +46,6 @@ test('block', async ({app, server, screenshots}) => {
 });
 
 for (const [name, title] of Object.entries({
-    'blocked-members': 'Blocked members',
     'delete-account': 'Delete account',
     'privacy-notice': 'Privacy notice',
 })) {
@@ -57,11 +56,25 @@ for (const [name, title] of Object.entries({
     });
 }
 
+test('blocked members', async ({app, server, screenshots}) => {
+    await app.signInAs(await server.createSession('cook@cloche.test'));
+    await screenshots.captureStates('blocked-members', {
+        openScreen: () => openSettingsRow(app, 'Blocked members'),
+        requestPath: '/me/blocks',
+        emptyResponse: EMPTY_PAGE,
+    });
+});
+
 test('report a blocked member', async ({app, server, screenshots}) => {
     await app.signInAs(await server.createSession('cook@cloche.test'));
-    await openSettingsRow(app, 'Blocked members');
-    await app.getButton(/^votes4votes/).click();
-    await screenshots.captureScreen('report-blocked-member');
+    await screenshots.captureStates('report-blocked-member', {
+        async openScreen() {
+            await openSettingsRow(app, 'Blocked members');
+            await app.getButton(/^votes4votes/).click();
+        },
+        requestPath: /^\/me\/blocks\/.+\/messages$/,
+        emptyResponse: EMPTY_PAGE,
+    });
 });
 
 test('suspended', async ({app, server, screenshots}) => {
