@@ -28,6 +28,16 @@ export const ILLUSTRATED_DISHES: CatalogDish[] = z
     .parse(dishData)
     .map(({illustration, ...dish}) => ({...dish, loadPicture: () => renderIllustration(illustration, dish.title)}));
 
+/** Loads all pictures in parallel. The timeline posts one or two dishes at a time, which would leave cores idle. */
+export function preloadPictures(dishes: CatalogDish[]): Promise<CatalogDish[]> {
+    return Promise.all(
+        dishes.map(async dish => {
+            const picture = await dish.loadPicture();
+            return {...dish, loadPicture: () => Promise.resolve(picture)};
+        }),
+    );
+}
+
 /** Returns one dish for each photo in `photoDirectory`, titled from its file name. */
 export async function listPhotoDishes(photoDirectory: string): Promise<CatalogDish[]> {
     const fileNames = (await readdir(photoDirectory)).filter(fileName => PHOTO_FILE_NAME.test(fileName)).sort();

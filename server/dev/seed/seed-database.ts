@@ -8,7 +8,7 @@ import {deleteAllRows} from '../database-admin.js';
 import {createDevelopmentConfig} from '../development-config.js';
 import {runQueuedJobs} from '../run-queued-jobs.js';
 import {SeededRandom} from '../seeded-random.js';
-import {ILLUSTRATED_DISHES, listPhotoDishes} from './dish-catalog.js';
+import {ILLUSTRATED_DISHES, listPhotoDishes, preloadPictures} from './dish-catalog.js';
 import type {SeedContext} from './seed-context.js';
 import {TIMELINE} from './timeline.js';
 
@@ -21,7 +21,7 @@ async function runTimeline(
         app,
         random: new SeededRandom('cloche'),
         endsAt: DateTime.utc(),
-        catalog: photoDirectory ? await listPhotoDishes(photoDirectory) : ILLUSTRATED_DISHES,
+        catalog: photoDirectory ? await listPhotoDishes(photoDirectory) : await preloadPictures(ILLUSTRATED_DISHES),
         users: [],
         dishes: [],
     };

@@ -1,3 +1,4 @@
+import {sumBy} from 'es-toolkit';
 import {DateTime} from 'luxon';
 import {Clock} from '../../../src/common/clock.js';
 import type {MediaType} from '../../../src/media/media.entity.js';
@@ -6,8 +7,14 @@ import {postDish} from '../../post-dish.js';
 import {TIMELINE_DAY_COUNT} from '../schedules.js';
 import {getSeededUser, type SeedContext, type SeededDish, type SeededUser, TEST_COOK_EMAIL} from '../seed-context.js';
 
-/** The share of the catalog that is posted on the first day. The rest follows evenly until today. */
-const INITIAL_SHARE = 0.24;
+/**
+ * Each share of the catalog is posted evenly over the last `dayCount` days, and the rest on the first day. The last
+ * days need the most dishes, because only a dish posted after a competition opens can enter it.
+ */
+const POSTING_PERIODS = [
+    {share: 0.58, dayCount: TIMELINE_DAY_COUNT},
+    {share: 0.25, dayCount: 6},
+];
 const TEST_COOK_DISH_COUNT = 6;
 
 function selectOwner(context: SeedContext, catalogIndex: number): SeededUser {
@@ -36,7 +43,11 @@ export async function postDueDishes(context: SeedContext): Promise<void> {
     const {app, catalog, dishes, endsAt, random} = context;
     const postedAt = app.get(Clock).getNow();
     const remainingDayCount = Math.round(endsAt.diff(DateTime.fromJSDate(postedAt)).as('days'));
-    const dueCount = Math.floor(catalog.length * (1 - ((1 - INITIAL_SHARE) * remainingDayCount) / TIMELINE_DAY_COUNT));
+    const remainingShare = sumBy(
+        POSTING_PERIODS,
+        ({share, dayCount}) => share * Math.min(remainingDayCount / dayCount, 1),
+    );
+    const dueCount = Math.floor(catalog.length * (1 - remainingShare));
 
     const newDishes = await Promise.all(
         catalog.slice(dishes.length, dueCount).map(async (dish, index): Promise<SeededDish> => {

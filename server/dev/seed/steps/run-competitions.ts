@@ -1,4 +1,4 @@
-import {range, sortBy} from 'es-toolkit';
+import {minBy, range} from 'es-toolkit';
 import {Clock} from '../../../src/common/clock.js';
 import {DAY_MS} from '../../../src/common/time.js';
 import {CompetitionEditorService} from '../../../src/competitions/competition-editor.service.js';
@@ -14,7 +14,6 @@ import competitionData from '../data/competitions.json' with {type: 'json'};
 const ADMIN_EMAIL = 'admin@cloche.test';
 const DAILY_VOTER_COUNT = 4;
 const VOTES_PER_VOTER = 4;
-const MIN_LEADER_QUALITY = 1600;
 
 export async function createCompetitions(context: SeedContext): Promise<void> {
     const admin = getSeededUser(context, ADMIN_EMAIL);
@@ -35,12 +34,9 @@ async function listRunningCompetitions({app}: SeedContext, viewer: SeededUser): 
     return (await app.get(CompetitionsService).listCompetitions(viewer.id, query)).items;
 }
 
-/** The test cook leaves an open competition to try. A likely leader enters only one, so that the covers differ. */
-function selectCompetitions({owner, quality}: SeededDish, eligible: CompetitionResponse[]): CompetitionResponse[] {
-    if (owner.email === TEST_COOK_EMAIL) {
-        return eligible.slice(0, 1);
-    }
-    return quality > MIN_LEADER_QUALITY ? sortBy(eligible, ['entryCount']).slice(0, 1) : eligible;
+/** A dish enters only one competition, so that no two have the same cover. The test cook leaves one open to try. */
+function selectCompetition({owner}: SeededDish, eligible: CompetitionResponse[]): CompetitionResponse | undefined {
+    return owner.email === TEST_COOK_EMAIL ? eligible[0] : minBy(eligible, ({entryCount}) => entryCount);
 }
 
 async function enterNewDishes(context: SeedContext): Promise<void> {
@@ -49,8 +45,9 @@ async function enterNewDishes(context: SeedContext): Promise<void> {
     for (const dish of dishes.filter(({postedAt}) => nowMs - postedAt.getTime() < DAY_MS)) {
         const running = await listRunningCompetitions(context, dish.owner);
         const eligible = running.filter(({refusalCode, opensAt}) => refusalCode === null && opensAt <= dish.postedAt);
-        for (const {id} of selectCompetitions(dish, eligible)) {
-            await app.get(EntrySubmissionService).enterDish(dish.owner.id, id, dish.id);
+        const competition = selectCompetition(dish, eligible);
+        if (competition) {
+            await app.get(EntrySubmissionService).enterDish(dish.owner.id, competition.id, dish.id);
         }
     }
 }
