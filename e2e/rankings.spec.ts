@@ -117,7 +117,9 @@ test("Dish detail shows the dish's league rank and its chart", async ({app, serv
     await getStanding(app, 2, 'Stew').click();
 
     await expect(app.screen.getByLabel('Worldwide League: rank 2, no change')).toBeVisible();
-    await expect(app.screen.getByRole('img', {name: /^Rank by week\. \w+ \d+: rank 2$/})).toBeVisible();
+    await expect(
+        app.screen.getByRole('img', {name: /^Rank by week\. \w+ \d+: rank 2, This week: rank 2$/}),
+    ).toBeVisible();
 });
 
 test.describe('Nearby matchups', () => {

@@ -4,9 +4,20 @@ import Svg, {Circle, G, Line} from 'react-native-svg';
 
 import {Text} from '../../components/Text';
 import {formatRank} from '../../entities/Rank';
-import {calculateRankChartLayout, describeRankHistory, formatWeek, type RankHistory} from '../../entities/RankHistory';
+import {
+    calculateRankChartLayout,
+    describeRankHistory,
+    formatWeek,
+    LIVE_RANK_LABEL,
+    type RankHistory,
+} from '../../entities/RankHistory';
 import {spacing} from '../../styles/metrics';
 import {useColors} from '../../styles/useColors';
+
+interface Props {
+    history: RankHistory;
+    liveRank: number;
+}
 
 const HEIGHT = 96;
 const TICK_HEIGHT = 24;
@@ -30,18 +41,17 @@ function calculateTop(y: number): number {
     return TICK_HEIGHT / 2 + y * (HEIGHT - TICK_HEIGHT);
 }
 
-export function RankChart({history}: {history: RankHistory}): ReactElement {
+export function RankChart({history, liveRank}: Props): ReactElement {
     const colors = useColors();
-    const {points, ticks} = calculateRankChartLayout(history);
-
-    if (points.length === 0) {
-        return <Text color="textMuted">Ranks are recorded every Monday. The first point is on its way.</Text>;
-    }
+    const {points, ticks} = calculateRankChartLayout(history, liveRank);
     const labelProps = {variant: 'caption', color: 'textMuted', maxFontSizeMultiplier: MAX_LABEL_SCALE} as const;
-    const edgeWeeks = history.filter((_, index) => index === 0 || index === history.length - 1);
 
     return (
-        <View accessible role="img" aria-label={`Rank by week. ${describeRankHistory(history)}`} style={styles.chart}>
+        <View
+            accessible
+            role="img"
+            aria-label={`Rank by week. ${describeRankHistory(history, liveRank)}`}
+            style={styles.chart}>
             <View>
                 {ticks.map(({rank, y}) => (
                     <View key={rank} style={[styles.tick, {top: calculateTop(y) - TICK_HEIGHT / 2}]}>
@@ -64,7 +74,7 @@ export function RankChart({history}: {history: RankHistory}): ReactElement {
                     {points.map((point, index) => {
                         const previous = points[index - 1] ?? point;
                         return (
-                            <G key={point.weekOf}>
+                            <G key={point.x}>
                                 <Line
                                     x1={calculateLeft(previous.x)}
                                     y1={calculateTop(previous.y)}
@@ -84,11 +94,8 @@ export function RankChart({history}: {history: RankHistory}): ReactElement {
                     })}
                 </Svg>
                 <View style={styles.weeks}>
-                    {edgeWeeks.map(({weekOf}) => (
-                        <Text key={weekOf} {...labelProps}>
-                            {formatWeek(weekOf)}
-                        </Text>
-                    ))}
+                    <Text {...labelProps}>{formatWeek(history[0].weekOf)}</Text>
+                    <Text {...labelProps}>{LIVE_RANK_LABEL}</Text>
                 </View>
             </View>
         </View>
