@@ -10,7 +10,7 @@ import {PagedList} from '../../components/PagedList';
 import {PODIUM_SIZE} from '../../components/Podium';
 import {getStandingId} from '../../entities/Standing';
 import {type StandingsFilter, useStandings} from '../../services/rankings/useRankings';
-import {sizes} from '../../styles/metrics';
+import {sizes, spacing} from '../../styles/metrics';
 import {usePostDishAction} from '../Dishes/usePostDishAction';
 import {ProvisionalLegend} from './ProvisionalMark';
 import {StandingPodium} from './StandingPodium';
@@ -29,6 +29,7 @@ interface Props {
 const useStyles = makeStyles(({colors}) => ({
     // The extra point is the border of the list's card, so that the columns line up.
     pinnedRow: {paddingHorizontal: sizes.screenMargin + 1, backgroundColor: colors.primaryMuted},
+    rowLegend: {paddingHorizontal: spacing.lg, paddingBottom: spacing.md},
     ownCard: {backgroundColor: colors.primaryMuted},
 }));
 
@@ -40,6 +41,9 @@ export function StandingList({filter, isClosed = false, header, onUpdate, onRefr
     const {query, ownStanding} = useStandings(filter);
     const standings = query.data ?? [];
     const hasPodium = standings.length >= PODIUM_SIZE;
+    const headerItemCount = hasPodium ? PODIUM_SIZE : 0;
+    // The legend follows the first mark that it explains.
+    const legendIndex = standings.findIndex(standing => standing.isProvisional);
 
     useEffect(() => {
         onUpdate(query.dataUpdatedAt);
@@ -62,7 +66,16 @@ export function StandingList({filter, isClosed = false, header, onUpdate, onRefr
             <PagedList
                 query={query}
                 keyExtractor={getStandingId}
-                renderItem={standing => <StandingRow standing={standing} />}
+                renderItem={standing => (
+                    <>
+                        <StandingRow standing={standing} />
+                        {standing === standings[legendIndex] && (
+                            <View style={styles.rowLegend}>
+                                <ProvisionalLegend />
+                            </View>
+                        )}
+                    </>
+                )}
                 header={
                     <>
                         {header}
@@ -73,10 +86,10 @@ export function StandingList({filter, isClosed = false, header, onUpdate, onRefr
                             </Card>
                         )}
                         {hasPodium && <StandingPodium standings={standings.slice(0, PODIUM_SIZE)} />}
-                        {standings.some(standing => standing.isProvisional) && <ProvisionalLegend />}
+                        {legendIndex >= 0 && legendIndex < headerItemCount && <ProvisionalLegend />}
                     </>
                 }
-                headerItemCount={hasPodium ? PODIUM_SIZE : 0}
+                headerItemCount={headerItemCount}
                 skeleton={<StandingsSkeleton />}
                 empty={emptyState}
                 onRefresh={onRefresh}
