@@ -88,7 +88,7 @@ function RankHistoryCard({leagueRanks}: {leagueRanks: LeagueRank[]}): ReactEleme
                       }
                     : {detail: selectedRank.name})}
             />
-            <RankChart history={selectedRank.history} />
+            <RankChart history={selectedRank.history} liveRank={selectedRank.rank} />
         </Card>
     );
 }
