@@ -1,7 +1,6 @@
 import bell from './bell.png';
 import bellUnreadDark from './bell-unread-dark.png';
 import bellUnreadLight from './bell-unread-light.png';
-import bookmark from './bookmark.png';
 import chartNoAxesColumn from './chart-no-axes-column.png';
 import chefHat from './chef-hat.png';
 import chevronLeft from './chevron-left.png';
@@ -11,8 +10,6 @@ import ellipsis from './ellipsis.png';
 import messageCircle from './message-circle.png';
 import messageCircleUnreadDark from './message-circle-unread-dark.png';
 import messageCircleUnreadLight from './message-circle-unread-light.png';
-import plus from './plus.png';
-import settings from './settings.png';
 import share from './share.png';
 import swords from './swords.png';
 import trophy from './trophy.png';
@@ -21,7 +18,6 @@ import x from './x.png';
 /** Lucide icons for the native bars, rendered by `npm run codegen:icons`. */
 export const barIcons = {
     bell,
-    bookmark,
     chartNoAxesColumn,
     chefHat,
     chevronLeft,
@@ -29,8 +25,6 @@ export const barIcons = {
     compass,
     ellipsis,
     messageCircle,
-    plus,
-    settings,
     share,
     swords,
     trophy,

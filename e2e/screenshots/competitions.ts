@@ -4,7 +4,7 @@ import {test} from '../support/screenshots';
 import type {TestApp} from '../support/TestApp';
 
 async function chooseEditorAction(app: TestApp, competitionTitle: string, actionTitle: string): Promise<void> {
-    await openEditor(app);
+    await openCompetitionEditor(app);
     await app.screen.getByText(competitionTitle).click();
     await app.overlay.getByText(actionTitle).click();
 }
@@ -92,7 +92,7 @@ test.describe('as an admin', () => {
 
     test('editor list', async ({app, screenshots}) => {
         await screenshots.captureStates('competition-editor-list', {
-            openScreen: () => openEditor(app),
+            openScreen: () => openCompetitionEditor(app),
             requestPath: '/competitions',
             emptyResponse: EMPTY_PAGE,
         });

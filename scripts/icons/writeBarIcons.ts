@@ -6,7 +6,6 @@ import {writePng} from './writePng';
 const ICON_SIZE_POINTS = 24;
 const ICON_NAMES = [
     'bell',
-    'bookmark',
     'chart-no-axes-column',
     'chef-hat',
     'chevron-left',
@@ -14,8 +13,6 @@ const ICON_NAMES = [
     'compass',
     'ellipsis',
     'message-circle',
-    'plus',
-    'settings',
     'share',
     'swords',
     'trophy',
