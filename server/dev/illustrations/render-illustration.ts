@@ -18,7 +18,8 @@ export const illustrationSchema = z.object({
 });
 export type Illustration = z.infer<typeof illustrationSchema>;
 
-const IMAGE_SIZE = 840;
+/** The size of the card rendition. Rendering and processing the pictures take most of the seed's CPU time. */
+const IMAGE_SIZE = 720;
 const FOOD_RADIUS = 250;
 
 function drawToppingLayer(random: SeededRandom, name: string, count: number, isBottomLayer: boolean): string {

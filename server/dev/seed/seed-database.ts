@@ -2,7 +2,7 @@ import type {INestApplicationContext} from '@nestjs/common';
 import {DateTime} from 'luxon';
 import sql from 'sql-template-tag';
 import {createApp} from '../../src/create-app.js';
-import {Database} from '../../src/database/database.js';
+import {Database, SESSION_OPTIONS} from '../../src/database/database.js';
 import {AdjustableClock} from '../adjustable-clock.js';
 import {deleteAllRows} from '../database-admin.js';
 import {createDevelopmentConfig} from '../development-config.js';
@@ -40,10 +40,21 @@ async function isSeedNeeded(database: Database): Promise<boolean> {
     return isNeeded;
 }
 
+/** The seed commits thousands of small transactions, and none needs to wait for the disk. */
+function disableSynchronousCommit(databaseUrl: string): string {
+    const url = new URL(databaseUrl);
+    url.searchParams.set('options', `${SESSION_OPTIONS} -c synchronous_commit=off`);
+    return url.href;
+}
+
 /** Uses an application of its own, without job workers, so that no scheduled job sees the clock in the past. */
 export async function seedDatabaseIfEmpty(variables: NodeJS.ProcessEnv, photoDirectory?: string): Promise<void> {
     const clock = new AdjustableClock();
-    const app = await createApp({config: createDevelopmentConfig({...variables, RUN_JOBS: 'false'}), clock});
+    const DATABASE_URL = disableSynchronousCommit(createDevelopmentConfig(variables).env.DATABASE_URL);
+    const app = await createApp({
+        config: createDevelopmentConfig({...variables, DATABASE_URL, RUN_JOBS: 'false'}),
+        clock,
+    });
     try {
         await app.init();
         const database = app.get(Database);
