@@ -1,7 +1,7 @@
 import sql, {empty, join, raw, type Sql} from 'sql-template-tag';
 import type {PageQuery} from './pagination.js';
 
-function paginate(direction: 'ASC' | 'DESC', keyColumns: string[], {cursor, limit}: PageQuery<unknown[]>): Sql {
+function paginateByKey(direction: 'ASC' | 'DESC', keyColumns: string[], {cursor, limit}: PageQuery<unknown[]>): Sql {
     const operator = raw(direction === 'ASC' ? '>' : '<');
     return sql`
         ${cursor ? sql`AND (${raw(keyColumns.join(', '))}) ${operator} (${join(cursor)})` : empty}
@@ -11,12 +11,12 @@ function paginate(direction: 'ASC' | 'DESC', keyColumns: string[], {cursor, limi
 
 /** Continues a WHERE clause with the cursor's condition, the order, and the limit that `createPage` expects. */
 export function paginateDescending(keyColumns: string[], query: PageQuery<unknown[]>): Sql {
-    return paginate('DESC', keyColumns, query);
+    return paginateByKey('DESC', keyColumns, query);
 }
 
 /** Like `paginateDescending`, with the lowest key first. */
 export function paginateAscending(keyColumns: string[], query: PageQuery<unknown[]>): Sql {
-    return paginate('ASC', keyColumns, query);
+    return paginateByKey('ASC', keyColumns, query);
 }
 
 /** An expression that counts the rows of `query`, up to a `limit` that bounds its cost. */
