@@ -110,8 +110,10 @@ test.describe('as an admin', () => {
             async openScreen() {
                 await chooseEditorAction(app, 'Coast to Coast', 'Edit');
                 await app.screen.getByText('Oregon, Vermont').click();
+                await app.screen.getByRole('searchbox').fill('new');
             },
             requestPath: '/admin/regions',
+            emptyResponse: {regions: []},
         });
     });
 

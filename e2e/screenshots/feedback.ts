@@ -3,11 +3,6 @@ import {EMPTY_PAGE} from '../support/responses';
 import {test} from '../support/screenshots';
 import type {TestApp} from '../support/TestApp';
 
-async function scrollToHeading(app: TestApp, name: string): Promise<void> {
-    const heading = app.screen.getByRole('heading', {name, exact: true});
-    await heading.evaluate(element => element.scrollIntoView({block: 'center'}));
-}
-
 /** The first dishes are the newest, which have few duels. */
 async function openOwnDish(app: TestApp): Promise<void> {
     await app.selectTab('Profile');
@@ -41,8 +36,7 @@ test('recipe', async ({app, screenshots}) => {
         .first()
         .click();
     await screenshots.captureScreen('bookmarked-dish');
-    await scrollToHeading(app, 'Method');
-    await screenshots.captureScreen('recipe');
+    await screenshots.captureScreen('recipe', app.screen.getByRole('heading', {name: 'Method', exact: true}));
 });
 
 test('recipe in Post dish', async ({app, screenshots}) => {
@@ -84,11 +78,8 @@ test('duels', async ({app, screenshots}) => {
 
 test('duel states', async ({app, screenshots}) => {
     await screenshots.captureStates('matchup-history-section', {
-        async openScreen() {
-            await openOwnDish(app);
-            await app.expectScreen('Dishes/DishDetail');
-            await scrollToHeading(app, 'Duels');
-        },
+        openScreen: () => openOwnDish(app),
+        scrollTarget: app.screen.getByRole('heading', {name: 'Duels', exact: true}),
         requestPath: /^\/dishes\/.+\/matchups$/,
         emptyResponse: EMPTY_PAGE,
     });

@@ -1,4 +1,4 @@
-import type {Page, Request, Route} from '@playwright/test';
+import type {Locator, Page, Request, Route} from '@playwright/test';
 import {mkdir, writeFile} from 'node:fs/promises';
 import path from 'node:path';
 
@@ -12,6 +12,8 @@ interface ScreenStates {
     requestPath: string | RegExp;
     /** The response that makes the screen empty. Omit it if the screen has no empty state. */
     emptyResponse?: object;
+    /** The element to scroll to at each size. */
+    scrollTarget?: Locator;
 }
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../screenshots');
@@ -45,7 +47,7 @@ class ScreenshotRecorder {
     }
 
     /** Writes the current screen to `<name>-<color scheme>-<width>.png`, in both schemes and both sizes. */
-    async captureScreen(name: string): Promise<void> {
+    async captureScreen(name: string, scrollTarget?: Locator): Promise<void> {
         await mkdir(OUTPUT_DIRECTORY, {recursive: true});
         await this.page.mouse.move(0, 0);
         for (const viewport of VIEWPORTS) {
@@ -53,7 +55,7 @@ class ScreenshotRecorder {
             for (const colorScheme of COLOR_SCHEMES) {
                 await this.page.emulateMedia({colorScheme});
                 const fileName = `${name}-${colorScheme}-${viewport.width}.png`;
-                await writeFile(path.join(OUTPUT_DIRECTORY, fileName), await this.captureStableFrame());
+                await writeFile(path.join(OUTPUT_DIRECTORY, fileName), await this.captureStableFrame(scrollTarget));
             }
         }
     }
@@ -69,11 +71,14 @@ class ScreenshotRecorder {
     }
 
     /** Captures the content, offline, loading, error and empty states. Sign in first. */
-    async captureStates(name: string, {openScreen, requestPath, emptyResponse}: ScreenStates): Promise<void> {
+    async captureStates(
+        name: string,
+        {openScreen, requestPath, emptyResponse, scrollTarget}: ScreenStates,
+    ): Promise<void> {
         await openScreen();
-        await this.captureScreen(`${name}-content`);
+        await this.captureScreen(`${name}-content`, scrollTarget);
         await this.app.setOffline(true);
-        await this.captureScreen(`${name}-offline`);
+        await this.captureScreen(`${name}-offline`, scrollTarget);
         await this.app.setOffline(false);
 
         await this.app.discardQueryCacheOnLaunch();
@@ -90,15 +95,16 @@ class ScreenshotRecorder {
             await this.page.route(matchesRequest, handler);
             await this.app.launch();
             await openScreen();
-            await this.captureScreen(`${name}-${state}`);
+            await this.captureScreen(`${name}-${state}`, scrollTarget);
             await this.page.unroute(matchesRequest);
         }
     }
 
-    private async captureStableFrame(): Promise<Buffer> {
+    private async captureStableFrame(scrollTarget?: Locator): Promise<Buffer> {
         let previousFrame: Buffer = Buffer.alloc(0);
         for (let frameCount = 0; frameCount < MAX_FRAME_COUNT; frameCount++) {
             await expect.poll(() => this.pendingRequests.size).toBe(0);
+            await scrollTarget?.evaluate(element => element.scrollIntoView({block: 'center'}));
             const frame = await this.page.screenshot({animations: 'disabled'});
             if (frame.equals(previousFrame) && this.pendingRequests.size === 0) {
                 break;
