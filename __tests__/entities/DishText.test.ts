@@ -31,6 +31,8 @@ describe('containsDisplayName', () => {
         ['Made by 🍜🍜🍜', '🍜🍜🍜', true],
         ['Plain ramen', '🍜🍜🍜', false],
         ['Plain ramen', 'wok_hei', false],
+        ['Banana bread', 'Ana', false],
+        ['王小明的红烧肉', '王小明', true],
     ])('for text %j and name %j returns %s', (text, displayName, expected) => {
         expect(containsDisplayName(text, displayName)).toBe(expected);
     });

@@ -16,5 +16,10 @@ export function validateStory(story: string): string | undefined {
 /** Ignores case, diacritics and punctuation. A name without letters or digits is compared as typed. */
 export function containsDisplayName(text: string, displayName: string): boolean {
     const foldedName = foldSearchText(displayName);
-    return foldedName === '' ? text.includes(displayName) : foldSearchText(text).includes(foldedName);
+    if (foldedName === '') {
+        return text.includes(displayName);
+    }
+    // Folding leaves nothing to escape, and turns a possessive into a trailing s. Only Latin letters continue a word,
+    // because some scripts have no spaces.
+    return new RegExp(`(^|[^a-z])${foldedName}s?($|[^a-z])`).test(foldSearchText(text));
 }
