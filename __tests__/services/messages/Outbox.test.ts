@@ -92,6 +92,15 @@ describe('Outbox', () => {
         expect(getSentBodies(socket)).toEqual(['One', 'One']);
     });
 
+    test('waits out a server outage without changing the order', async () => {
+        const {socket} = await enqueueMessages('One', 'Two');
+
+        refuseLastFrame(socket, {statusCode: 503, code: 'service_unavailable', message: ''});
+        jest.advanceTimersByTime(5_000);
+
+        expect(getSentBodies(socket)).toEqual(['One', 'One']);
+    });
+
     test('is empty after a sign-out', async () => {
         await enqueueMessages('One');
 

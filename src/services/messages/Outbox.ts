@@ -7,6 +7,8 @@ import type {AccountContext, AccountService} from '../account/AccountContext';
 import {createPersistedStore, type PersistedStore} from '../account/createPersistedStore';
 import type {ServerFrame, SocketClient} from '../socket/SocketClient';
 
+const OUTAGE_RETRY_SECONDS = 5;
+
 interface OutboxState {
     /** Oldest first. */
     messages: OutboxMessage[];
@@ -18,7 +20,7 @@ interface OutboxState {
 export class Outbox implements AccountService {
     readonly store: PersistedStore<OutboxState>;
     private inFlightClientId: string | null = null;
-    private rateLimitTimer: ManagedTimerId | undefined;
+    private retryTimer: ManagedTimerId | undefined;
     private unsubscribe?: () => void;
 
     constructor(
@@ -39,7 +41,7 @@ export class Outbox implements AccountService {
 
     stop(): void {
         this.unsubscribe?.();
-        timeoutManager.clearTimeout(this.rateLimitTimer);
+        timeoutManager.clearTimeout(this.retryTimer);
     }
 
     saveDraft(peerId: string, text: string): void {
@@ -82,10 +84,11 @@ export class Outbox implements AccountService {
     }
 
     private handleRefusal(error: ApiErrorBody): void {
-        const retryAfterSeconds = error.details?.retryAfterSeconds;
+        const retryAfterSeconds =
+            error.code === 'service_unavailable' ? OUTAGE_RETRY_SECONDS : error.details?.retryAfterSeconds;
         if (retryAfterSeconds !== undefined) {
-            timeoutManager.clearTimeout(this.rateLimitTimer);
-            this.rateLimitTimer = timeoutManager.setTimeout(() => this.sendNextMessage(), retryAfterSeconds * 1000);
+            timeoutManager.clearTimeout(this.retryTimer);
+            this.retryTimer = timeoutManager.setTimeout(() => this.sendNextMessage(), retryAfterSeconds * 1000);
             return;
         }
         this.updateMessages(messages =>
