@@ -36,6 +36,26 @@ test('posts a photo from the camera', async ({app}) => {
     await expect(app.screen.getByRole('heading', {name: 'Tomato Soup'})).toBeVisible();
 });
 
+test('disables Post while the photo is being converted', async ({app}) => {
+    await app.getButton('Take photo').click();
+    await app.getButton('Use photo').waitFor();
+    await app.page.evaluate(() => {
+        window.previewControls!.platform.imageResizer.convertToJpeg = () => new Promise(() => undefined);
+    });
+
+    await app.getButton('Use photo').click();
+
+    await expect(app.getButton('Post')).toBeDisabled();
+});
+
+test('enables Post again when the camera is closed', async ({app}) => {
+    await app.expectScreen('Dishes/Camera');
+
+    await app.getButton('Close').click();
+
+    await expect(app.getButton('Post')).toBeEnabled();
+});
+
 test('posts a video recorded without microphone access', async ({app}) => {
     await app.denyPermissions('microphone');
     await startRecording(app);

@@ -23,14 +23,24 @@ const styles = StyleSheet.create({
 });
 
 export default function PostDish({draftId, competitionId}: ScreenProps<'Dishes/PostDish'>): ReactElement {
-    const {draft, changeForm, selectFile, submitDraft, pauseUpload} = useDraftForm(draftId, competitionId);
+    const {draft, isSelectingFile, changeForm, selectFile, submitDraft, pauseUpload} = useDraftForm(
+        draftId,
+        competitionId,
+    );
     const {form, errors} = draft;
     const isLocked = draft.status === 'uploading' || draft.status === 'processing' || isPostUnconfirmed(draft);
 
     return (
         <FormScreen
             offlineDetail="reconnect to post"
-            footer={<PostFooter draft={draft} onSubmit={submitDraft} onPause={pauseUpload} />}>
+            footer={
+                <PostFooter
+                    draft={draft}
+                    isSelectingFile={isSelectingFile}
+                    onSubmit={submitDraft}
+                    onPause={pauseUpload}
+                />
+            }>
             <MediaField file={draft.file} error={errors.media} isLocked={isLocked} onPress={selectFile} />
             <View aria-hidden={isLocked} style={[styles.fields, isLocked && styles.lockedFields]}>
                 <TextField

@@ -18,6 +18,7 @@ import {SuspensionNotice} from '../Moderation/SuspensionNotice';
 
 interface Props {
     draft: Draft;
+    isSelectingFile: boolean;
     onSubmit: () => void;
     onPause: () => void;
 }
@@ -27,7 +28,7 @@ const styles = StyleSheet.create({
     detail: {marginTop: -spacing.xs, marginBottom: spacing.xs},
 });
 
-export function PostFooter({draft, onSubmit, onPause}: Props): ReactElement {
+export function PostFooter({draft, isSelectingFile, onSubmit, onPause}: Props): ReactElement {
     const {status, progress, errors} = draft;
     const isOffline = useIsOffline();
     const isSuspended = useCurrentUser().status === 'suspended';
@@ -48,7 +49,7 @@ export function PostFooter({draft, onSubmit, onPause}: Props): ReactElement {
                         Check the fields marked above.
                     </Text>
                 )}
-                <Button title="Post" isDisabled={isOffline} onPress={onSubmit} />
+                <Button title="Post" isDisabled={isOffline || isSelectingFile} onPress={onSubmit} />
             </>
         );
     }

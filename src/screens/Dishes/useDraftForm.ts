@@ -11,6 +11,8 @@ import {useStoredFileSelection} from './useStoredFileSelection';
 
 interface DraftFormState {
     draft: Draft;
+    /** True until the chosen file is converted and stored. Posting earlier would use the previous file, or none. */
+    isSelectingFile: boolean;
     changeForm(changes: Partial<DraftForm>): void;
     selectFile(): Promise<void>;
     submitDraft(): void;
@@ -23,6 +25,7 @@ export function useDraftForm(draftId: string | undefined, competitionId: string 
     const navigation = useNavigation();
     const {showToast} = useOverlays();
     const selectStoredFile = useStoredFileSelection();
+    const [isSelectingFile, setIsSelectingFile] = useState(false);
     // Shown before the first input, and while the modal closes after the stored draft is gone.
     const [unstoredDraft, setUnstoredDraft] = useState(() =>
         createDraft(draftId ?? createRandomId(), competitionId ? [competitionId] : []),
@@ -68,15 +71,21 @@ export function useDraftForm(draftId: string | undefined, competitionId: string 
 
     return {
         draft,
+        isSelectingFile,
         changeForm(changes) {
             const {form, errors} = getStoredDraft();
             const otherErrors = Object.entries(errors).filter(([field]) => !(field in changes));
             void drafts.updateDraft(id, {form: {...form, ...changes}, errors: Object.fromEntries(otherErrors)});
         },
         async selectFile() {
-            const file = await selectStoredFile(['photo', 'video']);
-            if (file !== null) {
-                await draftUploader.replaceFile(getStoredDraft(), file);
+            setIsSelectingFile(true);
+            try {
+                const file = await selectStoredFile(['photo', 'video']);
+                if (file !== null) {
+                    await draftUploader.replaceFile(getStoredDraft(), file);
+                }
+            } finally {
+                setIsSelectingFile(false);
             }
         },
         submitDraft() {
