@@ -74,8 +74,12 @@ test('mounts a bounded number of rows while scrolling through 1,000', async () =
     await renderRankings();
     await screen.findByText('Dish 4');
     const rowCounts: number[] = [];
+    // FlashList mounts more rows at a higher scroll speed, which it measures with Date.now. Each step takes a second.
+    const startTimeMs = Date.now();
+    const getNow = jest.spyOn(Date, 'now');
 
     for (let rank = 100; rank <= 1000; rank += 100) {
+        getNow.mockReturnValue(startTimeMs + (rank / 100) * 1000);
         fireEvent.scroll(
             getVisibleScreen()
                 .getAllByText(/^Dish \d+$/)
@@ -91,6 +95,7 @@ test('mounts a bounded number of rows while scrolling through 1,000', async () =
         await screen.findByText(`Dish ${rank}`);
         rowCounts.push(getVisibleScreen().getAllByText(/^Dish \d+$/).length);
     }
+    getNow.mockRestore();
 
     expect(Math.max(...rowCounts)).toBeLessThanOrEqual(40);
 });
