@@ -30,6 +30,11 @@ export function isUserVisible(alias: string, viewerId: string): Sql {
     )`;
 }
 
+/** Any other avatar is served only through a signed URL. */
+export function isAvatarPublic(alias: string): Sql {
+    return raw(`(${alias}.status = 'active' AND NOT ${alias}.is_profile_hidden)`);
+}
+
 // The next two are scalar subqueries, so that the planner keeps the index order of the surrounding query and stops at
 // the end of the page. It could turn a join or an EXISTS into a scan of the whole table.
 

@@ -1,6 +1,6 @@
 import {Injectable} from '@nestjs/common';
 import sql from 'sql-template-tag';
-import {isDishListed} from '../common/visibility.js';
+import {isAvatarPublic, isDishListed} from '../common/visibility.js';
 import {Database} from '../database/database.js';
 import type {Media} from './media.entity.js';
 
@@ -15,12 +15,12 @@ export class MediaRepository {
                 ${media.durationSec}, ${media.perceptualHash}, ${media.createdAt})`);
     }
 
-    /** A signed URL also reaches the media of a dish that is not listed, and the avatar of a hidden profile. */
+    /** A signed URL also reaches the media of a dish that is not listed, and the avatar of a hidden or suspended user. */
     async isMediaServable(mediaKey: string, isSigned: boolean): Promise<boolean> {
         const rowCount = await this.database.execute(sql`
             SELECT FROM media JOIN users owner ON owner.id = media.owner_id
             WHERE media.key = ${mediaKey} AND owner.status <> 'deleted' AND (
-                (owner.avatar_key = media.key AND (${isSigned} OR NOT owner.is_profile_hidden))
+                (owner.avatar_key = media.key AND (${isSigned} OR ${isAvatarPublic('owner')}))
                 OR EXISTS (SELECT FROM dishes dish WHERE dish.media_key = media.key AND (${isSigned} OR ${isDishListed('dish')}))
             )`);
         return rowCount === 1;

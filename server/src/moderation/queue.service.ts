@@ -69,13 +69,9 @@ export class QueueService {
         };
     }
 
-    private toUnmaskedUser({id, displayName, avatarKey, isProfileHidden}: StoredUserSummary): UserSummary {
+    private toUnmaskedUser(user: StoredUserSummary): UserSummary {
         // A suspension that was carried over from a deleted account precedes profile setup.
-        const name: string | null = displayName;
-        return {
-            id,
-            displayName: name ?? 'New member',
-            avatarUrl: this.presenter.toAvatarUrl(avatarKey, isProfileHidden),
-        };
+        const name: string | null = user.displayName;
+        return {id: user.id, displayName: name ?? 'New member', avatarUrl: this.presenter.toAvatarUrl(user)};
     }
 }

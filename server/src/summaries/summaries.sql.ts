@@ -1,4 +1,5 @@
 import sql, {raw, type Sql} from 'sql-template-tag';
+import {isAvatarPublic} from '../common/visibility.js';
 import type {Dish} from '../dishes/dish.entity.js';
 import type {Media} from '../media/media.entity.js';
 
@@ -7,10 +8,14 @@ import type {Media} from '../media/media.entity.js';
 
 export type StoredMedia = Pick<Media, 'key' | 'type' | 'width' | 'height' | 'dominantColor' | 'durationSec'>;
 
-export interface StoredUserSummary {
+export interface StoredAvatar {
+    avatarKey: string | null;
+    isAvatarPublic: boolean;
+}
+
+export interface StoredUserSummary extends StoredAvatar {
     id: string;
     displayName: string;
-    avatarKey: string | null;
     isProfileHidden: boolean;
 }
 
@@ -32,7 +37,8 @@ export function selectMedia(mediaKeyColumn: string): Sql {
 export function selectUserSummary(userIdColumn: string): Sql {
     return raw(`(
         SELECT json_build_object(
-            'id', id, 'displayName', display_name, 'avatarKey', avatar_key, 'isProfileHidden', is_profile_hidden
+            'id', id, 'displayName', display_name, 'avatarKey', avatar_key,
+            'isAvatarPublic', ${isAvatarPublic('summary_user').text}, 'isProfileHidden', is_profile_hidden
         )
         FROM users summary_user WHERE summary_user.id = ${userIdColumn}
     )`);

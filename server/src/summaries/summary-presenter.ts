@@ -1,7 +1,7 @@
 import {Injectable} from '@nestjs/common';
 import {MediaUrls, type RenditionName} from '../media/media-urls.js';
 import type {DishSummary, MediaResponse, UserSummary} from './summaries.schemas.js';
-import type {StoredDishSummary, StoredMedia, StoredUserSummary} from './summaries.sql.js';
+import type {StoredAvatar, StoredDishSummary, StoredMedia, StoredUserSummary} from './summaries.sql.js';
 
 const HIDDEN_PROFILE_NAME = 'Hidden member';
 
@@ -31,20 +31,19 @@ export class SummaryPresenter {
         return toMediaResponse(media, name => this.mediaUrls.getSignedUrl(media.key, name));
     }
 
-    /** The avatar of a hidden profile needs a signed URL, which only its owner and moderators receive. */
-    toAvatarUrl(avatarKey: string | null, isSigned = false): string | null {
+    toAvatarUrl({avatarKey, isAvatarPublic}: StoredAvatar): string | null {
         if (avatarKey === null) {
             return null;
         }
-        return isSigned
-            ? this.mediaUrls.getSignedUrl(avatarKey, 'thumbnail.jpg')
-            : this.mediaUrls.getUrl(avatarKey, 'thumbnail.jpg');
+        return isAvatarPublic
+            ? this.mediaUrls.getUrl(avatarKey, 'thumbnail.jpg')
+            : this.mediaUrls.getSignedUrl(avatarKey, 'thumbnail.jpg');
     }
 
-    toUserSummary({id, displayName, avatarKey, isProfileHidden}: StoredUserSummary): UserSummary {
-        return isProfileHidden
-            ? {id, displayName: HIDDEN_PROFILE_NAME, avatarUrl: null}
-            : {id, displayName, avatarUrl: this.toAvatarUrl(avatarKey)};
+    toUserSummary(user: StoredUserSummary): UserSummary {
+        return user.isProfileHidden
+            ? {id: user.id, displayName: HIDDEN_PROFILE_NAME, avatarUrl: null}
+            : {id: user.id, displayName: user.displayName, avatarUrl: this.toAvatarUrl(user)};
     }
 
     toDishSummary(dish: StoredDishSummary): DishSummary {

@@ -1,11 +1,12 @@
 import {Injectable} from '@nestjs/common';
 import sql from 'sql-template-tag';
-import {isUserVisible} from '../common/visibility.js';
+import {isAvatarPublic, isUserVisible} from '../common/visibility.js';
 import {Database} from '../database/database.js';
+import type {StoredAvatar} from '../summaries/summaries.sql.js';
 import {normalizeDisplayName} from './display-name.js';
 import type {Me} from './users.schemas.js';
 
-type StoredMe = Omit<Me, 'avatarUrl'> & {avatarKey: string | null};
+type StoredMe = Omit<Me, 'avatarUrl'> & StoredAvatar;
 
 @Injectable()
 export class UsersRepository {
@@ -27,7 +28,8 @@ export class UsersRepository {
     getMe(userId: string): Promise<StoredMe> {
         return this.database.queryRow(sql`
             SELECT users.id, email, display_name, bio, avatar_key, city_id, cities.name AS city_name,
-                to_json(regions) AS region, role, status, suspension_reason, is_profile_hidden, cache_version
+                to_json(regions) AS region, role, status, suspension_reason, is_profile_hidden, cache_version,
+                ${isAvatarPublic('users')} AS is_avatar_public
             FROM users
             LEFT JOIN cities ON cities.id = users.city_id
             LEFT JOIN regions ON regions.id = users.region_id

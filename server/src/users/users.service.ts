@@ -34,8 +34,8 @@ export class UsersService {
     }
 
     async getMe(userId: string): Promise<Me> {
-        const {avatarKey, ...me} = await this.usersRepository.getMe(userId);
-        return {...me, avatarUrl: this.presenter.toAvatarUrl(avatarKey, me.isProfileHidden)};
+        const {avatarKey, isAvatarPublic, ...me} = await this.usersRepository.getMe(userId);
+        return {...me, avatarUrl: this.presenter.toAvatarUrl({avatarKey, isAvatarPublic})};
     }
 
     async assertUserVisible(userId: string, viewerId: string): Promise<void> {
