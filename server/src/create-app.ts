@@ -3,9 +3,10 @@ import {NestFactory, Reflector} from '@nestjs/core';
 import {FastifyAdapter, type NestFastifyApplication} from '@nestjs/platform-fastify';
 import type {FastifyReply, FastifyRequest} from 'fastify';
 import {Logger} from 'nestjs-pino';
+import {ApiExceptionFilter} from './api-exception.filter.js';
 import {AppModule} from './app.module.js';
+import {SessionsService} from './auth/sessions.service.js';
 import {ApiException} from './common/api-error.js';
-import {ApiExceptionFilter} from './common/api-exception.filter.js';
 import {closeStreamWithError, sendErrorReply} from './common/error-responses.js';
 import {createValidationPipe} from './common/validation.js';
 import type {AppDependencies} from './core.module.js';
@@ -30,6 +31,6 @@ export async function createApp(dependencies: AppDependencies): Promise<NestFast
     app.useLogger(app.get(Logger));
     app.useGlobalPipes(createValidationPipe());
     app.useGlobalInterceptors(new StandardSchemaSerializerInterceptor(app.get(Reflector)));
-    app.useGlobalFilters(new ApiExceptionFilter());
+    app.useGlobalFilters(new ApiExceptionFilter(app.get(SessionsService)));
     return app;
 }

@@ -80,10 +80,16 @@ export class SessionsService implements OnModuleInit {
         if (user) {
             return user;
         }
-        if (claims && !(await this.sessionsRepository.hasAccount(claims.sub))) {
-            throw new ApiException('unauthenticated', `user ${claims.sub} is deleted`, {isAccountDeleted: true});
+        if (claims) {
+            await this.assertAccountExists(claims.sub);
         }
         throw new ApiException('unauthenticated', 'the token is missing, invalid, expired or revoked');
+    }
+
+    async assertAccountExists(userId: string): Promise<void> {
+        if (!(await this.sessionsRepository.hasAccount(userId))) {
+            throw new ApiException('unauthenticated', `user ${userId} is deleted`, {isAccountDeleted: true});
+        }
     }
 
     private calculateExpiry(): Date {

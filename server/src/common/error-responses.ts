@@ -14,13 +14,22 @@ const ERROR_CODE_BY_STATUS: Partial<Record<number, ErrorCode>> = {
 
 const logger = new Logger('ErrorResponses');
 
+function getHttpStatus(error: Error & {statusCode?: number}): number {
+    return error instanceof HttpException ? error.getStatus() : (error.statusCode ?? 500);
+}
+
+/** True for an error that is answered with `internal_error`. */
+export function isUnexpectedError(error: Error): boolean {
+    return !(error instanceof ApiException) && getHttpStatus(error) >= 500 && !isConnectionError(error);
+}
+
 /** Gives errors from Nest, Fastify, PostgreSQL and the services one response shape. */
-function toApiException(error: Error & {statusCode?: number}): ApiException {
+function toApiException(error: Error): ApiException {
     if (error instanceof ApiException) {
         return error;
     }
-    const status = error instanceof HttpException ? error.getStatus() : error.statusCode;
-    if (status !== undefined && status < 500) {
+    const status = getHttpStatus(error);
+    if (status < 500) {
         return new ApiException(ERROR_CODE_BY_STATUS[status] ?? 'invalid_request', error.message);
     }
     logger.error(error);

@@ -27,8 +27,15 @@ export class FaultInjector {
             SELECT pg_advisory_lock(${LOCK_KEY})`);
     }
 
-    async waitForBlockedWrite() {
-        const blockedSessions = 'SELECT FROM pg_stat_activity WHERE pg_backend_pid() = ANY (pg_blocking_pids(pid))';
+    /** Blocks every statement that uses `table`, reads included. */
+    async lockTable(table: string) {
+        await this.client.query(`BEGIN; LOCK TABLE ${table}`);
+        return async () => void (await this.client.query('COMMIT'));
+    }
+
+    async waitForBlockedStatement() {
+        const blockedSessions =
+            'SELECT FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY (pg_blocking_pids(pid))';
         await vi.waitUntil(async () => (await this.queryRows(blockedSessions)).length > 0, WAIT_OPTIONS);
     }
 

@@ -24,7 +24,7 @@ async function startBlockedJob(variables = {}) {
     await postVideoDish(await server.createClient(), await generateVideo());
     await injector.blockWrites('dishes');
     const worker = await startServerProcess(server, {RUN_JOBS: 'true', ...variables});
-    await injector.waitForBlockedWrite();
+    await injector.waitForBlockedStatement();
     return worker;
 }
 

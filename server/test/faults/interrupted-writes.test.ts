@@ -59,7 +59,7 @@ describe.each([
     async function interruptWrite(table: string, fault, sendRequest: () => Promise<unknown>) {
         await injector.blockWrites(table, phase as TransactionPhase);
         const outcome = sendRequest();
-        await injector.waitForBlockedWrite();
+        await injector.waitForBlockedStatement();
         await fault.causeFault();
         await injector.unblockWrites();
         return outcome;

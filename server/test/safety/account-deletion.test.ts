@@ -1,4 +1,5 @@
 import {describe, expect, it} from 'vitest';
+import {createFaultInjector} from '../faults/fault-injector.js';
 import {createModerator, undoLatestAction} from '../support/moderation.js';
 import {requestEmailCode, signInByEmail} from '../support/sign-in.js';
 import {setUpTestServer} from '../support/test-server.js';
@@ -34,6 +35,20 @@ describe('DELETE /me', () => {
         await server.runQueuedJobs();
 
         expect((await otherDevice.get('/me')).body.details).toEqual({isAccountDeleted: true});
+    });
+
+    it('gives that answer to a request that was in flight during the purge', async () => {
+        const api = await server.createClient();
+        const faults = await createFaultInjector(server);
+        const unlockTable = await faults.lockTable('regions');
+        const response = api.get('/me');
+        await faults.waitForBlockedStatement();
+
+        await api.delete('/me');
+        await server.runQueuedJobs();
+        await unlockTable();
+
+        expect(await response).toMatchObject({status: 401, body: {details: {isAccountDeleted: true}}});
     });
 
     it('is not implied by the 401 after a sign-out', async () => {
