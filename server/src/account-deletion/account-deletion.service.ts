@@ -58,6 +58,7 @@ export class AccountDeletionService implements OnModuleInit {
     }
 
     private hashEmail(email: string): string {
-        return calculateKeyedHash(this.config, 'suspended-address', email);
+        const {ADDRESS_HASH_SECRET, JWT_SECRET} = this.config.env;
+        return calculateKeyedHash(ADDRESS_HASH_SECRET ?? JWT_SECRET, 'suspended-address', email);
     }
 }

@@ -73,6 +73,6 @@ export class EmailCodesService implements OnModuleInit {
     }
 
     private hashCode({email, code}: EmailCredentials): string {
-        return calculateKeyedHash(this.config, 'email-code', `${code}:${email}`);
+        return calculateKeyedHash(this.config.env.JWT_SECRET, 'email-code', `${code}:${email}`);
     }
 }

@@ -10,6 +10,7 @@ const environmentSchema = z.object({
     MAIL_FROM: z.string().includes('@'),
     SUPPORT_EMAIL: z.email(),
     MEDIA_DIRECTORY: z.string(),
+    ADDRESS_HASH_SECRET: z.string().min(32).optional(),
     HOST: z.string().default('0.0.0.0'),
     LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
     DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(10),

@@ -36,6 +36,6 @@ export class MediaUrls {
 
     private calculateSignature(mediaKey: string, periodOffset: number): string {
         const periodIndex = Math.floor(this.clock.getNow().getTime() / SIGNATURE_PERIOD_MS) + periodOffset;
-        return calculateKeyedHash(this.config, 'media-url', `${mediaKey}:${periodIndex}`);
+        return calculateKeyedHash(this.config.env.JWT_SECRET, 'media-url', `${mediaKey}:${periodIndex}`);
     }
 }

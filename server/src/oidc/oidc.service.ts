@@ -153,7 +153,7 @@ export class OidcService implements OnModuleInit {
     }
 
     private hashGrantCode(code: string): string {
-        return calculateKeyedHash(this.config, 'oidc-grant', code);
+        return calculateKeyedHash(this.config.env.JWT_SECRET, 'oidc-grant', code);
     }
 
     private handleProviderFailure(flow: OidcFlow, {message, cause}: Error): string {

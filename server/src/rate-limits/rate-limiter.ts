@@ -57,6 +57,6 @@ export class RateLimiter implements OnModuleInit {
     }
 
     private calculateKey(ruleName: string, subject: string): string {
-        return calculateKeyedHash(this.config, `rate-limit:${ruleName}`, subject);
+        return calculateKeyedHash(this.config.env.JWT_SECRET, `rate-limit:${ruleName}`, subject);
     }
 }

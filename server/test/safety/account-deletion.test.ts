@@ -1,4 +1,5 @@
 import {describe, expect, it} from 'vitest';
+import {Config} from '../../src/config/config.js';
 import {createFaultInjector} from '../faults/fault-injector.js';
 import {createModerator, undoLatestAction} from '../support/moderation.js';
 import {requestEmailCode, signInByEmail} from '../support/sign-in.js';
@@ -74,6 +75,20 @@ describe('DELETE /me', () => {
         const {api} = await signUpAgain('suspended');
 
         expect((await api.get('/me')).body).toMatchObject({status: 'suspended', suspensionReason: expect.any(String)});
+    });
+
+    it('carries a suspension over after JWT_SECRET is rotated', async () => {
+        const user = await server.factories.createUser({status: 'suspended'});
+        await server.getClient(user).delete('/me');
+        const ADDRESS_HASH_SECRET = server.app.get(Config).env.JWT_SECRET;
+        const {url} = await server.startInstance({
+            JWT_SECRET: 'a-new-secret-of-at-least-32-characters',
+            ADDRESS_HASH_SECRET,
+        });
+
+        const api = await signInByEmail(server, user.email, url);
+
+        expect((await api.get('/me')).body.status).toBe('suspended');
     });
 
     it('lets a moderator undo a suspension that was carried over', async () => {
