@@ -1,7 +1,7 @@
 import {Column, Entity, ForeignKey, Index, PrimaryGeneratedColumn} from 'typeorm';
 import type {ErrorCode} from '../common/error-codes.js';
 import {InstantColumn} from '../database/columns.js';
-import {INITIAL_RATING} from '../ratings/elo.js';
+import {RatedEntity} from '../ratings/rated-entity.js';
 
 export const DISH_STATUSES = ['processing', 'failed', 'live', 'hidden', 'deleted'] as const;
 export type DishStatus = (typeof DISH_STATUSES)[number];
@@ -17,7 +17,7 @@ const IS_LISTED = `status = 'live' AND is_owner_active`;
 @Index('dishes_season_rating_idx', ['seasonId', 'rating', 'id'], {where: IS_LISTED})
 @Index('dishes_serve_count_idx', ['serveCount', 'id'], {where: IS_LISTED})
 @Index('dishes_region_serve_count_idx', ['regionId', 'serveCount', 'id'], {where: IS_LISTED})
-export class Dish {
+export class Dish extends RatedEntity {
     @PrimaryGeneratedColumn('uuid')
     id: string;
 
@@ -62,19 +62,6 @@ export class Dish {
     @Column('uuid')
     @ForeignKey('seasons')
     seasonId: string;
-
-    @Column('float8', {default: INITIAL_RATING})
-    rating: number;
-
-    @Column('int', {default: 0})
-    wins: number;
-
-    @Column('int', {default: 0})
-    losses: number;
-
-    /** Matchups served with this dish, answered or not. */
-    @Column('int', {default: 0})
-    serveCount: number;
 
     @InstantColumn({nullable: true})
     firstVoteAt: Date | null;

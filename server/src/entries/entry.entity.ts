@@ -1,6 +1,6 @@
 import {Column, Entity, ForeignKey, Index, PrimaryGeneratedColumn} from 'typeorm';
 import {InstantColumn} from '../database/columns.js';
-import {INITIAL_RATING} from '../ratings/elo.js';
+import {RatedEntity} from '../ratings/rated-entity.js';
 
 /** Only an `active` entry is paired, ranked and counted. A `pending` one waits for its video to go live. */
 export const ENTRY_STATUSES = ['pending', 'active', 'withdrawn', 'disqualified'] as const;
@@ -15,7 +15,7 @@ export type EntryStatus = (typeof ENTRY_STATUSES)[number];
 @Index('entries_created_at_idx', ['competitionId', 'status', 'createdAt', 'id'])
 @Index('entries_rank_idx', {synchronize: false})
 @Index('entries_vote_count_idx', {synchronize: false})
-export class Entry {
+export class Entry extends RatedEntity {
     @PrimaryGeneratedColumn('uuid')
     id: string;
 
@@ -41,19 +41,6 @@ export class Entry {
     /** Set by an admin. A disqualified entry without it follows from a hidden dish or a suspended owner. */
     @Column('text', {nullable: true})
     disqualificationReason: string | null;
-
-    @Column('float8', {default: INITIAL_RATING})
-    rating: number;
-
-    @Column('int', {default: 0})
-    wins: number;
-
-    @Column('int', {default: 0})
-    losses: number;
-
-    /** Matchups served with this entry from the competition's pool. */
-    @Column('int', {default: 0})
-    serveCount: number;
 
     /** The rank at the previous alert, or at entry. */
     @Column('int', {nullable: true})
