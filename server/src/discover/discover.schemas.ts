@@ -19,7 +19,7 @@ export type NearbyQuery = z.output<typeof nearbyQuerySchema>;
 
 const termSchema = z.string().refine(term => !term.includes('\0'));
 
-export const searchQuerySchema = createPageQuerySchema(z.tuple([z.literal([0, 1]), termSchema, idSchema])).extend({
+export const searchQuerySchema = createPageQuerySchema(z.tuple([z.literal([0, 1, 2]), termSchema, idSchema])).extend({
     q: createTextSchema({minLength: 1, maxLength: 60}),
     subject: subjectSchema,
 });

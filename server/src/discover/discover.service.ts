@@ -6,6 +6,7 @@ import {SummaryPresenter} from '../summaries/summary-presenter.js';
 import {DiscoverRepository} from './discover.repository.js';
 import {type DiscoverResult, DISTANCE_BANDS_KM, type NearbyQuery, type SearchQuery} from './discover.schemas.js';
 import type {RecencyKey, ResultRow} from './discover.sql.js';
+import {SearchRepository} from './search.repository.js';
 
 function getDistanceBand(distanceKm: number): number {
     return Math.min(...DISTANCE_BANDS_KM.filter(bandKm => distanceKm <= bandKm));
@@ -16,6 +17,7 @@ export class DiscoverService {
     constructor(
         private readonly presenter: SummaryPresenter,
         private readonly discoverRepository: DiscoverRepository,
+        private readonly searchRepository: SearchRepository,
     ) {}
 
     /** Sorted by distance band, then newest first. A finer order would reveal more than the band. */
@@ -45,7 +47,10 @@ export class DiscoverService {
     }
 
     async searchByName(viewerId: string, query: SearchQuery): Promise<Page<DiscoverResult>> {
-        const rows = await this.discoverRepository.searchByName(viewerId, query, query.limit + 1);
+        const rows = await this.searchRepository.findPhraseMatches(viewerId, query, query.limit + 1);
+        if (query.subject === 'dish' && rows.length <= query.limit) {
+            rows.push(...(await this.searchRepository.findWordMatches(viewerId, query, query.limit + 1 - rows.length)));
+        }
         return createPage(
             rows,
             query.limit,

@@ -1,5 +1,6 @@
 import sql, {type Sql} from 'sql-template-tag';
 import type {SubjectType} from '../common/subject-types.js';
+import {isDishVisible, isUserVisible} from '../common/visibility.js';
 import {isFollowedBy} from '../follows/follows.sql.js';
 import {
     selectDishSummary,
@@ -18,6 +19,16 @@ export interface ResultRow {
 }
 
 export type RecencyKey = [createdAt: Date, id: string];
+
+/** A scalar subquery, which the planner cannot turn into a join that scans the whole table. */
+export function isDiscoverable(subjectType: SubjectType, idColumn: Sql, viewerId: string): Sql {
+    return subjectType === 'dish'
+        ? sql`(SELECT owner_id <> ${viewerId} AND ${isDishVisible('dishes', viewerId)} FROM dishes WHERE id = ${idColumn})`
+        : sql`(
+            SELECT id <> ${viewerId} AND NOT is_profile_hidden AND ${isUserVisible('users', viewerId)}
+            FROM users WHERE id = ${idColumn}
+        )`;
+}
 
 /** Adds the columns of `ResultRow` to `matches`, a subquery whose `id` names a user or a dish. Its alias is `match`. */
 export function selectResults(subjectType: SubjectType, matches: Sql, viewerId: string): Sql {

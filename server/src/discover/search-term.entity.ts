@@ -7,6 +7,7 @@ import type {SubjectType} from '../common/subject-types.js';
  */
 @Entity('search_terms')
 @Index('search_terms_subject_idx', ['subjectId'])
+@Index('search_terms_word_prefixes_idx', {synchronize: false})
 export class SearchTerm {
     @PrimaryColumn('text')
     subjectType: SubjectType;

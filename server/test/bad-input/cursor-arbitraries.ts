@@ -6,7 +6,7 @@ const KEY_PARTS = {
     instant: {schema: {type: 'string', format: 'date-time'}, example: '2030-05-15T12:00:00Z'},
     text: {schema: {type: 'string'}, example: 'ramen'},
     number: {schema: {type: 'number'}, example: 10},
-    bit: {schema: {enum: [0, 1]}, example: 1},
+    tier: {schema: {enum: [0, 1, 2]}, example: 1},
     boolean: {schema: {type: 'boolean'}, example: true},
 };
 
@@ -20,7 +20,7 @@ export const CURSOR_SHAPES: CursorShape[] = [
     ['number', 'id'],
     ['boolean', 'instant', 'id'],
     ['number', 'instant', 'id'],
-    ['bit', 'text', 'id'],
+    ['tier', 'text', 'id'],
     ['number', 'number', 'number', 'instant', 'id'],
 ];
 

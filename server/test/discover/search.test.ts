@@ -26,6 +26,9 @@ it.each([
     ['cast iron', 'Cast-Iron Pizza'],
     ['nonnas', 'Nonna’s Ragù'],
     ['  short   rib ', 'Miso Short Rib'],
+    ['miso rib', 'Miso Short Rib'],
+    ['chicken butt', 'Butter Chicken'],
+    ['brulee, CREME', 'Crème Brûlée'],
     ['100%', '100% Rye'],
     ['豆腐', '麻婆豆腐'],
     ['борщ', 'Холодный Борщ'],
@@ -70,4 +73,31 @@ it('pages through each match once, titles that start with the query first', asyn
         'Rice Pudding',
         'Fried Rice',
     ]);
+});
+
+it('does not find a title that lacks one word of the query', async () => {
+    await createDishes(['Miso Soup', 'Short Rib']);
+
+    expect(await searchNames('dish', 'miso rib')).toEqual([]);
+});
+
+it('pages through titles with the phrase before those with its words apart', async () => {
+    await createDishes(['Rice, Fried', 'Fried Egg Rice', 'Kimchi Fried Rice', 'Fried Egg Rice', 'Fried Rice']);
+
+    expect(await searchNames('dish', 'fried rice', 1)).toEqual([
+        'Fried Rice',
+        'Kimchi Fried Rice',
+        'Fried Egg Rice',
+        'Fried Egg Rice',
+        'Rice, Fried',
+    ]);
+});
+
+it('does not find the dish of a blocked member by words that are apart', async () => {
+    const [owner, api] = [await server.factories.createUser(), await server.createClient()];
+    await server.factories.createDish({title: 'Miso Short Rib', ownerId: owner.id});
+
+    await api.put(`/users/${owner.id}/block`);
+
+    expect(await api.getAllItems('/discover/search?subject=dish&q=miso+rib')).toEqual([]);
 });
