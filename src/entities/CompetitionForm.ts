@@ -16,6 +16,9 @@ export interface CompetitionValues extends Pick<Competition, 'title' | 'theme' |
     votingEndsAt: DateTime;
 }
 
+/** The values as JSON, with the dates in ISO 8601. */
+type SerializedValues = Pick<Competition, keyof CompetitionValues>;
+
 export type CompetitionErrors = Partial<Record<keyof CompetitionValues | 'form', string>>;
 
 const FIELD_BY_ERROR_CODE = [
@@ -39,7 +42,7 @@ export function createDefaultValues(now: DateTime): CompetitionValues {
     };
 }
 
-export function getSavedValues(competition: Competition): CompetitionValues {
+export function parseValues(competition: SerializedValues): CompetitionValues {
     const {title, theme, rules, prizeText, scope, regions} = competition;
     const dates = {
         opensAt: DateTime.fromISO(competition.opensAt),
@@ -48,9 +51,13 @@ export function getSavedValues(competition: Competition): CompetitionValues {
     return {title, theme, rules, prizeText, scope, regions, ...dates};
 }
 
+export function serializeValues({opensAt, votingEndsAt, ...values}: CompetitionValues): SerializedValues {
+    return {...values, opensAt: opensAt.toJSDate().toISOString(), votingEndsAt: votingEndsAt.toJSDate().toISOString()};
+}
+
 /** Moves both dates to the first later week that starts after `now`. Calendar weeks keep the local time of day. */
 export function createRepeatedValues(competition: Competition, now: DateTime): CompetitionValues {
-    const values = getSavedValues(competition);
+    const values = parseValues(competition);
     const weeks = Math.max(1, Math.floor(now.diff(values.opensAt, 'weeks').weeks) + 1);
     return {...values, opensAt: values.opensAt.plus({weeks}), votingEndsAt: values.votingEndsAt.plus({weeks})};
 }
@@ -82,11 +89,7 @@ export function getCompetitionErrors(error: unknown): CompetitionErrors {
     return {[field]: getErrorMessage(error)};
 }
 
-export function toCompetitionInput({regions, opensAt, votingEndsAt, ...texts}: CompetitionValues): CompetitionInput {
-    return {
-        ...texts,
-        regionIds: texts.scope === 'regional' ? regions.map(region => region.id) : [],
-        opensAt: opensAt.toJSDate().toISOString(),
-        votingEndsAt: votingEndsAt.toJSDate().toISOString(),
-    };
+export function toCompetitionInput(values: CompetitionValues): CompetitionInput {
+    const {regions, ...input} = serializeValues(values);
+    return {...input, regionIds: input.scope === 'regional' ? regions.map(region => region.id) : []};
 }

@@ -15,16 +15,18 @@ import {useDiscardConfirmation} from '../../navigation/useDiscardConfirmation';
 import {useNavigation} from '../../navigation/useNavigation';
 import {useIsOffline} from '../../platform/useIsOffline';
 import {useDisqualifyEntry} from '../../services/competitions/useCompetitionAdmin';
+import {useFormDraft} from '../../services/forms/useFormDraft';
 import {EntryThumbnail} from './EntryThumbnail';
 
 export default function DisqualifyEntry({entry}: ScreenProps<'Competitions/DisqualifyEntry'>): ReactElement {
     const navigation = useNavigation();
     const isOffline = useIsOffline();
     const disqualification = useDisqualifyEntry(entry.id);
-    const [reason, setReason] = useState('');
+    const draft = useFormDraft(`disqualification.${entry.id}`, {reason: ''});
+    const {reason} = draft.values;
     const [hasSubmitted, setHasSubmitted] = useState(false);
     const reasonError = validateRequiredText(reason, MAX_DISQUALIFICATION_REASON_LENGTH, 'Tell the cook why.');
-    useDiscardConfirmation(reason !== '');
+    useDiscardConfirmation(draft.hasChanges);
 
     function submitReason(): void {
         setHasSubmitted(true);
@@ -62,7 +64,7 @@ export default function DisqualifyEntry({entry}: ScreenProps<'Competitions/Disqu
                 maxGraphemes={MAX_DISQUALIFICATION_REASON_LENGTH}
                 error={hasSubmitted ? reasonError : undefined}
                 multiline
-                onChangeText={setReason}
+                onChangeText={text => draft.changeValues({reason: text})}
             />
         </FormScreen>
     );

@@ -7,13 +7,15 @@ import {
     createDefaultValues,
     createRepeatedValues,
     getCompetitionErrors,
-    getSavedValues,
+    parseValues,
+    serializeValues,
     toCompetitionInput,
     validateCompetition,
 } from '../../entities/CompetitionForm';
 import {hasErrors} from '../../entities/TextValidation';
 import type {ScreenProps} from '../../navigation/routes';
 import {useSaveCompetition} from '../../services/competitions/useCompetitionAdmin';
+import {useFormDraft} from '../../services/forms/useFormDraft';
 
 type Source = ScreenProps<'Competitions/CompetitionEditor'>;
 
@@ -30,12 +32,13 @@ function createInitialValues({mode, competition}: Source): CompetitionValues {
     if (!competition) {
         return createDefaultValues(DateTime.now());
     }
-    return mode === 'edit' ? getSavedValues(competition) : createRepeatedValues(competition, DateTime.now());
+    return mode === 'edit' ? parseValues(competition) : createRepeatedValues(competition, DateTime.now());
 }
 
 export function useCompetitionForm(source: Source, onSaved: () => void): CompetitionForm {
-    const [initialValues] = useState(() => createInitialValues(source));
-    const [values, setValues] = useState(initialValues);
+    const [initialValues] = useState(() => serializeValues(createInitialValues(source)));
+    const draft = useFormDraft(`competition.${source.mode}.${source.competition?.id ?? ''}`, initialValues);
+    const values = parseValues(draft.values);
     const [hasSubmitted, setHasSubmitted] = useState(false);
     const saving = useSaveCompetition(source.mode === 'edit' ? source.competition?.id : undefined);
     const validationErrors = validateCompetition(values);
@@ -43,10 +46,10 @@ export function useCompetitionForm(source: Source, onSaved: () => void): Competi
     return {
         values,
         errors: {...(saving.isError && getCompetitionErrors(saving.error)), ...(hasSubmitted && validationErrors)},
-        hasChanges: JSON.stringify(values) !== JSON.stringify(initialValues),
+        hasChanges: draft.hasChanges,
         isSaving: saving.isPending,
         changeValues(changes) {
-            setValues(currentValues => ({...currentValues, ...changes}));
+            draft.changeValues(serializeValues({...values, ...changes}));
             if (saving.isError) {
                 saving.reset();
             }

@@ -1,4 +1,4 @@
-import {type ReactElement, useState} from 'react';
+import type {ReactElement} from 'react';
 
 import {Button} from '../../components/Button';
 import {FormScreen} from '../../components/FormScreen';
@@ -11,15 +11,15 @@ import {useDiscardConfirmation} from '../../navigation/useDiscardConfirmation';
 import {useNavigation} from '../../navigation/useNavigation';
 import {useIsOffline} from '../../platform/useIsOffline';
 import {useUpdateDish} from '../../services/dishes/useDish';
+import {useFormDraft} from '../../services/forms/useFormDraft';
 import {RecipeFields} from './RecipeFields';
 
 export default function EditRecipe({dishId, recipe}: ScreenProps<'Dishes/EditRecipe'>): ReactElement {
     const navigation = useNavigation();
     const isOffline = useIsOffline();
     const update = useUpdateDish(dishId);
-    const savedText = formatRecipeText(recipe);
-    const [text, setText] = useState(savedText);
-    useDiscardConfirmation(text.ingredients !== savedText.ingredients || text.method !== savedText.method);
+    const {values: text, hasChanges, changeValues} = useFormDraft(`recipe.${dishId}`, formatRecipeText(recipe));
+    useDiscardConfirmation(hasChanges);
 
     const footer = (
         <>
@@ -35,7 +35,7 @@ export default function EditRecipe({dishId, recipe}: ScreenProps<'Dishes/EditRec
 
     return (
         <FormScreen offlineDetail="reconnect to save" footer={footer}>
-            <RecipeFields text={text} onChange={setText} />
+            <RecipeFields text={text} onChange={changeValues} />
         </FormScreen>
     );
 }

@@ -1,4 +1,4 @@
-import {type ReactElement, useState} from 'react';
+import type {ReactElement} from 'react';
 
 import {Button} from '../../components/Button';
 import {FormScreen} from '../../components/FormScreen';
@@ -10,6 +10,7 @@ import {useDiscardConfirmation} from '../../navigation/useDiscardConfirmation';
 import {useNavigation} from '../../navigation/useNavigation';
 import {useIsOffline} from '../../platform/useIsOffline';
 import {useUpdateDish} from '../../services/dishes/useDish';
+import {useFormDraft} from '../../services/forms/useFormDraft';
 import {DisplayNameWarning} from './DisplayNameWarning';
 import {StoryField} from './StoryField';
 
@@ -17,9 +18,10 @@ export default function EditStory({dishId, story: savedStory}: ScreenProps<'Dish
     const navigation = useNavigation();
     const isOffline = useIsOffline();
     const update = useUpdateDish(dishId);
-    const [story, setStory] = useState(savedStory);
+    const draft = useFormDraft(`story.${dishId}`, {story: savedStory});
+    const {story} = draft.values;
     const lengthError = validateStory(story);
-    useDiscardConfirmation(story !== savedStory);
+    useDiscardConfirmation(draft.hasChanges);
 
     const footer = (
         <Button
@@ -35,7 +37,7 @@ export default function EditStory({dishId, story: savedStory}: ScreenProps<'Dish
             <StoryField
                 value={story}
                 error={lengthError ?? (update.isError ? getErrorMessage(update.error) : undefined)}
-                onChange={setStory}
+                onChange={text => draft.changeValues({story: text})}
             />
             <DisplayNameWarning text={story} />
         </FormScreen>

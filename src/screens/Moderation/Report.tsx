@@ -1,4 +1,4 @@
-import {type ReactElement, useState} from 'react';
+import type {ReactElement} from 'react';
 
 import {Button} from '../../components/Button';
 import {CheckboxRow} from '../../components/CheckboxRow';
@@ -17,7 +17,13 @@ import {useDiscardConfirmation} from '../../navigation/useDiscardConfirmation';
 import {useNavigation} from '../../navigation/useNavigation';
 import {useOverlays} from '../../navigation/useOverlays';
 import {useIsOffline} from '../../platform/useIsOffline';
+import {useFormDraft} from '../../services/forms/useFormDraft';
 import {useCreateReport} from '../../services/moderation/useCreateReport';
+
+interface ReportValues {
+    reason?: ReportReason;
+    note: string;
+}
 
 const NOUN_BY_TARGET_TYPE: Record<ReportTarget['targetType'], string> = {
     dish: 'dish',
@@ -38,8 +44,8 @@ export default function Report({target}: ScreenProps<'Moderation/Report'>): Reac
     const {showToast} = useOverlays();
     const isOffline = useIsOffline();
     const creation = useCreateReport();
-    const [reason, setReason] = useState<ReportReason>();
-    const [note, setNote] = useState('');
+    const draft = useFormDraft<ReportValues>(`report.${JSON.stringify(target)}`, {note: ''});
+    const {reason, note} = draft.values;
     const noteError = validateLength(note, MAX_NOTE_LENGTH);
     useDiscardConfirmation(note !== '', "Your report won't be sent.");
 
@@ -73,7 +79,7 @@ export default function Report({target}: ScreenProps<'Moderation/Report'>): Reac
                         title={LABEL_BY_REASON[option]}
                         subtitle={DESCRIPTION_BY_REASON[option]}
                         isChecked={option === reason}
-                        onChange={() => setReason(option)}
+                        onChange={() => draft.changeValues({reason: option})}
                     />
                 ))}
             </RowGroup>
@@ -84,7 +90,7 @@ export default function Report({target}: ScreenProps<'Moderation/Report'>): Reac
                 value={note}
                 maxGraphemes={MAX_NOTE_LENGTH}
                 error={noteError}
-                onChangeText={setNote}
+                onChangeText={text => draft.changeValues({note: text})}
             />
         </FormScreen>
     );

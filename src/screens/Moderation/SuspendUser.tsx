@@ -1,4 +1,4 @@
-import {type ReactElement, useState} from 'react';
+import type {ReactElement} from 'react';
 
 import {Button} from '../../components/Button';
 import {FormScreen} from '../../components/FormScreen';
@@ -13,6 +13,7 @@ import {useDiscardConfirmation} from '../../navigation/useDiscardConfirmation';
 import {useNavigation} from '../../navigation/useNavigation';
 import {useOverlays} from '../../navigation/useOverlays';
 import {useIsOffline} from '../../platform/useIsOffline';
+import {useFormDraft} from '../../services/forms/useFormDraft';
 import {useResolveCase} from '../../services/moderation/useModeration';
 
 export default function SuspendUser({caseId, displayName}: ScreenProps<'Moderation/SuspendUser'>): ReactElement {
@@ -20,9 +21,10 @@ export default function SuspendUser({caseId, displayName}: ScreenProps<'Moderati
     const {showToast} = useOverlays();
     const isOffline = useIsOffline();
     const resolution = useResolveCase(caseId);
-    const [reason, setReason] = useState('');
+    const draft = useFormDraft(`suspension.${caseId}`, {reason: ''});
+    const {reason} = draft.values;
     const lengthError = validateLength(reason, MAX_SUSPENSION_REASON_LENGTH);
-    useDiscardConfirmation(reason !== '', "The member won't be suspended.");
+    useDiscardConfirmation(draft.hasChanges, "The member won't be suspended.");
 
     function finishSuspension(): void {
         navigation.dismissModal();
@@ -53,7 +55,7 @@ export default function SuspendUser({caseId, displayName}: ScreenProps<'Moderati
                 value={reason}
                 maxGraphemes={MAX_SUSPENSION_REASON_LENGTH}
                 error={lengthError ?? (resolution.isError ? getErrorMessage(resolution.error) : undefined)}
-                onChangeText={setReason}
+                onChangeText={text => draft.changeValues({reason: text})}
             />
         </FormScreen>
     );

@@ -4,6 +4,7 @@ import {useState} from 'react';
 import {getProfileErrors, type ProfileErrors, validateProfile} from '../../entities/ProfileForm';
 import {hasErrors} from '../../entities/TextValidation';
 import type {CurrentUser} from '../../entities/User';
+import {useFormDraft} from '../../services/forms/useFormDraft';
 import {useCurrentUser} from '../../services/users/useCurrentUser';
 import {useUpdateCurrentUser} from '../../services/users/useUpdateCurrentUser';
 import {type AvatarSelection, useAvatarSelection} from './useAvatarSelection';
@@ -33,9 +34,9 @@ function getSavedValues({displayName, bio, cityId, cityName}: CurrentUser): Prof
 }
 
 export function useProfileForm(onSaved?: () => void): ProfileFormState {
-    const savedValues = getSavedValues(useCurrentUser());
+    const draft = useFormDraft('profile', getSavedValues(useCurrentUser()));
+    const {values} = draft;
     const {mutateAsync: updateCurrentUser} = useUpdateCurrentUser();
-    const [values, setValues] = useState(savedValues);
     const avatar = useAvatarSelection();
     const [errors, setErrors] = useState<ProfileErrors>({});
 
@@ -55,10 +56,10 @@ export function useProfileForm(onSaved?: () => void): ProfileFormState {
         values,
         avatar,
         errors,
-        hasChanges: avatar.hasChanged || JSON.stringify(values) !== JSON.stringify(savedValues),
+        hasChanges: avatar.hasChanged || draft.hasChanges,
         isSaving: saveProfile.isPending,
         changeValues(changes) {
-            setValues(currentValues => ({...currentValues, ...changes}));
+            draft.changeValues(changes);
             setErrors({});
         },
         submitForm() {

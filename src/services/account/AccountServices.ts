@@ -2,6 +2,7 @@ import {BookmarkCache} from '../bookmarks/BookmarkCache';
 import {DraftStore} from '../drafts/DraftStore';
 import {DraftUploader} from '../drafts/DraftUploader';
 import {ProcessingWatcher} from '../drafts/ProcessingWatcher';
+import {FormDrafts} from '../forms/FormDrafts';
 import {Outbox} from '../messages/Outbox';
 import {PushService} from '../notifications/PushService';
 import {UpdateReminder} from '../release/UpdateReminder';
@@ -17,6 +18,7 @@ export interface AccountServices {
     drafts: DraftStore;
     processingWatcher: ProcessingWatcher;
     draftUploader: DraftUploader;
+    formDrafts: FormDrafts;
     updateReminder: UpdateReminder;
     votePool: VotePoolSelection;
     socketCacheUpdater: SocketCacheUpdater;
@@ -38,6 +40,7 @@ export function createAccountServices(context: AccountContext): AccountServices 
         drafts,
         processingWatcher,
         draftUploader: new DraftUploader(context, drafts, processingWatcher),
+        formDrafts: new FormDrafts(context),
         updateReminder: new UpdateReminder(context),
         votePool: new VotePoolSelection(),
         socketCacheUpdater: new SocketCacheUpdater(context, socket),
