@@ -91,6 +91,17 @@ test('stops recording at 30 seconds', async ({app}) => {
     await expect(app.getButton('Use video')).toBeVisible();
 });
 
+test('waits for Play in the review with Reduce Motion', async ({app}) => {
+    await app.page.emulateMedia({reducedMotion: 'reduce'});
+    await startRecording(app);
+    await expectRemainingTime(app, /0:2\d/);
+
+    await app.getButton('Stop recording').click();
+
+    await expect(app.getButton('Play video')).toBeVisible();
+    await expect(app.screen.locator('video')).toHaveJSProperty('paused', true);
+});
+
 test('keeps the flash setting after Retake', async ({app}) => {
     await app.getButton('Turn flash on').click();
     await app.getButton('Take photo').click();

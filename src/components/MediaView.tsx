@@ -3,9 +3,10 @@ import {Image, StyleSheet, View} from 'react-native';
 
 import {usePlatform} from '../platform/PlatformContext';
 import {radii, spacing} from '../styles/metrics';
-import {useReduceMotion} from './accessibilitySettings';
 import type {DishImageProps} from './DishImage';
 import {IconButton} from './IconButton';
+import {PlaybackButton} from './PlaybackButton';
+import {usePlayback} from './usePlayback';
 import {ZoomableView} from './ZoomableView';
 
 interface Props extends Omit<DishImageProps, 'aspectRatio'> {
@@ -34,12 +35,10 @@ export function MediaView({
     children,
 }: PropsWithChildren<Props>): ReactElement {
     const {Video} = usePlatform().views;
-    const isMotionReduced = useReduceMotion();
+    const playback = usePlayback();
     const [isMuted, setIsMuted] = useState(true);
-    const [isPlaybackRequested, setIsPlaybackRequested] = useState<boolean>();
     const [readyUrl, setReadyUrl] = useState<string>();
     const isVideo = media.type === 'video';
-    const isPlaying = isPlaybackRequested ?? !isMotionReduced;
     // The card rendition is usually cached, and shows until the larger one has loaded over it.
     const imageUrls = [...new Set([media.cardUrl, media[`${rendition}Url`]])];
 
@@ -60,7 +59,7 @@ export function MediaView({
                 <Video
                     key={media.url}
                     uri={media.url}
-                    isPaused={isPaused || !isPlaying}
+                    isPaused={isPaused || !playback.isPlaying}
                     isMuted={isMuted}
                     resizeMode={resizeMode}
                     onReadyForDisplay={() => setReadyUrl(media.url)}
@@ -76,12 +75,7 @@ export function MediaView({
             {children}
             {isVideo && hasSoundControl && (
                 <View style={styles.controls}>
-                    <IconButton
-                        variant="overlay"
-                        icon={isPlaying ? 'pause' : 'play'}
-                        label={isPlaying ? 'Pause video' : 'Play video'}
-                        onPress={() => setIsPlaybackRequested(!isPlaying)}
-                    />
+                    <PlaybackButton playback={playback} />
                     <IconButton
                         variant="overlay"
                         icon={isMuted ? 'volume-x' : 'volume-2'}
