@@ -9,6 +9,7 @@ import {
 } from 'react-native-vision-camera';
 
 import type {CameraProps} from '../Camera';
+import {useAudioSessionReservation} from './audioSession';
 import {type Recording, startRecording} from './startRecording';
 
 export function NativeCamera(props: CameraProps): ReactElement {
@@ -22,6 +23,7 @@ export function NativeCamera(props: CameraProps): ReactElement {
     const device = useCameraDevice(position);
     const hasFlash = (mediaType === 'photo' ? device?.hasFlash : device?.hasTorch) ?? false;
     const isFlashOn = hasFlash && isFlashEnabled;
+    useAudioSessionReservation();
 
     const reportReady = useEffectEvent(onReady);
     useEffect(() => {

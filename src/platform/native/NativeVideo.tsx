@@ -3,9 +3,11 @@ import {StyleSheet, View} from 'react-native';
 import Video, {ViewType} from 'react-native-video';
 
 import type {VideoProps} from '../NativeViews';
+import {useIsAudioSessionReserved} from './audioSession';
 
 export function NativeVideo(props: VideoProps): ReactElement {
     const {uri, isPaused, isMuted, resizeMode, style, onReadyForDisplay} = props;
+    const isAudioSessionReserved = useIsAudioSessionReserved();
     return (
         <View style={style} pointerEvents="none">
             <Video
@@ -19,6 +21,7 @@ export function NativeVideo(props: VideoProps): ReactElement {
                 disableFocus={isMuted}
                 mixWithOthers={isMuted ? 'mix' : 'duck'}
                 ignoreSilentSwitch={isMuted ? 'inherit' : 'ignore'}
+                disableAudioSessionManagement={isAudioSessionReserved}
                 preventsDisplaySleepDuringVideoPlayback={!isMuted}
                 // Android's default SurfaceView ignores rounded corners and covers the poster in black.
                 viewType={ViewType.TEXTURE}
