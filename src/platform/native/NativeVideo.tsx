@@ -23,7 +23,7 @@ export function NativeVideo(props: VideoProps): ReactElement {
                 ignoreSilentSwitch={isMuted ? 'inherit' : 'ignore'}
                 disableAudioSessionManagement={isAudioSessionReserved}
                 preventsDisplaySleepDuringVideoPlayback={!isMuted}
-                // Android's default SurfaceView ignores rounded corners and covers the poster in black.
+                // Android's default SurfaceView is not clipped to its card. Version 6.19 ignores this prop: see patches/.
                 viewType={ViewType.TEXTURE}
                 shutterColor="transparent"
                 onReadyForDisplay={onReadyForDisplay}
