@@ -1,5 +1,5 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
-import {AccessibilityInfo, Platform} from 'react-native';
+import {AccessibilityInfo} from 'react-native';
 import {Navigation} from 'react-native-navigation';
 
 import {createPushLayout, getTabStackId} from '../src/navigation/layouts';
@@ -63,13 +63,12 @@ test('speaks a toast without showing an overlay', async () => {
     expect(screen.queryByText(message)).toBeNull();
 });
 
-test('hides the screen beneath a confirmation from TalkBack', async () => {
+test('shows a confirmation with the overlay option that hides the screen from TalkBack', async () => {
     await act(() => Navigation.push(getTabStackId('Vote'), createPushLayout(['Settings/DeleteAccount'])));
-    const platformName = jest.replaceProperty(Platform, 'OS', 'android');
+    const showOverlay = jest.spyOn(Navigation, 'showOverlay');
 
     await pressButton('Delete my account');
 
     await screen.findByText('Delete your account?');
-    expect(screen.queryByText("Here's what goes")).toBeNull();
-    platformName.restore();
+    expect(showOverlay.mock.lastCall?.[0].component?.options?.overlay).toEqual({interceptTouchOutside: true});
 });

@@ -4,11 +4,10 @@ import {Keyboard, StyleSheet, View} from 'react-native';
 import type {Navigator} from '../platform/Navigator';
 import {usePlatform} from '../platform/PlatformContext';
 import type {Services} from '../services/Services';
-import {useOverlayFocusTrap} from './OverlayBackground';
 import {RootProviders} from './RootProviders';
 
 interface OverlayContent {
-    /** A modal overlay blocks the screen beneath it. */
+    /** A modal overlay blocks the screen and bars beneath it, for touches and for screen readers. */
     isModal: boolean;
     renderContent(dismissOverlay: () => void): ReactNode;
     onDismiss?(): void;
@@ -27,7 +26,7 @@ const styles = StyleSheet.create({
     passiveContent: {position: 'absolute', right: 0, bottom: 0, left: 0, height: 400},
 });
 
-function Overlay({componentId, isModal, renderContent, onDismiss}: Props): ReactNode {
+function Overlay({componentId, renderContent, onDismiss}: Props): ReactNode {
     const {navigator} = usePlatform();
     const isDismissedRef = useRef(false);
 
@@ -39,7 +38,6 @@ function Overlay({componentId, isModal, renderContent, onDismiss}: Props): React
     }, [navigator, componentId]);
 
     useEffect(() => onDismiss, [onDismiss]);
-    useOverlayFocusTrap(isModal);
 
     return renderContent(dismissOverlay);
 }

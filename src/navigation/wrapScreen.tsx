@@ -3,7 +3,6 @@ import {type ReactElement, useState} from 'react';
 import type {Services} from '../services/Services';
 import {AlertBanner} from './AlertBanner';
 import type {LayoutProps} from './layouts';
-import {OverlayBackground} from './OverlayBackground';
 import {RootProviders} from './RootProviders';
 import type {ScreenComponent} from './routes';
 import {ScreenHost} from './ScreenHost';
@@ -19,10 +18,8 @@ export function wrapScreen(Screen: ScreenComponent<object>, services: Services):
         return (
             <RootProviders services={services}>
                 <ScreenHost componentId={componentId} presenterId={presenterId} isModalRoot={isModalRoot}>
-                    <OverlayBackground>
-                        <Screen {...params} />
-                        {isSignedIn && <AlertBanner />}
-                    </OverlayBackground>
+                    <Screen {...params} />
+                    {isSignedIn && <AlertBanner />}
                 </ScreenHost>
             </RootProviders>
         );
