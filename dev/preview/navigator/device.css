@@ -85,6 +85,8 @@ body {
 }
 
 .top-bar-title {
+    display: flex;
+    flex-direction: column;
     flex: 1;
     min-width: 0;
 }
