@@ -6,7 +6,7 @@ const NOW = DateTime.fromISO('2027-01-10T18:00:00', {zone: 'America/Los_Angeles'
 
 describe('formatMatchupDay', () => {
     test('shows an earlier day as a date', () => {
-        expect(formatMatchupDay('2027-01-08', NOW)).toBe('Jan 8');
+        expect(formatMatchupDay('2027-01-08', NOW)).toBe('Jan\u00a08');
     });
 
     test("shows a UTC day that is ahead of the device's date as today", () => {

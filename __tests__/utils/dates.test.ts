@@ -7,11 +7,11 @@ const NOW = DateTime.local(2027, 1, 20, 15, 30);
 test.each([
     [{seconds: -30}, 'just now'],
     [{seconds: 59}, 'just now'],
-    [{minutes: 4}, '4 min ago'],
-    [{minutes: 119}, '1 h ago'],
-    [{days: 6}, '6 d ago'],
-    [{days: 12}, 'Jan 8'],
-    [{days: 30}, 'Dec 21, 2026'],
+    [{minutes: 4}, '4\u00a0min\u00a0ago'],
+    [{minutes: 119}, '1\u00a0h\u00a0ago'],
+    [{days: 6}, '6\u00a0d\u00a0ago'],
+    [{days: 12}, 'Jan\u00a08'],
+    [{days: 30}, 'Dec\u00a021,\u00a02026'],
 ])('formats an age of %j as "%s"', (age, expectedText) => {
     expect(formatRelativeTime(NOW.minus(age).toISO()!, NOW)).toBe(expectedText);
 });

@@ -29,7 +29,7 @@ export function StatRow({stats}: Props): ReactElement {
                     <Text variant="title" align="center" numberOfLines={1} adjustsFontSizeToFit>
                         {value}
                     </Text>
-                    <Text variant="caption" color="textMuted" align="center" numberOfLines={2}>
+                    <Text variant="caption" color="textMuted" align="center" numberOfLines={isLargeText ? 2 : 1}>
                         {label}
                     </Text>
                 </View>

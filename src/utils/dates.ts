@@ -7,6 +7,11 @@ function parseInstant(isoInstant: string): DateTime {
     return DateTime.fromISO(isoInstant, {locale: LOCALE});
 }
 
+/** Keeps a short date on one line where the text around it wraps. */
+function preventLineBreaks(text: string): string {
+    return text.replaceAll(' ', '\u00a0');
+}
+
 /** Example: "9:12 AM", in the device's time zone. */
 export function formatTime(isoInstant: string): string {
     return parseInstant(isoInstant).toFormat('h:mm a');
@@ -15,7 +20,7 @@ export function formatTime(isoInstant: string): string {
 /** Examples: "Jan 8", and "Jan 8, 2025" outside the current year. */
 export function formatDate(isoInstant: string, now: DateTime = DateTime.now()): string {
     const instant = parseInstant(isoInstant);
-    return instant.toFormat(instant.hasSame(now, 'year') ? 'LLL d' : 'LLL d, yyyy');
+    return preventLineBreaks(instant.toFormat(instant.hasSame(now, 'year') ? 'LLL d' : 'LLL d, yyyy'));
 }
 
 /** Examples: "just now", "4 min ago", "2 h ago", "3 d ago", and the date after a week. */
@@ -25,12 +30,14 @@ export function formatRelativeTime(isoInstant: string, now: DateTime = DateTime.
         return 'just now';
     }
     if (elapsed.as('hours') < 1) {
-        return `${Math.floor(elapsed.as('minutes'))} min ago`;
+        return preventLineBreaks(`${Math.floor(elapsed.as('minutes'))} min ago`);
     }
     if (elapsed.as('days') < 1) {
-        return `${Math.floor(elapsed.as('hours'))} h ago`;
+        return preventLineBreaks(`${Math.floor(elapsed.as('hours'))} h ago`);
     }
-    return elapsed.as('days') < 7 ? `${Math.floor(elapsed.as('days'))} d ago` : formatDate(isoInstant, now);
+    return elapsed.as('days') < 7
+        ? preventLineBreaks(`${Math.floor(elapsed.as('days'))} d ago`)
+        : formatDate(isoInstant, now);
 }
 
 /** Examples: "Fri, Jan 8", and "Jan 8, 2025" outside the current year. */
