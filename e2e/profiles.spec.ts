@@ -1,4 +1,5 @@
 import {expect, test} from './support/fixtures';
+import {openFromProfile} from './support/navigation';
 import {createDecidedPair, getStanding, selectView} from './support/rankings';
 
 test.describe('a public profile', () => {
@@ -49,4 +50,13 @@ test('the Profile tab shows a user without dishes as unranked', async ({app, ser
     await app.selectTab('Profile');
 
     await expect(app.screen.getByText('Unranked')).toBeVisible();
+});
+
+test("a member's empty Following list leads to the rankings", async ({app, server}) => {
+    await app.signInAs(await server.createUser());
+    await openFromProfile(app, '0 following');
+
+    await app.getButton('See the rankings').click();
+
+    await app.expectScreen('Rankings/Rankings');
 });

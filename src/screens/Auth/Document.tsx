@@ -5,6 +5,7 @@ import {QueryView} from '../../components/QueryView';
 import {ScrollScreen} from '../../components/ScrollScreen';
 import {Skeleton, SkeletonLines} from '../../components/Skeleton';
 import {Text} from '../../components/Text';
+import {DOCUMENT_TITLES} from '../../entities/Document';
 import {createScreenOptions} from '../../navigation/options';
 import type {ScreenProps} from '../../navigation/routes';
 import {useTopBar} from '../../navigation/useTopBar';
@@ -20,7 +21,7 @@ const styles = StyleSheet.create({
 
 export default function Document({name}: ScreenProps<'Auth/Document'>): ReactElement {
     const query = useDocument(name);
-    useTopBar({title: query.data?.title});
+    useTopBar({title: DOCUMENT_TITLES[name]});
 
     const skeleton = (
         <Skeleton style={styles.skeleton}>

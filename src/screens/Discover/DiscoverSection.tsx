@@ -2,8 +2,8 @@ import type {ReactElement} from 'react';
 
 import {Card} from '../../components/Card';
 import {Grid} from '../../components/Grid';
-import {QueryView} from '../../components/QueryView';
 import {RowGroup} from '../../components/RowGroup';
+import {SectionFallback} from '../../components/SectionFallback';
 import {SectionHeader} from '../../components/SectionHeader';
 import {GridSkeleton, RowsSkeleton} from '../../components/Skeleton';
 import {type DiscoverSource, getDiscoverResultId} from '../../entities/DiscoverResult';
@@ -27,7 +27,8 @@ export function DiscoverSection({title, source}: Props): ReactElement {
     const navigation = useNavigation();
     const query = useDiscoverResults(source);
     const {Container, Skeleton, visibleCount} = PRESENTATIONS[source.subject];
-    const hasMore = (query.data?.length ?? 0) > visibleCount;
+    const results = query.data;
+    const hasMore = (results?.length ?? 0) > visibleCount;
     const seeAllAction = {
         title: 'See all',
         label: `See all: ${title}`,
@@ -37,21 +38,19 @@ export function DiscoverSection({title, source}: Props): ReactElement {
     return (
         <>
             <SectionHeader title={title} action={hasMore ? seeAllAction : undefined} />
-            <QueryView query={query} skeleton={<Skeleton count={visibleCount} />} isCompact>
-                {results =>
-                    results.length === 0 ? (
-                        <Card>
-                            <NoResultsState source={source} isCompact />
-                        </Card>
-                    ) : (
-                        <Container>
-                            {results.slice(0, visibleCount).map(result => (
-                                <DiscoverResultView key={getDiscoverResultId(result)} result={result} />
-                            ))}
-                        </Container>
-                    )
-                }
-            </QueryView>
+            {results === undefined && <SectionFallback query={query} skeleton={<Skeleton count={visibleCount} />} />}
+            {results?.length === 0 && (
+                <Card>
+                    <NoResultsState source={source} isCompact />
+                </Card>
+            )}
+            {results !== undefined && results.length > 0 && (
+                <Container>
+                    {results.slice(0, visibleCount).map(result => (
+                        <DiscoverResultView key={getDiscoverResultId(result)} result={result} />
+                    ))}
+                </Container>
+            )}
         </>
     );
 }

@@ -11,6 +11,7 @@ import type {ScreenProps} from '../../navigation/routes';
 import {useNavigation} from '../../navigation/useNavigation';
 import {useTopBar} from '../../navigation/useTopBar';
 import {useFollowList} from '../../services/profiles/useProfile';
+import {useCurrentUser} from '../../services/users/useCurrentUser';
 import {FollowButton} from './FollowButton';
 
 const TEXTS = {
@@ -18,19 +19,30 @@ const TEXTS = {
         title: 'Followers',
         emptyTitle: 'No followers yet',
         emptyMessage: 'A good dish or two will change that.',
+        actionTitle: 'Post a dish',
     },
     following: {
         title: 'Following',
         emptyTitle: 'Not following anyone yet',
         emptyMessage: 'The rankings are full of chefs worth following.',
+        actionTitle: 'See the rankings',
     },
 };
 
 export default function FollowList({userId, direction}: ScreenProps<'Profile/FollowList'>): ReactElement {
     const navigation = useNavigation();
     const query = useFollowList(userId, direction);
-    const {title, emptyTitle, emptyMessage} = TEXTS[direction];
+    const {title, emptyTitle, emptyMessage, actionTitle} = TEXTS[direction];
+    const isOwnList = useCurrentUser().id === userId;
     useTopBar({title});
+
+    function openNextStep(): void {
+        if (direction === 'followers') {
+            navigation.showModal('Dishes/PostDish');
+        } else {
+            navigation.selectTab('Rankings');
+        }
+    }
 
     return (
         <Screen>
@@ -47,7 +59,14 @@ export default function FollowList({userId, direction}: ScreenProps<'Profile/Fol
                     />
                 )}
                 skeleton={<RowsSkeleton />}
-                empty={<EmptyState icon="users" title={emptyTitle} message={emptyMessage} />}
+                empty={
+                    <EmptyState
+                        icon="users"
+                        title={emptyTitle}
+                        message={emptyMessage}
+                        action={isOwnList ? {title: actionTitle, onPress: openNextStep} : undefined}
+                    />
+                }
             />
         </Screen>
     );

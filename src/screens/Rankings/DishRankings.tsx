@@ -89,6 +89,11 @@ function RankHistoryCard({leagueRanks}: {leagueRanks: LeagueRank[]}): ReactEleme
                     : {detail: selectedRank.name})}
             />
             <RankChart history={selectedRank.history} liveRank={selectedRank.rank} />
+            {selectedRank.history.every(({rank}) => rank === null) && (
+                <Text variant="caption" color="textMuted">
+                    The line starts with next week's standings.
+                </Text>
+            )}
         </Card>
     );
 }

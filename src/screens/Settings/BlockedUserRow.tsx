@@ -30,7 +30,7 @@ export function BlockedUserRow({user}: {user: UserSummary}): ReactElement {
         <ListRow
             leading={<Avatar user={user} />}
             title={user.displayName}
-            subtitle="Report options"
+            subtitle="Tap to report"
             onPress={() => navigation.push('Moderation/ReportBlockedUser', {user})}
             action={
                 <Button

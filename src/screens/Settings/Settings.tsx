@@ -4,6 +4,7 @@ import {ListRow} from '../../components/ListRow';
 import {RowGroup} from '../../components/RowGroup';
 import {ScrollScreen} from '../../components/ScrollScreen';
 import {SectionHeader} from '../../components/SectionHeader';
+import {DOCUMENT_TITLES} from '../../entities/Document';
 import {createScreenOptions} from '../../navigation/options';
 import {useNavigation} from '../../navigation/useNavigation';
 import {useCurrentUser} from '../../services/users/useCurrentUser';
@@ -35,19 +36,19 @@ export default function Settings(): ReactElement {
             <RowGroup>
                 <ListRow
                     icon="scroll-text"
-                    title="Community rules"
+                    title={DOCUMENT_TITLES['community-rules']}
                     hasChevron
                     onPress={() => navigation.push('Auth/Document', {name: 'community-rules'})}
                 />
                 <ListRow
                     icon="lock"
-                    title="Privacy notice"
+                    title={DOCUMENT_TITLES['privacy-notice']}
                     hasChevron
                     onPress={() => navigation.push('Auth/Document', {name: 'privacy-notice'})}
                 />
                 <ListRow
                     icon="life-buoy"
-                    title="Support"
+                    title={DOCUMENT_TITLES.support}
                     hasChevron
                     onPress={() => navigation.push('Auth/Document', {name: 'support'})}
                 />
