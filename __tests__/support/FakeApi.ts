@@ -39,6 +39,14 @@ export class FakeApi {
         this.setHandler(route, () => Response.json({statusCode, code, message: code, details}, {status: statusCode}));
     }
 
+    /** Holds the route's requests until the returned function is called, which answers them with `body`. */
+    deferResponse(route: string) {
+        let resolveBody: (body: unknown) => void;
+        const pendingBody = new Promise(resolve => (resolveBody = resolve));
+        this.setHandler(route, async () => Response.json(await pendingBody));
+        return (body: unknown) => resolveBody(body);
+    }
+
     removeHandlers() {
         this.handlers.clear();
     }

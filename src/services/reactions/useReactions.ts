@@ -55,14 +55,19 @@ export function useSetReaction(
                     : api.PUT('/dishes/{id}/reaction', {params, body: {type}}),
             ),
         async onSuccess(reactions) {
+            const historyFilters = {queryKey: queryKeys.voteHistory};
+            const wasHistoryFetching = queryClient.isFetching(historyFilters) > 0;
             // A response that was requested earlier would restore the previous reaction.
             await queryClient.cancelQueries({queryKey: getReactionsQueryKey(dishId)});
-            await queryClient.cancelQueries({queryKey: queryKeys.voteHistory});
+            await queryClient.cancelQueries(historyFilters);
             queryClient.setQueryData(getReactionsQueryKey(dishId), reactions);
             queryClient.setQueryData<VoteHistory>(
                 queryKeys.voteHistory,
                 history => history && replaceOwnReaction(history, dishId, reactions.ownReaction),
             );
+            if (wasHistoryFetching) {
+                void queryClient.invalidateQueries(historyFilters);
+            }
         },
         onError,
     });
