@@ -1,6 +1,7 @@
 import {useMutation, useMutationState} from '@tanstack/react-query';
 
 import {queryKeys} from '../query/queryKeys';
+import {restartQueries} from '../query/restartQueries';
 import {useAccount} from '../ServicesContext';
 
 interface Follow {
@@ -23,7 +24,7 @@ export function useFollow(userId: string, isFollowingOnServer: boolean, onError:
         // Profiles, follow lists and search results all have the flag. The change stays pending until they reload.
         onSuccess: () =>
             Promise.all(
-                [queryKeys.profiles, queryKeys.discover].map(queryKey => queryClient.invalidateQueries({queryKey})),
+                [queryKeys.profiles, queryKeys.discover].map(queryKey => restartQueries(queryClient, queryKey)),
             ),
         onError,
     });

@@ -4,6 +4,7 @@ import {findLastContiguousSequence, type Message} from '../../entities/Message';
 import type {AccountContext, AccountService} from '../account/AccountContext';
 import {addCachedMessages, getConversationQueryKey} from '../messages/conversationQuery';
 import {queryKeys} from '../query/queryKeys';
+import {restartQueries} from '../query/restartQueries';
 import type {ServerFrame, SocketClient} from './SocketClient';
 
 /** Keeps the cached messages, threads and notifications in step with the socket's frames. */
@@ -55,11 +56,9 @@ export class SocketCacheUpdater implements AccountService {
         }
     }
 
-    /** Invalidation alone would keep a first request in flight, whose response may predate the frame. */
     private reloadQueries(...keys: QueryKey[]): void {
-        const {queryClient} = this.context;
         for (const queryKey of keys) {
-            void queryClient.cancelQueries({queryKey}).then(() => queryClient.invalidateQueries({queryKey}));
+            void restartQueries(this.context.queryClient, queryKey);
         }
     }
 }
