@@ -8,6 +8,7 @@ import {useOverlays} from '../../navigation/useOverlays';
 import {useIsOffline} from '../../platform/useIsOffline';
 import {
     useNotificationPreferences,
+    usePendingToggleChanges,
     useUpdateNotificationPreferences,
 } from '../../services/notifications/useNotificationPreferences';
 
@@ -23,6 +24,7 @@ const TOGGLES = [
 export function NotificationToggles(): ReactElement {
     const query = useNotificationPreferences();
     const {mutateAsync: updatePreferences} = useUpdateNotificationPreferences();
+    const pendingChanges = usePendingToggleChanges();
     const {showError} = useOverlays();
     const isOffline = useIsOffline();
 
@@ -35,7 +37,7 @@ export function NotificationToggles(): ReactElement {
                             key={name}
                             icon={icon}
                             title={title}
-                            isOn={preferences[name]}
+                            isOn={pendingChanges[name] ?? preferences[name]}
                             isDisabled={isOffline}
                             onChange={isOn => updatePreferences({[name]: isOn}).catch(showError)}
                         />

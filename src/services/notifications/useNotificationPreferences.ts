@@ -1,4 +1,10 @@
-import {useMutation, type UseMutationResult, useQuery, type UseQueryResult} from '@tanstack/react-query';
+import {
+    useMutation,
+    type UseMutationResult,
+    useMutationState,
+    useQuery,
+    type UseQueryResult,
+} from '@tanstack/react-query';
 
 import type {NotificationPreferences} from '../../entities/Notification';
 import {unwrapData} from '../api/apiClient';
@@ -18,23 +24,27 @@ export function useNotificationPreferences(): UseQueryResult<NotificationPrefere
     });
 }
 
-/** Shows a change at once, and reverts it if saving fails. Changes reach the server in order. */
-export function useUpdateNotificationPreferences(): UseMutationResult<unknown, Error, ToggleChanges> {
+/** Changes reach the server in order. */
+export function useUpdateNotificationPreferences(): UseMutationResult<NotificationPreferences, Error, ToggleChanges> {
     const {api, queryClient} = useAccount();
 
-    function applyChanges(changes: ToggleChanges): void {
-        queryClient.setQueryData<NotificationPreferences>(queryKey, stored => stored && {...stored, ...changes});
-    }
-
     return useMutation({
+        mutationKey: queryKey,
         scope: {id: 'notificationPreferences'},
-        mutationFn: (body: ToggleChanges) => api.PATCH('/me/notification-preferences', {body}),
-        async onMutate(changes) {
+        mutationFn: (body: ToggleChanges) => unwrapData(api.PATCH('/me/notification-preferences', {body})),
+        async onSuccess(preferences) {
+            // A response that was requested earlier would restore the previous value.
             await queryClient.cancelQueries({queryKey});
-            applyChanges(changes);
-        },
-        onError(_error, changes) {
-            applyChanges(Object.fromEntries(Object.entries(changes).map(([toggle, isOn]) => [toggle, !isOn])));
+            queryClient.setQueryData(queryKey, preferences);
         },
     });
+}
+
+/** The latest value of each toggle that is still being saved. */
+export function usePendingToggleChanges(): ToggleChanges {
+    const pendingChanges = useMutationState({
+        filters: {mutationKey: queryKey, status: 'pending'},
+        select: ({state}) => state.variables,
+    });
+    return Object.assign({}, ...pendingChanges);
 }
