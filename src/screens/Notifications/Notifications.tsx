@@ -5,12 +5,18 @@ import {NotificationRow} from '../../components/NotificationRow';
 import {PagedList} from '../../components/PagedList';
 import {Screen} from '../../components/Screen';
 import {RowsSkeleton} from '../../components/Skeleton';
+import type {Notification} from '../../entities/Notification';
 import {createScreenOptions} from '../../navigation/options';
 import {useIsScreenVisible} from '../../navigation/useIsScreenVisible';
 import {useNavigation} from '../../navigation/useNavigation';
 import {useOpenNotification} from '../../navigation/useOpenNotification';
 import {useIsOffline} from '../../platform/useIsOffline';
 import {useMarkNotificationsRead, useNotifications} from '../../services/notifications/useNotifications';
+
+/** A thread's notification keeps its id when a later message renews it. */
+function getOccurrenceKey({id, createdAt}: Notification): string {
+    return `${id}:${createdAt}`;
+}
 
 export default function Notifications(): ReactElement {
     const navigation = useNavigation();
@@ -21,10 +27,11 @@ export default function Notifications(): ReactElement {
     const isOffline = useIsOffline();
 
     // Showing the list marks it read, but an item keeps its dot until the user opens it or leaves the screen.
-    const [isNewById, setIsNewById] = useState<Record<string, boolean | undefined>>({});
-    const unseenItems = query.data?.filter(({id, isRead}) => !isRead && isNewById[id] === undefined) ?? [];
+    const [isNewByKey, setIsNewByKey] = useState<Record<string, boolean | undefined>>({});
+    const unseenItems =
+        query.data?.filter(item => !item.isRead && isNewByKey[getOccurrenceKey(item)] === undefined) ?? [];
     if (query.isFetchedAfterMount && unseenItems.length > 0) {
-        setIsNewById({...isNewById, ...Object.fromEntries(unseenItems.map(({id}) => [id, true]))});
+        setIsNewByKey({...isNewByKey, ...Object.fromEntries(unseenItems.map(item => [getOccurrenceKey(item), true]))});
     }
 
     const until = query.isFetchedAfterMount ? query.data?.[0]?.createdAt : undefined;
@@ -42,9 +49,9 @@ export default function Notifications(): ReactElement {
                 renderItem={notification => (
                     <NotificationRow
                         notification={notification}
-                        isUnread={isNewById[notification.id] ?? !notification.isRead}
+                        isUnread={isNewByKey[getOccurrenceKey(notification)] ?? !notification.isRead}
                         onPress={() => {
-                            setIsNewById({...isNewById, [notification.id]: false});
+                            setIsNewByKey({...isNewByKey, [getOccurrenceKey(notification)]: false});
                             openNotification(notification);
                         }}
                     />
