@@ -34,3 +34,9 @@ export function extractEmailCode(input: string): string {
         .map(getDigitValue)
         .join('');
 }
+
+/** Reads the code field after an edit. A whole code that is pasted after `previousCode` replaces it. */
+export function readCodeInput(input: string, previousCode: string): string {
+    const appendedCode = input.startsWith(previousCode) ? extractEmailCode(input.slice(previousCode.length)) : '';
+    return appendedCode.length === EMAIL_CODE_LENGTH ? appendedCode : extractEmailCode(input);
+}

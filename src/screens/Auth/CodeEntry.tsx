@@ -30,7 +30,7 @@ export default function CodeEntry({email}: ScreenProps<'Auth/CodeEntry'>): React
     function submitCode(completeCode: string): void {
         signIn.mutate(completeCode, {
             onError: signInError => {
-                // A full field accepts no paste. After a network error the same code can be sent again.
+                // A full field accepts no further digit. After a network error the same code can be sent again.
                 if (hasErrorCode(signInError, 'email_code_incorrect', 'email_code_expired')) {
                     setCode('');
                 }

@@ -3,7 +3,7 @@ import {type ReactElement, useState} from 'react';
 import {StyleSheet, TextInput, View} from 'react-native';
 
 import {Text} from '../../components/Text';
-import {EMAIL_CODE_LENGTH, extractEmailCode} from '../../entities/EmailSignIn';
+import {EMAIL_CODE_LENGTH, readCodeInput} from '../../entities/EmailSignIn';
 import {radii, spacing} from '../../styles/metrics';
 
 interface Props {
@@ -59,7 +59,7 @@ export function CodeInput({code, isInvalid, onChange}: Props): ReactElement {
                 inputMode="numeric"
                 autoComplete="one-time-code"
                 style={[StyleSheet.absoluteFill, styles.input]}
-                onChangeText={text => onChange(extractEmailCode(text))}
+                onChangeText={text => onChange(readCodeInput(text, code))}
                 onFocus={() => setIsFocused(true)}
                 onBlur={() => setIsFocused(false)}
             />
