@@ -31,3 +31,11 @@ export class ApiError extends Error {
 export function hasErrorCode(error: unknown, ...codes: ErrorCode[]): error is ApiError {
     return error instanceof ApiError && codes.includes(error.code);
 }
+
+/** True when the server's response did not arrive, so the request may have succeeded. A proxy then sends 502 or 504. */
+export function isResponseLost(error: unknown): boolean {
+    if (hasErrorCode(error, 'unexpected_response')) {
+        return error.statusCode === 502 || error.statusCode === 504;
+    }
+    return hasErrorCode(error, 'network_unavailable', 'request_timeout');
+}

@@ -203,6 +203,21 @@ describe('after POST /dishes got no response', () => {
     });
 });
 
+test.each([502, 504])(
+    'removes the draft on reconnection if its dish is live despite a proxy status %i',
+    async status => {
+        server.setHandler('POST /dishes', () => new Response('<h1>Gateway error</h1>', {status}));
+        submitDraft();
+        await waitForStatus('paused');
+        server.setResponse('GET /dishes/upload-1', server.dish);
+        onlineManager.setOnline(false);
+
+        onlineManager.setOnline(true);
+
+        await waitFor(() => expect(findDraft()).toBeUndefined());
+    },
+);
+
 describe('a processing video', () => {
     beforeEach(async () => {
         server.dish = {...server.dish, status: 'processing', media: {...server.dish.media, type: 'video'}};

@@ -1,6 +1,6 @@
 import {onlineManager} from '@tanstack/react-query';
 
-import {ApiError, hasErrorCode} from '../../entities/ApiError';
+import {ApiError, isResponseLost} from '../../entities/ApiError';
 import type {Dish} from '../../entities/Dish';
 import {type Draft, getRefusalErrors, isPostUnconfirmed, validateDraft} from '../../entities/Draft';
 import {getErrorMessage} from '../../entities/ErrorMessage';
@@ -134,8 +134,7 @@ export class DraftUploader implements AccountService {
         if (refusalErrors !== null) {
             return {status: 'editing', errors: refusalErrors};
         }
-        const isConnectionLost = hasErrorCode(error, 'network_unavailable', 'request_timeout');
-        return {status: 'paused', errors: isConnectionLost ? {} : {form: getErrorMessage(error)}};
+        return {status: 'paused', errors: isResponseLost(error) ? {} : {form: getErrorMessage(error)}};
     }
 
     /** A failure is harmless: the upload expires on the server. */
