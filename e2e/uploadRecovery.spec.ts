@@ -70,6 +70,23 @@ test.describe('Acceptance check 9: Upload recovery', () => {
     });
 });
 
+test('disables Resume while a replacement photo is being converted', async ({app, server}) => {
+    const photo = generatePhoto();
+    await app.signInAs(await server.createUser());
+    await fillDishForm(app, 'Laksa', photo);
+    await app.page.route('**/media/uploads', route => route.abort());
+    await app.getButton('Post').click();
+    await expect(app.getButton('Resume')).toBeEnabled();
+    await app.page.evaluate(() => {
+        window.previewControls!.platform.imageResizer.convertToJpeg = () => new Promise(() => undefined);
+    });
+
+    await app.getButton('Change photo').click();
+    await app.pickFile(app.getButton('Choose from library'), photo);
+
+    await expect(app.getButton('Resume')).toBeDisabled();
+});
+
 test.describe('when the response to Post is lost', () => {
     test.beforeEach(async ({app, server}) => {
         await app.signInAs(await server.createUser());

@@ -69,7 +69,7 @@ export function PostFooter({draft, isSelectingFile, onSubmit, onPause}: Props): 
                         <ProgressBar progress={progress} label="Upload progress" />
                     </View>
                     {isPaused ? (
-                        <Button title="Resume" isDisabled={isOffline} onPress={onSubmit} />
+                        <Button title="Resume" isDisabled={isOffline || isSelectingFile} onPress={onSubmit} />
                     ) : (
                         <Button title="Pause" variant="secondary" isLoading={progress === 1} onPress={onPause} />
                     )}
