@@ -21,6 +21,10 @@ test('takes the position of the corner button once the pair is revealed', async 
 test('saves a dish from the reveal, which still ends by itself', async ({app, server}) => {
     await app.signInAs((await createPair(server)).voter);
     await app.getButton('Vote for Lasagna').click();
+    // Holding the card pauses the reveal until the button is there.
+    await app.page.mouse.down();
+    await app.getButton(SAVE_LABEL).waitFor();
+    await app.page.mouse.up();
 
     await app.getButton(SAVE_LABEL).click();
 

@@ -78,11 +78,15 @@ test('puts a reported message in the queue', async ({app, secondApp, server}) =>
     await secondApp.getButton(/^Message( ada_cooks)?$/).click();
     await secondApp.getField('Message').fill('Buy my knives');
     await secondApp.getButton('Send').click();
+    await expect(secondApp.screen.getByText('Sent', {exact: true})).toBeVisible();
     await app.signInAs(owner);
     await app.getButton(/^Messages/).click();
     await app.screen.getByRole('button', {name: /dealz4u/}).click();
 
-    await app.getButton(/^dealz4u: Buy my knives/).click({delay: 600});
+    await app.getButton(/^dealz4u: Buy my knives/).hover();
+    await app.page.mouse.down();
+    await app.getButton('Report message').waitFor();
+    await app.page.mouse.up();
     await app.getButton('Report message').click();
     await sendReport(app, /Spam/);
 

@@ -19,7 +19,7 @@ async function voteAsNewUser(server: TestServer) {
 
 test.describe('Acceptance check 5: First-vote alert', () => {
     test('the owner receives one notification', async ({app, secondApp, server}) => {
-        await app.signInAs(await createOwner(server));
+        await signInAndConnect(app, await createOwner(server));
         await secondApp.signInAs(await server.createUser());
 
         await secondApp.getButton(/^Vote for Miso Short Rib/).click();

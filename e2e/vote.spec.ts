@@ -136,12 +136,16 @@ test('shows the next pair complete, with no loading indicator, at 300 ms of late
         downloadThroughput: -1,
         uploadThroughput: -1,
     });
-    await app
-        .getButton(/^Vote for/)
-        .first()
-        .click();
-    await expect(app.screen.getByText('Lids off!')).toBeVisible();
+    const downloadedUrls: string[] = [];
+    app.page.on('requestfinished', request => downloadedUrls.push(request.url()));
+    const nextResponse = app.page.waitForResponse(
+        response => response.url().includes('/matchups/next') && response.request().method() === 'GET',
+    );
+    await voteAndHold(app, app.getButton(/^Vote for/).first());
+    const {left, right} = (await (await nextResponse).json()).matchup;
+    await expect.poll(() => downloadedUrls).toEqual(expect.arrayContaining([left.media.cardUrl, right.media.cardUrl]));
 
+    await app.page.mouse.up();
     const firstFrameAfterReveal = await app.page.waitForFunction(() => {
         const screen = document.querySelector('[data-testid="visible-screen"]')!;
         const images = [...screen.querySelectorAll<HTMLImageElement>('[aria-label^="Vote for"] img')];

@@ -8,8 +8,11 @@ function createOutboxMessage(clientId: string): OutboxMessage {
     return {clientId, recipientId: 'user-2', body: 'Hi', createdAt: '2030-05-15T12:00:00.000Z', error: null};
 }
 
+afterEach(() => jest.useRealTimers());
+
 describe('createTimeline', () => {
     test('labels the first message of each local day', () => {
+        jest.useFakeTimers();
         const midnight = DateTime.now().startOf('day');
         const messages = [1, 0, -1].map((minutes, index) =>
             createTestMessage(3 - index, {createdAt: midnight.plus({minutes}).toISO()}),
