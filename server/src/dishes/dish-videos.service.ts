@@ -4,6 +4,7 @@ import {DomainEvents} from '../common/domain-events.js';
 import type {ErrorCode} from '../common/error-codes.js';
 import {MINUTE_MS} from '../common/time.js';
 import {Jobs} from '../jobs/jobs.js';
+import {MediaCleanupService} from '../media/media-cleanup.service.js';
 import {isRefusal, MediaService} from '../media/media.service.js';
 import {UploadsService} from '../media/uploads/uploads.service.js';
 import {RatingsService} from '../ratings/ratings.service.js';
@@ -24,6 +25,7 @@ export class DishVideosService implements OnModuleInit {
         private readonly jobs: Jobs,
         private readonly dishesRepository: DishesRepository,
         private readonly mediaService: MediaService,
+        private readonly mediaCleanupService: MediaCleanupService,
         private readonly ratingsService: RatingsService,
         private readonly uploadsService: UploadsService,
     ) {}
@@ -48,6 +50,9 @@ export class DishVideosService implements OnModuleInit {
                     dishId,
                     ownerId: dish.ownerId,
                 });
+            } else if (!(await this.dishesRepository.hasMedia(dishId))) {
+                // The dish was deleted during the transcoding, and its files may have gone before the video was stored.
+                await this.mediaCleanupService.scheduleMediaDeletion(dish.mediaKey);
             }
         });
         await this.uploadsService.discardChunks(dishId);

@@ -37,6 +37,13 @@ export class DishesRepository {
         );
     }
 
+    /** Returns false once the dish is deleted or purged. */
+    async hasMedia(dishId: string): Promise<boolean> {
+        const rowCount = await this.database.execute(sql`
+            SELECT FROM dishes WHERE id = ${dishId} AND media_key IS NOT NULL`);
+        return rowCount === 1;
+    }
+
     /** Returns false when a dish with this id exists. */
     async insertDish(dish: InsertedDish): Promise<boolean> {
         const rowCount = await this.database.execute(sql`

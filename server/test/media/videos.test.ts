@@ -15,6 +15,7 @@ import {
 import {setUpTestServer} from '../support/test-server.js';
 import {
     downloadFile,
+    getMediaKey,
     listStoredFiles,
     postDish,
     postPhotoDish,
@@ -78,6 +79,38 @@ describe('processing', () => {
         await api.delete(`/dishes/${dish.id}`);
 
         expect((await runTranscoding(dish.id)).statusCode).toBe(404);
+    });
+
+    it.each([
+        ['dish', (dishId: string) => api.delete(`/dishes/${dishId}`)],
+        ['account', () => api.delete('/me')],
+    ])('leaves no file when the %s is deleted during transcoding', async (_subject, deleteSubject) => {
+        const {body: dish} = await postVideoDish(api, await generateVideo());
+        const storage = server.app.get(MediaStorage);
+        const writeObject = storage.writeObject.bind(storage);
+        vi.spyOn(storage, 'writeObject').mockImplementationOnce(async (key, content) => {
+            await deleteSubject(dish.id);
+            await server.runQueuedJobs();
+            await writeObject(key, content);
+        });
+
+        await server.runQueuedJobs();
+
+        expect(await listStoredFiles(server, getMediaKey(dish.media.url))).toEqual([]);
+    });
+
+    it('keeps the video when two instances transcode it', async () => {
+        const {body: dish} = await postVideoDish(api, await generateVideo());
+        const storage = server.app.get(MediaStorage);
+        const writeObject = storage.writeObject.bind(storage);
+        vi.spyOn(storage, 'writeObject').mockImplementationOnce(async (key, content) => {
+            await server.runJob('transcode-dish-video', {dishId: dish.id});
+            await writeObject(key, content);
+        });
+
+        await server.runQueuedJobs();
+
+        expect(await listStoredFiles(server, getMediaKey(dish.media.url))).toContain('video.mp4');
     });
 
     it('fails the dish with the reason when the job cannot decode the video', async () => {
