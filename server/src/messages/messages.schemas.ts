@@ -5,7 +5,11 @@ import {unreadCountSchema} from '../notifications/unread-count.schemas.js';
 import {userSummarySchema} from '../summaries/summaries.schemas.js';
 
 const sequenceSchema = z.int32().min(0);
-const sequenceParameterSchema = z.coerce.number().pipe(sequenceSchema);
+/** An empty parameter counts as absent. Coercion alone would turn it into sequence 0. */
+const sequenceParameterSchema = z.preprocess(
+    value => (value === '' ? undefined : value),
+    z.coerce.number().pipe(sequenceSchema).optional(),
+);
 
 export const newMessageSchema = z.object({
     clientId: idSchema,
@@ -30,7 +34,7 @@ export type MessageResponse = z.input<typeof messageSchema>;
 
 export const messagesQuerySchema = createPageQuerySchema(z.never())
     .pick({limit: true})
-    .extend({before: sequenceParameterSchema.optional(), after: sequenceParameterSchema.optional()})
+    .extend({before: sequenceParameterSchema, after: sequenceParameterSchema})
     .refine(({before, after}) => before === undefined || after === undefined, 'before and after exclude each other');
 export type MessagesQuery = z.output<typeof messagesQuerySchema>;
 

@@ -108,6 +108,14 @@ describe('GET /threads/:id/messages', () => {
         expect(secondPage.body.nextCursor).toBeNull();
     });
 
+    it.each(['before=', 'after=', 'before=&after='])('returns the newest messages for %s', async query => {
+        const {recipientApi, threadPath} = await createThread(3);
+
+        const response = await recipientApi.get(`${threadPath}/messages?${query}&limit=30`);
+
+        expect(getSequences(response)).toEqual([3, 2, 1]);
+    });
+
     it('pages forward with after', async () => {
         const {recipientApi, threadPath} = await createThread(5);
 
