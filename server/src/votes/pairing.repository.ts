@@ -26,20 +26,31 @@ function isEligibleForVoter(alias: string, voterId: string): Sql {
     return sql`(${raw(alias)}.owner_id <> ${voterId} AND ${isNotBlocked(`${alias}.owner_id`, voterId)})`;
 }
 
+/** Evaluated once. Without it, a pool with one owner would be searched in vain from each of its dishes. */
+function hasTwoOwners(pool: Pool, isCandidate: Sql): Sql {
+    const selectFirst = (condition: Sql): Sql =>
+        sql`(${walkPool(pool, sql`true`, sql`serve_count, id`, condition)} LIMIT 1)`;
+    return sql`(
+        SELECT true FROM ${selectFirst(isCandidate)} first_dish,
+            LATERAL ${selectFirst(sql`dish.owner_id <> first_dish.owner_id AND ${isCandidate}`)} second_dish
+    )`;
+}
+
 @Injectable()
 export class PairingRepository {
     constructor(private readonly database: Database) {}
 
     /**
      * Walks the pool from its least-served dish (the anchor), and returns the first anchor that has an opponent
-     * together with the nearest-rated one. Every step is an index probe, so the cost does not depend on the pool's size.
+     * together with the nearest-rated one. Every step is an index probe, so the cost depends on how many dishes the
+     * walk passes over, and not on the pool's size.
      */
     async findPair(voterId: string, pool: Pool, constraints: PairingConstraints): Promise<DishPair | undefined> {
         const {maxRatingGap, excludedDishIds} = constraints;
         // Ties are entered at a random id, so that concurrent voters do not all lock the same dish.
         const pivotId = randomUUID();
         const isCandidate = sql`${isEligibleForVoter('dish', voterId)} AND dish.id <> ALL (${excludedDishIds})`;
-        const isOpponent = sql`${isCandidate} AND dish.owner_id <> anchor.owner_id AND (
+        const isOpponent = sql`dish.owner_id <> anchor.owner_id AND ${isCandidate} AND (
             SELECT true FROM matchups
             WHERE voter_id = ${voterId}
                 AND least(left_dish_id, right_dish_id) = least(anchor.id, dish.id)
@@ -63,6 +74,7 @@ export class PairingRepository {
                 ) neighbors
                 ORDER BY abs(rating - anchor.rating) LIMIT 1
             ) opponent
+            WHERE ${hasTwoOwners(pool, isCandidate)}
             LIMIT 1`);
         return row && [row.anchorId, row.opponentId];
     }
