@@ -85,7 +85,7 @@ export class EntryListsRepository {
     findEntriesForAdmin(competitionId: string, {status, ...page}: AdminEntryPageQuery): Promise<EntryRow[]> {
         const condition =
             status === 'active'
-                ? sql`entry.status = 'active' AND dish.is_owner_active ${paginateEntries({...page, sort: 'rank'})}`
+                ? sql`entry.status = 'active' ${paginateEntries({...page, sort: 'rank'})}`
                 : sql`entry.status = 'disqualified' ${paginateEntries({...page, sort: 'newest'})}`;
         return this.database.queryRows(sql`
             ${SELECT_ENTRIES} JOIN users owner ON owner.id = entry.owner_id

@@ -2,6 +2,7 @@ import sql from 'sql-template-tag';
 import {describe, expect, it} from 'vitest';
 import {DomainEvents} from '../../src/common/domain-events.js';
 import {EntryStatusService} from '../../src/entries/entry-status.service.js';
+import {addReports, resolveFirstCase} from '../support/moderation.js';
 import {getMatchup} from '../support/voting.js';
 import {setUpCompetitionTests} from './competition-test-server.js';
 
@@ -205,6 +206,18 @@ describe("an admin's disqualification", () => {
         const {body} = await server.getClient(admin).get(`/admin/competitions/${id}/entries`);
 
         expect(body.items[0].id).toBe(winner.entryId);
+    });
+
+    it('is possible for a suspended member whose deleted dish still holds a rank', async () => {
+        const {id, winner} = await createStandings();
+        const admin = await server.createClient({role: 'admin'});
+        await winner.api.delete(`/dishes/${winner.dish.id}`);
+        await addReports(server, 'user', winner.user.id);
+        await resolveFirstCase(admin, 'suspend');
+
+        const {body} = await admin.get(`/admin/competitions/${id}/entries`);
+
+        expect(body.items[0]).toMatchObject({id: winner.entryId, rank: 1});
     });
 });
 
