@@ -108,6 +108,8 @@ it('keeps the rating counts equal to the ranked rows under those requests', {tim
             UNION ALL
             SELECT 'entry', 'competition:' || competition_id, round_rating(rating), -1
             FROM entries WHERE status = 'active'
+            UNION ALL
+            SELECT 'entry_total', 'competition:' || competition_id, 0, -1 FROM entries WHERE status = 'active'
         ) counts
         GROUP BY subject_type, league_key, rounded_rating HAVING sum(count) <> 0`);
     expect(differences).toEqual([]);

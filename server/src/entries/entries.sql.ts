@@ -11,13 +11,11 @@ export function listRankKey(alias: string): Sql {
     return raw(`-${alias}.rating, -${alias}.wins, ${alias}.created_at, ${alias}.id`);
 }
 
-/** True for the rows of `rating_counts` in which a trigger counts the competition's active entries. */
-export function isEntryCountOf(competitionIdColumn: string): Sql {
-    return raw(`subject_type = 'entry' AND league_key = 'competition:' || ${competitionIdColumn}`);
-}
-
 export function selectEntryCount(competitionIdColumn: string): Sql {
-    return sql`(SELECT coalesce(sum(count), 0)::int FROM rating_counts WHERE ${isEntryCountOf(competitionIdColumn)})`;
+    return raw(`(
+        SELECT coalesce(sum(count), 0)::int FROM rating_counts
+        WHERE subject_type = 'entry_total' AND league_key = 'competition:' || ${competitionIdColumn}
+    )`);
 }
 
 /** True for one of the three best entries, if it has a win. It is an award once the competition is closed. */

@@ -2,7 +2,7 @@ import {Injectable} from '@nestjs/common';
 import sql from 'sql-template-tag';
 import type {DomainEvent} from '../common/domain-events.js';
 import {Database} from '../database/database.js';
-import {isEntryCountOf, listRankKey} from './entries.sql.js';
+import {listRankKey} from './entries.sql.js';
 
 interface RankAlertCriteria {
     minRankChange: number;
@@ -31,7 +31,8 @@ export class EntryRanksRepository {
                 CROSS JOIN LATERAL (
                     SELECT rounded_rating, sum(sum(count)) OVER (ORDER BY rounded_rating DESC) - sum(count) AS higher_count
                     FROM rating_counts
-                    WHERE ${isEntryCountOf('competition.competition_id')} AND rounded_rating >= min_rounded
+                    WHERE subject_type = 'entry' AND league_key = 'competition:' || competition.competition_id
+                        AND rounded_rating >= min_rounded
                     GROUP BY rounded_rating
                 ) counted
                 JOIN lowest ON lowest.competition_id = competition.competition_id AND lowest.rounded = counted.rounded_rating

@@ -7,8 +7,9 @@ import {Column, Entity, PrimaryColumn} from 'typeorm';
  */
 @Entity('rating_counts')
 export class RatingCount {
+    /** `entry_total` counts a competition's active entries again, all under rating 0, so that the total is cheap. */
     @PrimaryColumn('text')
-    subjectType: 'dish' | 'chef' | 'entry';
+    subjectType: 'dish' | 'chef' | 'entry' | 'entry_total';
 
     @PrimaryColumn('text')
     leagueKey: string;
