@@ -7,6 +7,7 @@ import {RatingsRepository} from '../ratings/ratings.repository.js';
 import {EntriesRepository, type LockedEntry} from './entries.repository.js';
 import {EntryRanksRepository} from './entry-ranks.repository.js';
 import {resolveEntryStatus} from './entry-status.js';
+import type {EntryStatus} from './entry.entity.js';
 
 /** Every change to the status of an existing entry. */
 @Injectable()
@@ -34,7 +35,7 @@ export class EntryStatusService implements OnModuleInit {
     syncEntriesOfOwner(ownerId: string): Promise<void> {
         return this.database.runInTransaction(async () => {
             for (const entry of await this.lockEntries(ownerId)) {
-                await this.applyResolvedStatus(entry);
+                await this.applyStatus(entry, resolveEntryStatus(entry));
             }
         });
     }
@@ -61,7 +62,9 @@ export class EntryStatusService implements OnModuleInit {
                 throw createNotFoundException('entry', entryId);
             }
             await this.entriesRepository.updateDisqualificationReason(entryId, reason);
-            await this.applyResolvedStatus({...entry, disqualificationReason: reason});
+            // Resolved as if the admin had never disqualified it, because a deleted dish keeps its entry's status.
+            const status = entry.disqualificationReason === null ? entry.status : 'active';
+            await this.applyStatus(entry, resolveEntryStatus({...entry, status, disqualificationReason: reason}));
         });
     }
 
@@ -78,9 +81,8 @@ export class EntryStatusService implements OnModuleInit {
         return entry;
     }
 
-    private async applyResolvedStatus(entry: LockedEntry): Promise<void> {
+    private async applyStatus(entry: LockedEntry, status: EntryStatus): Promise<void> {
         const {id, competitionId, dishId, ownerId} = entry;
-        const status = resolveEntryStatus(entry);
         if (status === entry.status) {
             return;
         }

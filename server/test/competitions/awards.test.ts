@@ -198,6 +198,28 @@ describe("an admin's disqualification", () => {
         expect(await listRanks(id)).toEqual(ORIGINAL_RANKS);
     });
 
+    it('restores the final ranks when reverted after the dish was deleted', async () => {
+        const {id, winner} = await createStandings();
+        await disqualifyEntry(winner);
+        await winner.api.delete(`/dishes/${winner.dish.id}`);
+        const admin = await server.createClient({role: 'admin'});
+
+        await admin.delete(`/admin/entries/${winner.entryId}/disqualification`);
+
+        expect(await listRanks(id)).toEqual(ORIGINAL_RANKS.slice(1));
+    });
+
+    it('lets the member enter another dish when reverted after the unjudged dish was deleted', async () => {
+        const {id, winner} = await createStandings('open', [{}]);
+        await disqualifyEntry(winner);
+        await winner.api.delete(`/dishes/${winner.dish.id}`);
+        const admin = await server.createClient({role: 'admin'});
+
+        await admin.delete(`/admin/entries/${winner.entryId}/disqualification`);
+
+        expect((await winner.api.get(`/competitions/${id}`)).body.refusalCode).toBeNull();
+    });
+
     it('is possible for a member who blocked the admin', async () => {
         const {id, winner} = await createStandings();
         const admin = await server.factories.createUser({role: 'admin'});
