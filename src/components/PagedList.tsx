@@ -93,7 +93,7 @@ export function PagedList<Item>({
 
     function renderFooter(): ReactNode {
         if (query.isFetchingNextPage) {
-            return <ActivityIndicator aria-label="Loading more" color={colors.textMuted} />;
+            return <ActivityIndicator accessible accessibilityLabel="Loading more" color={colors.textMuted} />;
         }
         if (isFetchNextPageError) {
             return (

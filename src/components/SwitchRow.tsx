@@ -29,7 +29,8 @@ export function SwitchRow({isOn, onChange, isDisabled, ...rowProps}: Props): Rea
             action={
                 <View style={isDisabled && styles.disabled}>
                     <Switch
-                        aria-label={rowProps.title}
+                        // The native switch ignores `aria-label`.
+                        accessibilityLabel={rowProps.title}
                         value={isOn}
                         disabled={isDisabled}
                         hitSlop={spacing.sm}

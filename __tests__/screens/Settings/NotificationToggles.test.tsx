@@ -23,6 +23,10 @@ beforeEach(async () => {
     await waitFor(getToggle);
 });
 
+test('gives a screen reader the name of a switch, in the prop that the native view reads', () => {
+    expect(screen.getByLabelText('New follower')).toHaveProp('accessibilityLabel', 'New follower');
+});
+
 test('shows a change while it is being saved', async () => {
     api.deferResponse(UPDATE_ROUTE);
 

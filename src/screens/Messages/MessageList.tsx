@@ -49,7 +49,7 @@ export function MessageList({peer, entries, threadStart, ref}: Props): ReactElem
             const action = {title: 'Retry', onPress: loadOlderMessages};
             return <Notice tone="error" message={getErrorMessage(olderMessages.error)} action={action} />;
         }
-        return <ActivityIndicator aria-label="Loading earlier messages" color={colors.textMuted} />;
+        return <ActivityIndicator accessible accessibilityLabel="Loading earlier messages" color={colors.textMuted} />;
     }
 
     function handlePress(entry: TimelineEntry): void {

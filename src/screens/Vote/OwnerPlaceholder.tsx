@@ -53,7 +53,7 @@ export function OwnerPlaceholder({liftProgress, isWaiting}: Props): ReactElement
     return (
         <Animated.View style={[styles.cover, {transform: [{translateY}]}]}>
             {isSlow ? (
-                <ActivityIndicator aria-label="Sending your vote" color={colors.primary} />
+                <ActivityIndicator accessible accessibilityLabel="Sending your vote" color={colors.primary} />
             ) : (
                 <Animated.View style={{transform: [{rotate}]}}>
                     <Logo size={22} color="textMuted" />
