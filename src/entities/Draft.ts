@@ -55,9 +55,9 @@ export function isDraftEmpty({id, file, form}: Draft): boolean {
     return file === null && JSON.stringify(form) === JSON.stringify(createDraft(id, form.competitionIds).form);
 }
 
-/** `POST /dishes` got no response, so the dish may be live already. A repeated request would ignore any edit. */
-export function isPostUnconfirmed({status, progress, errors}: Draft): boolean {
-    return status === 'paused' && progress === 1 && !hasErrors(errors);
+/** `POST /dishes` was neither accepted nor refused, so the dish may be live already. A repeated request would ignore any edit. */
+export function isPostUnconfirmed({status, progress}: Draft): boolean {
+    return status === 'paused' && progress === 1;
 }
 
 export function validateDraft({file, form}: Draft): DraftErrors {

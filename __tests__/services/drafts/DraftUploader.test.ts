@@ -3,7 +3,7 @@ import {waitFor} from '@testing-library/react-native';
 import {randomBytes} from 'node:crypto';
 
 import {createTestPlatform, type TestPlatform} from '../../../dev/fakes/memory/createTestPlatform';
-import {createDraft, type Draft} from '../../../src/entities/Draft';
+import {createDraft, type Draft, isPostUnconfirmed} from '../../../src/entities/Draft';
 import {Account} from '../../../src/services/account/Account';
 import {createTestToken, createTestUser} from '../../support/factories';
 import {FakeUploadServer, UPLOAD_PATH} from '../../support/FakeUploadServer';
@@ -200,6 +200,39 @@ describe('after POST /dishes got no response', () => {
 
         await waitFor(() => expect(server.getRequests('GET /dishes/upload-1')).toHaveLength(1));
         expect(findDraft()?.status).toBe('paused');
+    });
+
+    test('keeps the form locked when Resume meets a server error', async () => {
+        server.setError('POST /dishes', 503, 'service_unavailable');
+
+        submitDraft();
+
+        await waitFor(() => expect(findDraft()?.errors.form).toBeDefined());
+        expect(isPostUnconfirmed(findDraft()!)).toBe(true);
+    });
+
+    test('deletes the dish with its discarded draft', async () => {
+        server.setHandler('DELETE /dishes/upload-1', () => new Response(null, {status: 204}));
+
+        await account.services.draftUploader.discardDraft(findDraft()!);
+
+        expect(server.getRequests('DELETE /dishes/upload-1')).toHaveLength(1);
+    });
+
+    test('discards the draft if the server has no such dish', async () => {
+        server.setError('DELETE /dishes/upload-1', 404, 'not_found');
+
+        await account.services.draftUploader.discardDraft(findDraft()!);
+
+        expect(findDraft()).toBeUndefined();
+    });
+
+    test('keeps the draft while its dish cannot be deleted', async () => {
+        server.setError('DELETE /dishes/upload-1', 503, 'service_unavailable');
+
+        await expect(account.services.draftUploader.discardDraft(findDraft()!)).rejects.toThrow();
+
+        expect(findDraft()).toBeDefined();
     });
 });
 

@@ -33,7 +33,7 @@ export function DraftCard({draft}: {draft: Draft}): ReactElement {
     const {id, status, file, progress, dishId, errors} = draft;
     const styles = useStyles();
     const navigation = useNavigation();
-    const {requestConfirmation} = useOverlays();
+    const {requestConfirmation, showError} = useOverlays();
     const {draftUploader} = useAccount().services;
     const isOffline = useIsOffline();
     const title = draft.form.title.trim() || 'Untitled dish';
@@ -63,7 +63,7 @@ export function DraftCard({draft}: {draft: Draft}): ReactElement {
             isDestructive: true,
         });
         if (isConfirmed) {
-            await draftUploader.discardDraft(draft);
+            await draftUploader.discardDraft(draft).catch(showError);
         }
     }
 

@@ -1,6 +1,6 @@
 import {onlineManager} from '@tanstack/react-query';
 
-import {ApiError, isResponseLost} from '../../entities/ApiError';
+import {ApiError, hasErrorCode, isResponseLost} from '../../entities/ApiError';
 import type {Dish} from '../../entities/Dish';
 import {type Draft, getRefusalErrors, isPostUnconfirmed, validateDraft} from '../../entities/Draft';
 import {getErrorMessage} from '../../entities/ErrorMessage';
@@ -10,6 +10,7 @@ import {EventChannel} from '../../utils/EventChannel';
 import type {AccountContext, AccountService} from '../account/AccountContext';
 import {unwrapData} from '../api/apiClient';
 import {storeChangedDish} from '../dishes/dishQuery';
+import {queryKeys} from '../query/queryKeys';
 import {fetchWithUploadTimeout, uploadFile} from '../uploads/uploadFile';
 import type {DraftStore} from './DraftStore';
 import type {ProcessingWatcher} from './ProcessingWatcher';
@@ -67,8 +68,12 @@ export class DraftUploader implements AccountService {
         await this.drafts.deleteFile(draft);
     }
 
+    /** Rejects, and keeps the draft, if its dish may be live and cannot be deleted. */
     async discardDraft(draft: Draft): Promise<void> {
         this.pauseUpload(draft.id);
+        if (isPostUnconfirmed(draft)) {
+            await this.deleteUnconfirmedDish(draft);
+        }
         await this.drafts.removeDraft(draft);
         this.cancelServerUpload(draft);
         this.deleteFailedDish(draft);
@@ -135,6 +140,17 @@ export class DraftUploader implements AccountService {
             return {status: 'editing', errors: refusalErrors};
         }
         return {status: 'paused', errors: isResponseLost(error) ? {} : {form: getErrorMessage(error)}};
+    }
+
+    private async deleteUnconfirmedDish({uploadId}: Draft): Promise<void> {
+        try {
+            await this.context.api.DELETE('/dishes/{id}', {params: {path: {id: uploadId!}}});
+            void this.context.queryClient.invalidateQueries({queryKey: queryKeys.profiles});
+        } catch (error) {
+            if (!hasErrorCode(error, 'not_found')) {
+                throw error;
+            }
+        }
     }
 
     /** A failure is harmless: the upload expires on the server. */
