@@ -53,6 +53,13 @@ export class AccountDeletionRepository {
         await this.database.execute(sql`DELETE FROM dishes WHERE owner_id = ${userId}`);
     }
 
+    /** The entries keep their status. An admin's words can describe the user. */
+    async clearDisqualificationReasons(userId: string): Promise<void> {
+        await this.database.execute(sql`
+            UPDATE entries SET disqualification_reason = NULL
+            WHERE owner_id = ${userId} AND disqualification_reason IS NOT NULL`);
+    }
+
     /** The reports stay in the queue, anonymous and without the reporter's words. */
     async clearReportNotes(userId: string): Promise<void> {
         await this.database.execute(sql`UPDATE reports SET note = '' WHERE reporter_id = ${userId}`);

@@ -37,6 +37,7 @@ export class PurgeService implements OnModuleInit {
         // Again, for a report that was in flight during the deletion.
         await this.accountDeletionRepository.clearReportNotes(userId);
         await this.ratingsService.changeListing(userId, () => this.accountDeletionRepository.deleteDishes(userId));
+        await this.accountDeletionRepository.clearDisqualificationReasons(userId);
         await this.mediaCleanupService.deleteFilesOfOwner(userId);
         await this.accountDeletionRepository.deleteUser(userId);
     }

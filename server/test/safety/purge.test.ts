@@ -75,6 +75,18 @@ describe('the purge', () => {
         expect(await findTablesWithTraces()).toEqual([]);
     });
 
+    it("leaves no admin's reason for disqualifying the member", async () => {
+        const admin = await server.createClient({role: 'admin'});
+        const entries = await admin.getAllItems(`/admin/competitions/${community.closedCompetitionId}/entries`);
+        const {id} = entries.find(({owner}) => owner.id === community.subject.id);
+        await admin.put(`/admin/entries/${id}/disqualification`, {reason: `${USER_MARKER} copied it`});
+        expect(await findTablesWithTraces()).toContain('public.entries');
+
+        await purgeSubject();
+
+        expect(await findTablesWithTraces()).toEqual([]);
+    });
+
     it('leaves no photo, avatar or partial upload in the media store', async () => {
         await purgeSubject();
 
