@@ -14,7 +14,6 @@ async function fillNewCompetition(app: TestApp) {
 
 async function chooseAdminAction(app: TestApp, action: string) {
     await openCompetitionEditor(app);
-    // The exact text excludes the banner "Soup Week has started", which a scheduled job can send at any minute.
     await app.screen.getByText('Soup Week', {exact: true}).click();
     await app.overlay.getByRole('button', {name: action}).click();
 }

@@ -2,6 +2,7 @@ import {randomUUID} from 'node:crypto';
 import type {INestApplicationContext} from '@nestjs/common';
 import {FastifyAdapter} from '@nestjs/platform-fastify';
 import type {FastifyInstance} from 'fastify';
+import sql from 'sql-template-tag';
 import {z} from 'zod';
 import {emailSchema} from '../src/auth/auth.schemas.js';
 import {SessionsService} from '../src/auth/sessions.service.js';
@@ -66,6 +67,8 @@ function registerStateRoutes(server: FastifyInstance, {app, clock, mailCatcher}:
     });
 
     server.post('/reset', async () => {
+        // A job that started by the wall clock would change a running test's data. A restart restores the schedule.
+        await app.get(Database).execute(sql`DELETE FROM pgboss.schedule`);
         await deleteAllRows(app.get(Database));
         clock.resetTime();
         mailCatcher.reset();
