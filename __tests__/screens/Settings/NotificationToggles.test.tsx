@@ -24,7 +24,7 @@ beforeEach(async () => {
 });
 
 test('gives a screen reader the name of a switch, in the prop that the native view reads', () => {
-    expect(screen.getByLabelText('New follower')).toHaveProp('accessibilityLabel', 'New follower');
+    expect(getToggle()).toHaveProp('accessibilityLabel', 'New follower');
 });
 
 test('shows a change while it is being saved', async () => {
