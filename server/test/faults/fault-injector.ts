@@ -30,7 +30,7 @@ export class FaultInjector {
     /** Blocks every statement that uses `table`, reads included. */
     async lockTable(table: string) {
         await this.client.query(`BEGIN; LOCK TABLE ${table}`);
-        return async () => void (await this.client.query('COMMIT'));
+        return () => this.client.query('COMMIT');
     }
 
     async waitForBlockedStatement() {

@@ -172,3 +172,27 @@ describe('clean-up', () => {
         expect(await Promise.all(ids.map(id => listStoredFiles(server, id)))).toEqual([[], [], []]);
     });
 });
+
+describe('the avatar of a suspended member', () => {
+    async function createSuspendedUser() {
+        const user = await server.createUserWithClient();
+        const avatarUploadId = await uploadContent(user.api, await generatePhoto());
+        const {body} = await user.api.patch('/me', {avatarUploadId});
+        await server.factories.setUserStatus(user.id, 'suspended');
+        return {...user, earlierUrl: body.avatarUrl};
+    }
+
+    it('is not served at its earlier URL', async () => {
+        const {earlierUrl} = await createSuspendedUser();
+
+        expect((await fetch(earlierUrl)).status).toBe(404);
+    });
+
+    it('still shows on their own profile', async () => {
+        const user = await createSuspendedUser();
+
+        const {body} = await user.api.get(`/users/${user.id}`);
+
+        expect((await fetch(body.avatarUrl)).status).toBe(200);
+    });
+});
