@@ -103,7 +103,7 @@ body {
     white-space: nowrap;
 }
 
-.top-bar button,
+.top-bar > button,
 .tab-bar button {
     display: flex;
     align-items: center;
@@ -115,14 +115,14 @@ body {
     cursor: pointer;
 }
 
-.top-bar button {
+.top-bar > button {
     min-width: 44px;
     height: 44px;
     padding: 0 10px;
     font-size: 15px;
 }
 
-.top-bar button:is(:active, :disabled),
+.top-bar > button:is(:active, :disabled),
 .tab-bar button:active {
     opacity: 0.45;
 }

@@ -34,7 +34,7 @@ export function DishOwnerRow({dish}: {dish: Dish}): ReactElement {
                     <Text variant="bodyStrong" numberOfLines={1}>
                         {owner.displayName}
                     </Text>
-                    <Text variant="caption" color="textMuted" numberOfLines={2}>
+                    <Text variant="caption" color="textMuted">
                         {[dish.regionName, chefRank, formatDate(dish.createdAt)].filter(Boolean).join(' · ')}
                     </Text>
                 </View>
