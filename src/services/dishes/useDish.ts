@@ -1,9 +1,9 @@
 import {useMutation, type UseMutationResult, useQuery, type UseQueryResult} from '@tanstack/react-query';
 
-import {hasErrorCode} from '../../entities/ApiError';
 import type {Dish, DishChanges} from '../../entities/Dish';
 import {unwrapData} from '../api/apiClient';
 import {useAccount, useApi} from '../ServicesContext';
+import {deleteDish} from './deleteDish';
 import {createDishQuery, storeChangedDish} from './dishQuery';
 
 export function useDish(dishId: string): UseQueryResult<Dish> {
@@ -20,22 +20,7 @@ export function useUpdateDish(dishId: string): UseMutationResult<Dish, Error, Di
 }
 
 export function useDeleteDish(dishId: string): UseMutationResult<void, Error, void> {
-    const {api, queryClient} = useAccount();
+    const account = useAccount();
 
-    return useMutation({
-        async mutationFn() {
-            try {
-                await api.DELETE('/dishes/{id}', {params: {path: {id: dishId}}});
-            } catch (error) {
-                // An earlier attempt has succeeded, and only its response was lost.
-                if (!hasErrorCode(error, 'not_found')) {
-                    throw error;
-                }
-            }
-        },
-        // The refetch of the dish gets 404, which removes it from the cache.
-        onSuccess() {
-            void queryClient.invalidateQueries();
-        },
-    });
+    return useMutation({mutationFn: () => deleteDish(account, dishId)});
 }

@@ -1,6 +1,6 @@
 import {onlineManager} from '@tanstack/react-query';
 
-import {ApiError, hasErrorCode, isResponseLost} from '../../entities/ApiError';
+import {ApiError, isResponseLost} from '../../entities/ApiError';
 import type {Dish} from '../../entities/Dish';
 import {type Draft, getRefusalErrors, isPostUnconfirmed, validateDraft} from '../../entities/Draft';
 import {getErrorMessage} from '../../entities/ErrorMessage';
@@ -9,8 +9,8 @@ import {hasErrors} from '../../entities/TextValidation';
 import {EventChannel} from '../../utils/EventChannel';
 import type {AccountContext, AccountService} from '../account/AccountContext';
 import {unwrapData} from '../api/apiClient';
+import {deleteDish} from '../dishes/deleteDish';
 import {storeChangedDish} from '../dishes/dishQuery';
-import {queryKeys} from '../query/queryKeys';
 import {fetchWithUploadTimeout, uploadFile} from '../uploads/uploadFile';
 import type {DraftStore} from './DraftStore';
 import type {ProcessingWatcher} from './ProcessingWatcher';
@@ -72,7 +72,7 @@ export class DraftUploader implements AccountService {
     async discardDraft(draft: Draft): Promise<void> {
         this.pauseUpload(draft.id);
         if (isPostUnconfirmed(draft)) {
-            await this.deleteUnconfirmedDish(draft);
+            await deleteDish(this.context, draft.uploadId!);
         }
         await this.drafts.removeDraft(draft);
         this.cancelServerUpload(draft);
@@ -140,17 +140,6 @@ export class DraftUploader implements AccountService {
             return {status: 'editing', errors: refusalErrors};
         }
         return {status: 'paused', errors: isResponseLost(error) ? {} : {form: getErrorMessage(error)}};
-    }
-
-    private async deleteUnconfirmedDish({uploadId}: Draft): Promise<void> {
-        try {
-            await this.context.api.DELETE('/dishes/{id}', {params: {path: {id: uploadId!}}});
-            void this.context.queryClient.invalidateQueries({queryKey: queryKeys.profiles});
-        } catch (error) {
-            if (!hasErrorCode(error, 'not_found')) {
-                throw error;
-            }
-        }
     }
 
     /** A failure is harmless: the upload expires on the server. */
