@@ -7,7 +7,7 @@ interface FormDraftsState {
 
 /** The changed fields of forms that were neither saved nor discarded. */
 export class FormDrafts implements AccountService {
-    private readonly store: PersistedStore<FormDraftsState>;
+    readonly store: PersistedStore<FormDraftsState>;
 
     constructor({storage}: AccountContext) {
         this.store = createPersistedStore(storage, {changesByFormKey: {}}, {name: 'formDrafts', version: 1});
@@ -18,10 +18,6 @@ export class FormDrafts implements AccountService {
     }
 
     stop(): void {}
-
-    getChanges(formKey: string): object {
-        return this.store.getState().changesByFormKey[formKey] ?? {};
-    }
 
     addChanges(formKey: string, changes: object): void {
         this.store.setState(({changesByFormKey}) => ({

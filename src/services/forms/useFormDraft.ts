@@ -1,4 +1,5 @@
-import {useEffect, useState} from 'react';
+import {useEffect} from 'react';
+import {useStore} from 'zustand';
 
 import {useAccount} from '../ServicesContext';
 
@@ -14,7 +15,7 @@ interface FormDraft<Values> {
  */
 export function useFormDraft<Values extends object>(formKey: string, savedValues: Values): FormDraft<Values> {
     const {formDrafts} = useAccount().services;
-    const [changes, setChanges] = useState(() => formDrafts.getChanges(formKey));
+    const changes = useStore(formDrafts.store, ({changesByFormKey}) => changesByFormKey[formKey]);
     const values = {...savedValues, ...changes};
 
     // An ended session also unmounts the form, but the account's storage ignores writes by then.
@@ -23,9 +24,6 @@ export function useFormDraft<Values extends object>(formKey: string, savedValues
     return {
         values,
         hasChanges: JSON.stringify(values) !== JSON.stringify(savedValues),
-        changeValues(newChanges) {
-            formDrafts.addChanges(formKey, newChanges);
-            setChanges(formDrafts.getChanges(formKey));
-        },
+        changeValues: newChanges => formDrafts.addChanges(formKey, newChanges),
     };
 }
