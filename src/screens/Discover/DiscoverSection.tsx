@@ -35,22 +35,30 @@ export function DiscoverSection({title, source}: Props): ReactElement {
         onPress: () => navigation.push('Discover/AllResults', {title, source}),
     };
 
-    return (
-        <>
-            <SectionHeader title={title} action={hasMore ? seeAllAction : undefined} />
-            {results === undefined && <SectionFallback query={query} skeleton={<Skeleton count={visibleCount} />} />}
-            {results?.length === 0 && (
+    function renderResults(): ReactElement {
+        if (results === undefined) {
+            return <SectionFallback query={query} skeleton={<Skeleton count={visibleCount} />} />;
+        }
+        if (results.length === 0) {
+            return (
                 <Card>
                     <NoResultsState source={source} isCompact />
                 </Card>
-            )}
-            {results !== undefined && results.length > 0 && (
-                <Container>
-                    {results.slice(0, visibleCount).map(result => (
-                        <DiscoverResultView key={getDiscoverResultId(result)} result={result} />
-                    ))}
-                </Container>
-            )}
+            );
+        }
+        return (
+            <Container>
+                {results.slice(0, visibleCount).map(result => (
+                    <DiscoverResultView key={getDiscoverResultId(result)} result={result} />
+                ))}
+            </Container>
+        );
+    }
+
+    return (
+        <>
+            <SectionHeader title={title} action={hasMore ? seeAllAction : undefined} />
+            {renderResults()}
         </>
     );
 }
