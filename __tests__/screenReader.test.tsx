@@ -2,10 +2,10 @@ import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {AccessibilityInfo} from 'react-native';
 import {Navigation} from 'react-native-navigation';
 
-import {createPushLayout, getTabStackId} from '../src/navigation/layouts';
 import {createTestToken} from './support/factories';
 import {FakeApi} from './support/FakeApi';
 import {createTestMatchup, createTestNextMatchup} from './support/matchupFactories';
+import {pushScreen} from './support/openScreen';
 import {renderApp} from './support/renderApp';
 import {SAMPLE_RESPONSES} from './support/sampleResponses';
 
@@ -64,7 +64,7 @@ test('speaks a toast without showing an overlay', async () => {
 });
 
 test('shows a confirmation with the overlay option that hides the screen from TalkBack', async () => {
-    await act(() => Navigation.push(getTabStackId('Vote'), createPushLayout(['Settings/DeleteAccount'])));
+    await pushScreen('Settings/DeleteAccount');
     const showOverlay = jest.spyOn(Navigation, 'showOverlay');
 
     await pressButton('Delete my account');

@@ -1,11 +1,10 @@
 import '@shopify/flash-list/jestSetup';
 
-import {act, fireEvent, screen} from '@testing-library/react-native';
-import {Navigation} from 'react-native-navigation';
+import {fireEvent, screen} from '@testing-library/react-native';
 
-import {createPushLayout, getTabStackId} from '../../src/navigation/layouts';
 import {createTestToken} from '../support/factories';
 import {FakeApi} from '../support/FakeApi';
+import {pushScreen} from '../support/openScreen';
 import {renderApp} from '../support/renderApp';
 import {dish, SAMPLE_RESPONSES} from '../support/sampleResponses';
 
@@ -19,7 +18,7 @@ beforeEach(() => {
 test("Share sends the dish's public page, without the chef's name", async () => {
     const platform = await renderApp({token: createTestToken()});
     await screen.findByText('Shakshuka');
-    await act(() => Navigation.push(getTabStackId('Vote'), createPushLayout(['Dishes/DishDetail', {dishId: dish.id}])));
+    await pushScreen('Dishes/DishDetail', {dishId: dish.id});
 
     fireEvent.press(await screen.findByTestId('share'));
 

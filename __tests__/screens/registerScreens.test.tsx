@@ -1,15 +1,15 @@
 import '@shopify/flash-list/jestSetup';
 
-import {act, screen, waitFor} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 import {Navigation} from 'react-native-navigation';
 
 import {createTestPlatform} from '../../dev/fakes/memory/createTestPlatform';
-import {createPushLayout, getTabStackId} from '../../src/navigation/layouts';
 import type {Route} from '../../src/navigation/routes';
 import {registerScreens} from '../../src/screens/registerScreens';
 import {createServices} from '../../src/services/Services';
 import {createTestToken} from '../support/factories';
 import {FakeApi} from '../support/FakeApi';
+import {pushScreen} from '../support/openScreen';
 import {getVisibleScreen, renderApp} from '../support/renderApp';
 import {SAMPLE_RESPONSES} from '../support/sampleResponses';
 import {SCREEN_CASES, type ScreenCase} from '../support/screenCases';
@@ -41,7 +41,7 @@ test.each(Object.entries(SCREEN_CASES))('opens %s without an error', async (name
     const platform = await renderApp({token: createTestToken()});
     await screen.findByText('Shakshuka');
 
-    await act(() => Navigation.push(getTabStackId('Vote'), createPushLayout([name, screenCase.params] as Route)));
+    await pushScreen(...([name, screenCase.params] as Route));
 
     await waitFor(() => {
         expect(queryContent(screenCase)).not.toHaveLength(0);
