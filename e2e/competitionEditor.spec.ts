@@ -14,7 +14,7 @@ async function fillNewCompetition(app: TestApp) {
 
 async function chooseAdminAction(app: TestApp, action: string) {
     await openCompetitionEditor(app);
-    await app.screen.getByText('Soup Week', {exact: true}).click();
+    await app.screen.getByRole('button', {name: 'Soup Week'}).click();
     await app.overlay.getByRole('button', {name: action}).click();
 }
 

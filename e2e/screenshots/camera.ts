@@ -22,6 +22,10 @@ test('camera', async ({app, screenshots}) => {
 
     await app.getButton('Start recording').click();
     await screenshots.captureScreen('camera-recording');
+
+    await app.getButton('Stop recording').click();
+    await app.getButton('Play video').waitFor();
+    await screenshots.captureScreen('camera-video-review');
 });
 
 test('camera permission', async ({app, screenshots}) => {

@@ -38,7 +38,7 @@ describe('DELETE /me', () => {
         expect((await otherDevice.get('/me')).body.details).toEqual({isAccountDeleted: true});
     });
 
-    it('gives that answer to a request that was in flight during the purge', async () => {
+    it('returns 401 with isAccountDeleted to a request that was in flight during the purge', async () => {
         const api = await server.createClient();
         const faults = await createFaultInjector(server);
         const unlockTable = await faults.lockTable('regions');
